@@ -1,0 +1,97 @@
+import { z } from "zod";
+import { LIMITS } from "../limits";
+import { memberSchema } from "./accounts";
+import { pageQuerySchema } from "./envelopes";
+import {
+  emailSchema,
+  idSchema,
+  instantSchema,
+  lineSchema,
+  phoneSchema,
+  textSchema,
+} from "./fields";
+
+const contactSchema = memberSchema.pick({ displayName: true, email: true });
+
+export const companySchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  phone: z.string(),
+  address: z.string(),
+  /** The API path of the logo. It changes whenever the logo does. */
+  logoPath: z.string().nullable(),
+  ownerId: idSchema,
+});
+
+export const locationSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  companyId: idSchema,
+  address: z.string(),
+  phone: z.string(),
+  status: z.enum(["pending", "active", "rejected", "suspended"]),
+  trialEndsAt: instantSchema.nullable(),
+  memberCount: z.int(),
+  createdBy: idSchema,
+  company: companySchema,
+  manager: contactSchema.nullable(),
+});
+
+export const storeDetailsSchema = z.object({
+  name: lineSchema("Enter the store name", LIMITS.nameLength),
+  companyName: lineSchema("Enter the company name", LIMITS.nameLength),
+  address: lineSchema("Enter the address", LIMITS.addressLength),
+  phone: phoneSchema,
+});
+
+export const companyDetailsSchema = storeDetailsSchema.omit({ name: true });
+
+export const companyChangeSchema = companyDetailsSchema.partial().extend({
+  // A multipart form sends its booleans as text.
+  removeLogo: z.union([z.boolean(), z.stringbool()]).optional(),
+});
+
+export const locationRequestSchema = z.object({
+  id: idSchema,
+  requesterId: idSchema,
+  requester: contactSchema,
+  name: z.string(),
+  companyName: z.string(),
+  address: z.string(),
+  phone: z.string(),
+  /** The API path of the logo, for the requester and the operator. */
+  logoPath: z.string().nullable(),
+  status: z.enum(["pending", "approved", "rejected"]),
+  reason: z.string().nullable(),
+  createdAt: instantSchema,
+});
+
+export const locationRequestQuerySchema = pageQuerySchema.extend({
+  status: locationRequestSchema.shape.status.optional(),
+});
+
+export const approvalSchema = z.object({ trialEndsAt: instantSchema });
+
+export const rejectionSchema = z.object({
+  reason: textSchema(LIMITS.noteLength).min(1, "Give the reason"),
+});
+
+export const newLocationSchema = storeDetailsSchema.extend({
+  managerEmail: emailSchema,
+  trialEndsAt: instantSchema,
+});
+
+export const locationChangeSchema = z.object({
+  trialEndsAt: instantSchema.nullable().optional(),
+  status: z.enum(["active", "suspended"]).optional(),
+  managerEmail: emailSchema.optional(),
+});
+
+export type Company = z.infer<typeof companySchema>;
+export type CompanyDetails = z.infer<typeof companyDetailsSchema>;
+export type CompanyChange = z.infer<typeof companyChangeSchema>;
+export type Location = z.infer<typeof locationSchema>;
+export type LocationChange = z.infer<typeof locationChangeSchema>;
+export type LocationRequest = z.infer<typeof locationRequestSchema>;
+export type NewLocation = z.infer<typeof newLocationSchema>;
+export type StoreDetails = z.infer<typeof storeDetailsSchema>;
