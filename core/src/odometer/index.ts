@@ -1,1 +1,2 @@
+export { pickMileage } from "./pickMileage";
 export type * from "./types";
