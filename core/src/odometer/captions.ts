@@ -14,7 +14,7 @@ const isCaption = ({ text }: Row) => LEADING.test(text) || TRAILING.test(text);
 /** The rows that hold numbers, each with any "ODO", "Range" or "mi" that stands apart near it. */
 export function attachCaptions(rows: Row[]): Row[] {
   const numbered = rows.filter((row) => /\d/.test(row.text) && !isCaption(row));
-  const hasDial = showsDial(numbered.map((row) => row.text));
+  const hasDial = showsDial(rows);
   const isDialMark = ({ text }: Row) => hasDial && readsLikeDial(text) && !/[a-z]/i.test(text);
   const displays = numbered.filter((row) => !isDialMark(row));
   const captions = rows.filter(isCaption).map((caption) => ({
