@@ -3,49 +3,43 @@ import { readsLikeDial } from "./dial";
 import { enclose } from "./frames";
 import { withoutOtherFigures } from "./otherFigures";
 import type { Row } from "./rows";
-import { spansOfNumbers, type Span } from "./spans";
+import { digitChains, otherReadings, plainReadings, valueOf, type Span } from "./spans";
 import type { Frame } from "./types";
-import { DISTANCE_UNIT, ODOMETER } from "./words";
+import { endsWithLabel, startsWithDecimals, startsWithTraceOfUnit, startsWithUnit } from "./words";
 
 /** A number that may be the odometer, with what the text says about it. */
 export interface Candidate {
   value: number;
-  /** Leading zeros are not counted. */
-  digits: number;
-  frame: Frame | null;
+  frame: Frame | undefined;
+  /** False for a reading that only the previous mileage can justify. */
+  isPlain: boolean;
+  isLikeDial: boolean;
   hasLabel: boolean;
   hasUnit: boolean;
+  hasTraceOfUnit: boolean;
   hasDecimals: boolean;
-  isLikeDial: boolean;
-  /** Not the plain way to read its digits; see `spansOfNumbers`. */
-  isRecut: boolean;
 }
-
-const LABEL_BEFORE = new RegExp(`${ODOMETER}[ :.]*$`, "i");
-const UNIT_AFTER = new RegExp(`^(?:[.,]\\d*)? *${DISTANCE_UNIT}`, "i");
 
 export function candidatesIn(row: Row): Candidate[] {
   // The zeros of "0D0" are letters.
-  const text = withoutOtherFigures(row.text.replace(/\b[o0]d[o0]/gi, "ODO"));
-  const describe = ({ start, end, isRecut }: Span): Candidate => {
-    const [before, printed, after] = [
-      text.slice(0, start),
-      text.slice(start, end),
-      text.slice(end),
-    ];
-    const value = Number(printed.replace(/\D/g, ""));
-    return {
-      value,
-      digits: String(value).length,
-      frame: enclose(row.frames.slice(start, end)),
-      hasLabel: !isRecut && LABEL_BEFORE.test(before),
-      hasUnit: UNIT_AFTER.test(after),
-      hasDecimals: /^[.,]\d/.test(after),
-      isLikeDial: readsLikeDial(printed),
-      isRecut,
-    };
-  };
-  return spansOfNumbers(text)
-    .map(describe)
+  const text = row.text.replace(/\b[o0]d[o0]/gi, "ODO");
+  return digitChains(withoutOtherFigures(text))
+    .flatMap((chain) => [
+      ...plainReadings(chain).map((span) => ({ ...describe(span, row), isPlain: true })),
+      ...otherReadings(chain).map((span) => ({ ...describe(span, row), isPlain: false })),
+    ])
     .filter(({ value }) => value <= LIMITS.mileage);
+}
+
+function describe(span: Span, row: Row): Omit<Candidate, "isPlain"> {
+  const { before, printed, after } = span;
+  return {
+    value: valueOf(span),
+    frame: enclose(row.wordFrames.slice(before.length, before.length + printed.length)),
+    isLikeDial: readsLikeDial(printed),
+    hasLabel: endsWithLabel(before),
+    hasUnit: startsWithUnit(after),
+    hasTraceOfUnit: startsWithTraceOfUnit(after),
+    hasDecimals: startsWithDecimals(after),
+  };
 }

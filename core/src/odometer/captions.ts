@@ -1,10 +1,10 @@
 import { readsLikeDial, showsDial } from "./dial";
-import { enclose, gapBetween } from "./frames";
+import { gapBetween } from "./frames";
 import { joinRows, type Row } from "./rows";
-import { DISTANCE_UNIT, ODOMETER, RANGE, RANGE_AFTER, SERVICE, TRIP } from "./words";
+import { ODOMETER, RANGE, RANGE_AFTER, SERVICE, TRIP, UNIT } from "./words";
 
-const LEADING = new RegExp(`^(?:${ODOMETER}|${TRIP}|${RANGE}|${SERVICE}(?: in| at)?):?$`, "i");
-const TRAILING = new RegExp(`^(?:${DISTANCE_UNIT}|(?:${DISTANCE_UNIT} )?${RANGE_AFTER})$`, "i");
+const LEADING = new RegExp(`^(?:${ODOMETER}|${TRIP}|${RANGE}|${SERVICE} (?:in|at)):?$`, "i");
+const TRAILING = new RegExp(`^(?:${UNIT}|(?:${UNIT} )?${RANGE_AFTER})$`, "i");
 
 /** How far a caption may stand from its number, in line heights. */
 const REACH = 2;
@@ -34,12 +34,10 @@ const withCaption = (row: Row, caption: Row) =>
 /** The rows within a caption's reach, nearest first. Without frames, reading order has to do. */
 function neighboursOf(caption: Row, rows: Row[]): Row[] {
   const expected = rows[rows.indexOf(caption) + (LEADING.test(caption.text) ? 1 : -1)];
-  const captionFrame = enclose(caption.frames);
   const gapTo = (row: Row) => {
-    const frame = enclose(row.frames);
-    if (!captionFrame || !frame) return row === expected ? 0 : Infinity;
+    if (!caption.frame || !row.frame) return row === expected ? 0 : Infinity;
     // A caption midway between two numbers belongs to the one that it is read with.
-    return gapBetween(captionFrame, frame) - (row === expected ? 0.5 : 0);
+    return gapBetween(caption.frame, row.frame) - (row === expected ? 0.5 : 0);
   };
   return rows.filter((row) => gapTo(row) <= REACH).sort((a, b) => gapTo(a) - gapTo(b));
 }

@@ -4,9 +4,9 @@ const right = (frame: Frame) => frame.left + frame.width;
 const bottom = (frame: Frame) => frame.top + frame.height;
 
 /** The smallest box round all the frames that are known. */
-export function enclose(frames: (Frame | undefined)[]): Frame | null {
+export function enclose(frames: (Frame | undefined)[]): Frame | undefined {
   const known = frames.filter((frame) => !!frame);
-  if (known.length === 0) return null;
+  if (known.length === 0) return undefined;
   const left = Math.min(...known.map((frame) => frame.left));
   const top = Math.min(...known.map((frame) => frame.top));
   const width = Math.max(...known.map(right)) - left;

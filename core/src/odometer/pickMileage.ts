@@ -1,7 +1,7 @@
 import { candidatesIn, type Candidate } from "./candidates";
 import { attachCaptions } from "./captions";
-import { showsDial } from "./dial";
-import { isConvincing, isPlausible, likeliestFirst, type Context } from "./reasons";
+import { digitRuns, showsDial } from "./dial";
+import { compareLikelihood, isConvincing, isPlausible, type Context } from "./reasons";
 import { readRows } from "./rows";
 import type { MileagePick, RecognizedText } from "./types";
 
@@ -13,11 +13,12 @@ export function pickMileage(
   { previousMileage = null }: { previousMileage?: number | null } = {},
 ): MileagePick {
   const rows = readRows(recognized);
-  const context = { previousMileage, showsDial: showsDial(rows) };
+  const showsOneNumber = rows.flatMap(({ text }) => digitRuns(text)).length === 1;
+  const context = { previousMileage, showsDial: showsDial(rows), showsOneNumber };
   const ranked = attachCaptions(rows)
     .flatMap(candidatesIn)
     .filter((number) => isPlausible(number, context))
-    .sort(likeliestFirst(context));
+    .sort((a, b) => compareLikelihood(a, b, context));
   const winner = clearWinner(ranked, context);
   const others = ranked.map(({ value }) => value).filter((value) => value !== winner?.value);
   return {
@@ -32,5 +33,5 @@ function clearWinner(ranked: Candidate[], context: Context): Candidate | null {
   const [first, ...rest] = ranked.filter((number) => isConvincing(number, context));
   if (!first) return null;
   const second = rest.find(({ value }) => value !== first.value);
-  return second && likeliestFirst(context)(first, second) === 0 ? null : first;
+  return second && compareLikelihood(first, second, context) === 0 ? null : first;
 }

@@ -1,16 +1,13 @@
 import { LARGE_DIFFERENCE } from "../mileage";
 import type { Candidate } from "./candidates";
-import { ODOMETER_DIGITS } from "./spans";
+import { isLong, isOrdinaryMileage, isShort } from "./sizes";
 
 /** What is known beyond a number's own words. */
 export interface Context {
   previousMileage: number | null;
   showsDial: boolean;
+  showsOneNumber: boolean;
 }
-
-/** Ranges, speeds and temperatures have up to this many digits. */
-const SHORT = 3;
-const HIGHEST_ORDINARY_MILEAGE = 400_000;
 
 /** Any range or clock would fit a new car's reading, so a reading may at most double. */
 function fitsPrevious({ value }: Candidate, { previousMileage }: Context): boolean {
@@ -21,39 +18,48 @@ function fitsPrevious({ value }: Candidate, { previousMileage }: Context): boole
 
 /** Whether a number is worth offering at all. */
 export function isPlausible(number: Candidate, context: Context): boolean {
-  if (number.digits > SHORT && fitsPrevious(number, context)) return true;
-  if (number.isRecut) return false;
-  return number.hasLabel || number.hasUnit || (number.digits >= SHORT && !number.isLikeDial);
+  if (!isShort(number.value) && fitsPrevious(number, context)) return true;
+  if (!number.isPlain) return false;
+  if (number.hasLabel || number.hasUnit) return true;
+  if (number.isLikeDial) return !isShort(number.value) && !context.showsDial;
+  return number.value >= 100 || context.showsOneNumber;
 }
 
 /** Whether a number is safe to fill in. An empty field is better than a wrong one. */
 export function isConvincing(number: Candidate, context: Context): boolean {
-  const { value, digits, hasLabel, hasUnit } = number;
-  if (hasLabel && hasUnit) return true;
-  if (digits < ODOMETER_DIGITS) {
-    const hasLostDigits = digits < String(context.previousMileage ?? 0).length;
-    const isLikeTripMeter = number.hasDecimals && !hasLabel;
-    if (hasLostDigits || isLikeTripMeter) return false;
-  }
-  if (hasLabel || hasUnit) return true;
-  if (number.isLikeDial) return false;
+  const { value, hasLabel, hasUnit } = number;
+  const isShorterThanBefore = String(value).length < String(context.previousMileage ?? 0).length;
+  if (!isLong(value) && isShorterThanBefore) return hasLabel && hasUnit;
+  if (hasLabel) return true;
+  if (isLikeTripMeter(number)) return false;
+  if (number.isLikeDial && !hasUnit) return !context.showsDial && fitsPrevious(number, context);
+  if (!context.showsDial || fitsPrevious(number, context)) return true;
   // In a photo of a whole cluster the odometer is small, and often loses or gains a digit.
-  const isOrdinary = digits >= ODOMETER_DIGITS && value <= HIGHEST_ORDINARY_MILEAGE;
-  return isOrdinary || fitsPrevious(number, context) || !context.showsDial;
+  return hasUnit ? !isShort(value) : isOrdinaryMileage(value);
 }
 
-/** What makes one number likelier than another. The first reason that tells them apart decides. */
-const REASONS: ((number: Candidate, context: Context) => boolean | number)[] = [
-  ({ hasLabel }) => hasLabel,
-  (number, context) => number.digits >= ODOMETER_DIGITS && fitsPrevious(number, context),
-  ({ digits, hasUnit, isRecut }) => digits > SHORT && hasUnit && !isRecut,
-  fitsPrevious,
-  ({ isRecut }) => !isRecut,
-  ({ digits }) => Math.max(digits, SHORT),
-  ({ hasDecimals }) => !hasDecimals,
-  ({ hasUnit }) => hasUnit,
-];
+const isLikeTripMeter = ({ value, hasDecimals }: Candidate) => hasDecimals && !isLong(value);
 
-export const likeliestFirst = (context: Context) => (a: Candidate, b: Candidate) =>
+type Reason = (number: Candidate, context: Context) => boolean | number;
+
+/** What makes one number likelier than another. The first reason that tells them apart decides. */
+const REASONS = Object.values<Reason>({
+  isClearlyLabelled: (number) =>
+    number.hasLabel && !isLikeTripMeter(number) && (number.hasUnit || !isShort(number.value)),
+  isLongAndFits: (number, context) => isLong(number.value) && fitsPrevious(number, context),
+  isClearlyADistance: ({ value, hasUnit }) => hasUnit && !isShort(value),
+  fitsPrevious,
+  isPlain: ({ isPlain }) => isPlain,
+  // Among short numbers length says nothing: a new car's range is longer than its mileage.
+  length: ({ value }) => (isShort(value) ? 0 : String(value).length),
+  hasLabel: ({ hasLabel }) => hasLabel,
+  hasTraceOfUnit: ({ hasTraceOfUnit }) => hasTraceOfUnit,
+  // With nothing else to go on, the lower of two is mostly a trip meter that lost its point.
+  isHigher: ({ value, hasUnit }, { previousMileage }) =>
+    isLong(value) && !hasUnit && previousMileage === null ? value : 0,
+});
+
+/** Below zero when `a` is the likelier, and zero when nothing tells them apart. */
+export const compareLikelihood = (a: Candidate, b: Candidate, context: Context): number =>
   REASONS.map((reason) => Number(reason(b, context)) - Number(reason(a, context))).find(Boolean) ??
   0;

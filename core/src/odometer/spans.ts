@@ -1,60 +1,65 @@
-import { readsLikeDial } from "./dial";
+import { isSpeedMark, readsLikeDial } from "./dial";
+import { isLong, isOrdinaryMileage } from "./sizes";
+import { DECIMALS, endsWithLabel, startsWithTraceOfUnit } from "./words";
 
-/** Where the whole part of a number stands in a text. */
+/** The whole part of a number, with the text on either side of it. */
 export interface Span {
-  start: number;
-  end: number;
-  isRecut: boolean;
+  before: string;
+  printed: string;
+  after: string;
 }
+
+const AFTER_THOUSANDS_MARK = "(?: ?[,.'’] ?\\d{3}|[,.]\\d{4})(?!\\d)";
 
 /** Digits with a space or a thousands mark here and there, and then any decimals. */
-const CHAIN = /(\d+(?:(?: |[,.'’] ?(?=\d{3}))\d+)*)(?:[.,]\d\d?)?/g;
-const WORD = /\d+(?:[,.'’] ?\d+)*/g;
+const CHAIN = new RegExp(`(\\d+(?: +\\d+|${AFTER_THOUSANDS_MARK})*)${DECIMALS}?`, "g");
+const WORD = new RegExp(`(\\d+(?:${AFTER_THOUSANDS_MARK})*)`, "g");
+const IN_THOUSANDS = /^\d{1,3}(?:\D+\d{3})+$/;
 
-/** Nothing else on a dashboard has this many digits, and few odometers have more than one more. */
-export const ODOMETER_DIGITS = 5;
+export const valueOf = ({ printed }: Span): number => Number(printed.replace(/\D/g, ""));
 
-/**
- * Each number as it plainly reads, and the other ways to cut its digits: recognition drops the
- * point before tenths, adds spaces, and runs neighbours together.
- */
-export function spansOfNumbers(text: string): Span[] {
-  return [...text.matchAll(CHAIN)].flatMap(({ 1: chain = "", index }) =>
-    [...plainSpans(chain), ...recutSpans(chain)].map((span) => ({
-      ...span,
-      start: index + span.start,
-      end: index + span.end,
-    })),
+const slice = ({ before, printed, after }: Span, start: number, end = printed.length): Span => ({
+  before: before + printed.slice(0, start),
+  printed: printed.slice(start, end),
+  after: printed.slice(end) + after,
+});
+
+const find = (pattern: RegExp, span: Span): Span[] =>
+  [...span.printed.matchAll(pattern)].map(({ index, 1: found = "" }) =>
+    slice(span, index, index + found.length),
   );
+
+export const digitChains = (text: string): Span[] =>
+  find(CHAIN, { before: "", printed: text, after: "" });
+
+const isNamed = ({ before, after }: Span) => endsWithLabel(before) || startsWithTraceOfUnit(after);
+
+export function plainReadings(chain: Span): Span[] {
+  const words = find(WORD, chain);
+  return isOneNumber(chain, words) ? [chain] : words;
 }
 
-const countDigits = (text: string) => text.replace(/\D/g, "").replace(/^0+/, "").length;
-
-const wordsOf = (chain: string) =>
-  [...chain.matchAll(WORD)].map(({ 0: word, index }) => ({
-    start: index,
-    end: index + word.length,
-  }));
-
-/** "386 18" is one number; "3 48213", "312 8213" and "80 100" are two. */
-function plainSpans(chain: string): Span[] {
-  const words = wordsOf(chain);
-  const isOneNumber =
-    countDigits(chain) <= ODOMETER_DIGITS + 1 &&
-    words.every(({ start, end }) => countDigits(chain.slice(start, end)) < ODOMETER_DIGITS) &&
-    !readsLikeDial(chain);
-  const spans = isOneNumber ? [{ start: 0, end: chain.length }] : words;
-  return spans.map((span) => ({ ...span, isRecut: false }));
+/** "48 213", "482 13" and "82 13 mi" are one number; "3 48213", "35 36" and "140 72" are two. */
+function isOneNumber(chain: Span, words: Span[]): boolean {
+  const value = valueOf(chain);
+  const longWords = words.filter((word) => isLong(valueOf(word)));
+  if (IN_THOUSANDS.test(chain.printed)) return true;
+  if (isNamed(chain))
+    return !longWords.some(isNamed) && (!isLong(value) || isOrdinaryMileage(value));
+  if (readsLikeDial(chain.printed)) return true;
+  const holdsSpeedMark = words.some(({ printed }) => isSpeedMark(printed));
+  return isOrdinaryMileage(value) && longWords.length === 0 && !holdsSpeedMark;
 }
 
-/** Each word, and each head or tail so long that it will hardly fit a reading by chance. */
-function recutSpans(chain: string): Span[] {
-  if (readsLikeDial(chain)) return [{ start: 0, end: chain.length, isRecut: true }];
-  const ends = [...chain.matchAll(/\d/g)]
-    .flatMap(({ index }) => [
-      { start: 0, end: index + 1 },
-      { start: index, end: chain.length },
-    ])
-    .filter(({ start, end }) => countDigits(chain.slice(start, end)) >= ODOMETER_DIGITS);
-  return [...wordsOf(chain), ...ends].map((span) => ({ ...span, isRecut: true }));
+/** What the chain says if recognition misplaced a space, lost a point or added a digit. */
+export function otherReadings(chain: Span): Span[] {
+  const respaced = [chain, ...find(WORD, chain)];
+  const isPlainlyWhole = isNamed(chain) && isOrdinaryMileage(valueOf(chain));
+  if (isPlainlyWhole || readsLikeDial(chain.printed)) return respaced;
+  const parts = [...chain.printed.matchAll(/\d/g)].flatMap(({ index }) => [
+    slice(chain, 0, index + 1),
+    slice(chain, index),
+  ]);
+  // A shorter part would too often fit the previous reading by chance.
+  return [...respaced, ...parts.filter((part) => isLong(valueOf(part)))];
 }

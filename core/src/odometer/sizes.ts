@@ -1,0 +1,10 @@
+// What a number's size alone says about it.
+
+/** As small as a range, a speed or a temperature. */
+export const isShort = (value: number): boolean => value < 1000;
+
+/** Too long for a trip meter, or for a clock that lost its colon. */
+export const isLong = (value: number): boolean => value >= 10_000;
+
+/** Long, and still a distance that cars commonly reach. */
+export const isOrdinaryMileage = (value: number): boolean => isLong(value) && value <= 400_000;
