@@ -44,7 +44,6 @@ type Visit = Ordered & Pick<Inspection, "kind" | "completedAt" | "mileage" | "fu
 export function withInspection(vehicle: Vehicle, inspection: Visit): Vehicle {
   const { id, kind, fuel, mileage, completedAt, orderedAt, damages } = inspection;
   const isNewest = !vehicle.lastInspection || newestFirst(inspection, vehicle.lastInspection) < 0;
-  const isNewestReading = mileage !== null && orderedAt > (vehicle.lastMileageOrderedAt ?? "");
   return {
     ...vehicle,
     inspectionCount: vehicle.inspectionCount + 1,
@@ -52,10 +51,20 @@ export function withInspection(vehicle: Vehicle, inspection: Visit): Vehicle {
       lastInspectionAt: completedAt,
       lastInspection: { id, kind, fuel, damageCount: damages.length, orderedAt },
     }),
-    ...(isNewestReading && {
+    ...(hasNewestReading(inspection, vehicle) && {
       lastMileage: mileage,
       lastMileageAt: completedAt,
       lastMileageOrderedAt: orderedAt,
     }),
   };
+}
+
+/** Two phones with slow clocks can be placed at one moment. The higher reading is then the later. */
+function hasNewestReading({ mileage, orderedAt }: Visit, vehicle: Vehicle): boolean {
+  const { lastMileage, lastMileageOrderedAt } = vehicle;
+  if (mileage === null) return false;
+  if (lastMileage === null || lastMileageOrderedAt === null) return true;
+  return orderedAt === lastMileageOrderedAt
+    ? mileage > lastMileage
+    : orderedAt > lastMileageOrderedAt;
 }
