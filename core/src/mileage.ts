@@ -1,6 +1,7 @@
 import { millisecondsInDay } from "date-fns/constants";
 import { LIMITS } from "./limits";
 import { recordedDate, type Instant } from "./time";
+import { tidyTyping } from "./typing";
 
 /** A longer distance between two inspections is more often a typo than a trip. */
 export const LARGE_DIFFERENCE = 5000;
@@ -18,11 +19,12 @@ export type TypedMileage =
   | { value: null; problem: "notANumber" | "tooLarge" };
 
 // Plain digits or groups of three, then an odometer's tenths and unit, which are dropped.
-const TYPED_MILEAGE = /^(\d+|\d{1,3}(?:[,.'’ ]\d{3})+)(?:[.,]\d?)? ?(?:mi|miles|kms?)?$/i;
+const TYPED_MILEAGE =
+  /^(\d+|\d{1,3}(, |[,.'’ ])\d{3}(?:\2\d{3})*)(?:[.,]\d?)?(?: ?(?:mi|miles?|kms?)\.?)?$/i;
 
 /** Reads a mileage as people type it. An empty field is no reading, and no mistake. */
 export function parseTypedMileage(typed: string): TypedMileage {
-  const text = typed.normalize("NFKC").trim();
+  const text = tidyTyping(typed);
   if (text === "") return { value: null };
   const wholePart = TYPED_MILEAGE.exec(text)?.[1];
   if (wholePart === undefined) return { value: null, problem: "notANumber" };

@@ -1,3 +1,5 @@
+import { tidyTyping } from "./typing";
+
 const MVA_PATTERN = /^[A-Z0-9]{4,12}$/;
 
 export const isMva = (text: string): boolean => MVA_PATTERN.test(text);
@@ -15,10 +17,7 @@ export function mvaFromScan(scanned: string): string | null {
 
 /** A typed code as it is stored: capitals, with no spaces, dashes or invisible marks. */
 export const compactCode = (typed: string): string =>
-  typed
-    .normalize("NFKC")
-    .replace(/[\s\p{Pd}\p{Cf}]/gu, "")
-    .toUpperCase();
+  tidyTyping(typed).replace(/[ -]/g, "").toUpperCase();
 
 export const mvaFromTyping = (typed: string): string | null => mvaFromScan(compactCode(typed));
 

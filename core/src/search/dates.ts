@@ -17,7 +17,7 @@ const MONTH = `(${MONTHS.flatMap((name) => [name, name.slice(0, 3)]).join("|")}|
 const DAY = "(\\d{1,2})(?:st|nd|rd|th)?\\b";
 const YEAR = "(?:,? (20\\d\\d)\\b)?";
 
-const YEAR_FIRST = /\b(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})\b/;
+const YEAR_FIRST = /\b(20\d\d)[-/.](\d{1,2})[-/.](\d{1,2})\b/;
 const SLASHED = /\b(\d{1,2})\/(\d{1,2})(?:\/(\d{4}|\d{2}))?\b/;
 const DOTTED = /\b(\d{1,2})[-.](\d{1,2})[-.](20\d\d)\b/;
 const MONTH_THEN_DAY = new RegExp(`\\b${MONTH} ${DAY}${YEAR}`);

@@ -1,5 +1,6 @@
 import { compactCode } from "../mva";
 import { recordedDate, recordedTime, type Instant } from "../time";
+import { tidyTyping } from "../typing";
 import { findDate, type SearchedDay } from "./dates";
 import { findTime } from "./times";
 
@@ -17,8 +18,9 @@ export interface Search {
 
 /** Reads the History search box, for the server and for the offline list alike. */
 export function parseSearch(typed: string, { dayFirst = false } = {}): Search {
-  const text = typed.normalize("NFKC").toLowerCase().replace(/\s+/g, " ");
-  const time = findTime(text);
+  const text = tidyTyping(typed).toLowerCase();
+  // On its own, "2pm" may be part of an MVA.
+  const time = /^\w*$/.test(text) ? null : findTime(text);
   const withoutTime = time ? text.replace(time.words, "") : text;
   const date = findDate(withoutTime, dayFirst);
   const rest = date ? withoutTime.replace(date.words, "") : withoutTime;
@@ -26,7 +28,7 @@ export function parseSearch(typed: string, { dayFirst = false } = {}): Search {
   const impossibleTime = time?.times.length === 0 ? time.words : null;
   return {
     // A stamp or a heading may be pasted whole, with its punctuation.
-    mvaPart: compactCode(date || time ? rest.replace(/[,·]| at /g, "") : rest),
+    mvaPart: compactCode(date || time ? rest.replace(/[,·]|\b(?:at|on)\b/g, "") : rest),
     day: date?.day ?? null,
     times: time?.times ?? [],
     impossible: impossibleDate ?? impossibleTime,

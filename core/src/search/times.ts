@@ -1,7 +1,7 @@
 import { twoDigits } from "./dates";
 
-const TWELVE_HOUR = /\b(\d{1,2})(?:[:.](\d\d) ?| )([ap])\.?m\b\.?/;
-const BARE = /\b(\d{1,2}):(\d\d)\b/;
+const TWELVE_HOUR = /\b(\d{1,2})(?:[:.](\d\d)(?::\d\d)?)? ?([ap])\.?m\b\.?/;
+const BARE = /\b(\d{1,2}):(\d\d)(?::\d\d)?\b/;
 
 /** Finds a time in lower-case text. `times` holds each "HH:mm" it can mean; none if impossible. */
 export function findTime(text: string): { words: string; times: string[] } | null {
@@ -18,5 +18,5 @@ function possibleHours(typed: string, half: string | undefined): number[] {
   if (half === "a") return hour > 12 ? [] : [hour % 12];
   if (half === "p") return [(hour % 12) + 12];
   // Lists show "2:30 PM", so a bare "2:30" may mean either half of the day.
-  return typed.length === 1 && hour > 0 ? [hour, hour + 12] : [hour];
+  return hour <= 12 && !typed.startsWith("0") ? [hour, (hour + 12) % 24] : [hour];
 }
