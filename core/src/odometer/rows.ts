@@ -5,7 +5,7 @@ import type { Frame, RecognizedLine, RecognizedText } from "./types";
 export interface Row {
   text: string;
   frame: Frame | undefined;
-  /** For each character, the frame of its word. */
+  /** For each character, the frame of its word, or else of its line. */
   wordFrames: (Frame | undefined)[];
 }
 
@@ -30,7 +30,7 @@ const runsInto = (first: Row, next: Row) =>
   first.frame && next.frame && continues(first.frame, next.frame);
 
 function toRow({ text, frame, elements }: RecognizedLine): Row {
-  const wordFrames = Array.from({ length: text.length }, () => frame);
+  const wordFrames = text.split("").map((character) => (character.trim() ? frame : undefined));
   let end = 0;
   for (const word of elements) {
     const start = text.indexOf(word.text, end);
