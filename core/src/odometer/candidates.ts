@@ -3,7 +3,7 @@ import { readsLikeDial } from "./dial";
 import { enclose } from "./frames";
 import { withoutOtherFigures } from "./otherFigures";
 import type { Row } from "./rows";
-import { digitChains, otherReadings, plainReadings, valueOf, type Span } from "./spans";
+import { digitChains, digitsOf, otherReadings, plainReadings, valueOf, type Span } from "./spans";
 import type { Frame } from "./types";
 import { endsWithLabel, startsWithDecimals, startsWithTraceOfUnit, startsWithUnit } from "./words";
 
@@ -14,11 +14,13 @@ export interface Candidate {
   /** False for a reading that only the previous mileage can justify. */
   isPlain: boolean;
   isLikeDial: boolean;
+  isLikeTripMeter: boolean;
   hasLabel: boolean;
   hasUnit: boolean;
   hasTraceOfUnit: boolean;
-  hasDecimals: boolean;
 }
+
+const TRIP_METER_PLACES = 4;
 
 export function candidatesIn(row: Row): Candidate[] {
   // The zeros of "0D0" are letters.
@@ -37,9 +39,10 @@ function describe(span: Span, row: Row): Omit<Candidate, "isPlain"> {
     value: valueOf(span),
     frame: enclose(row.wordFrames.slice(before.length, before.length + printed.length)),
     isLikeDial: readsLikeDial(printed),
+    // An odometer that shows tenths has more places, if only zeros: "008213.4".
+    isLikeTripMeter: startsWithDecimals(after) && digitsOf(span).length <= TRIP_METER_PLACES,
     hasLabel: endsWithLabel(before),
     hasUnit: startsWithUnit(after),
     hasTraceOfUnit: startsWithTraceOfUnit(after),
-    hasDecimals: startsWithDecimals(after),
   };
 }

@@ -1,6 +1,6 @@
 import { LARGE_DIFFERENCE } from "../mileage";
 import type { Candidate } from "./candidates";
-import { isLong, isOrdinaryMileage, isShort } from "./sizes";
+import { isLong, isOrdinaryMileage, isShort, isTiny } from "./sizes";
 
 /** What is known beyond a number's own words. */
 export interface Context {
@@ -9,11 +9,13 @@ export interface Context {
   showsOneNumber: boolean;
 }
 
-/** Any range or clock would fit a new car's reading, so a reading may at most double. */
+/**
+ * The lower a previous reading, the more ranges and clocks lie just above it. So a tiny one counts
+ * for nothing, short numbers above it all fit alike, and a longer one may at most be its double.
+ */
 function fitsPrevious({ value }: Candidate, { previousMileage }: Context): boolean {
-  if (previousMileage === null) return false;
-  const driven = value - previousMileage;
-  return driven >= 0 && driven <= Math.min(LARGE_DIFFERENCE, previousMileage);
+  if (previousMileage === null || isTiny(previousMileage) || value < previousMileage) return false;
+  return isShort(value) || value - previousMileage <= Math.min(LARGE_DIFFERENCE, previousMileage);
 }
 
 /** Whether a number is worth offering at all. */
@@ -22,7 +24,7 @@ export function isPlausible(number: Candidate, context: Context): boolean {
   if (!number.isPlain) return false;
   if (number.hasLabel || number.hasUnit) return true;
   if (number.isLikeDial) return !isShort(number.value) && !context.showsDial;
-  return number.value >= 100 || context.showsOneNumber;
+  return !isTiny(number.value) || context.showsOneNumber;
 }
 
 /** Whether a number is safe to fill in. An empty field is better than a wrong one. */
@@ -31,21 +33,19 @@ export function isConvincing(number: Candidate, context: Context): boolean {
   const isShorterThanBefore = String(value).length < String(context.previousMileage ?? 0).length;
   if (!isLong(value) && isShorterThanBefore) return hasLabel && hasUnit;
   if (hasLabel) return true;
-  if (isLikeTripMeter(number)) return false;
+  if (number.isLikeTripMeter) return false;
   if (number.isLikeDial && !hasUnit) return !context.showsDial && fitsPrevious(number, context);
   if (!context.showsDial || fitsPrevious(number, context)) return true;
   // In a photo of a whole cluster the odometer is small, and often loses or gains a digit.
   return hasUnit ? !isShort(value) : isOrdinaryMileage(value);
 }
 
-const isLikeTripMeter = ({ value, hasDecimals }: Candidate) => hasDecimals && !isLong(value);
-
 type Reason = (number: Candidate, context: Context) => boolean | number;
 
 /** What makes one number likelier than another. The first reason that tells them apart decides. */
 const REASONS = Object.values<Reason>({
-  isClearlyLabelled: (number) =>
-    number.hasLabel && !isLikeTripMeter(number) && (number.hasUnit || !isShort(number.value)),
+  isClearlyLabelled: ({ value, hasLabel, hasUnit, isLikeTripMeter }) =>
+    hasLabel && !isLikeTripMeter && (hasUnit || !isShort(value)),
   isLongAndFits: (number, context) => isLong(number.value) && fitsPrevious(number, context),
   isClearlyADistance: ({ value, hasUnit }) => hasUnit && !isShort(value),
   fitsPrevious,
@@ -60,6 +60,7 @@ const REASONS = Object.values<Reason>({
 });
 
 /** Below zero when `a` is the likelier, and zero when nothing tells them apart. */
-export const compareLikelihood = (a: Candidate, b: Candidate, context: Context): number =>
-  REASONS.map((reason) => Number(reason(b, context)) - Number(reason(a, context))).find(Boolean) ??
-  0;
+export function compareLikelihood(a: Candidate, b: Candidate, context: Context): number {
+  const deciding = REASONS.find((reason) => reason(a, context) !== reason(b, context));
+  return deciding ? Number(deciding(b, context)) - Number(deciding(a, context)) : 0;
+}

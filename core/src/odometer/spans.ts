@@ -16,7 +16,9 @@ const CHAIN = new RegExp(`(\\d+(?: +\\d+|${AFTER_THOUSANDS_MARK})*)${DECIMALS}?`
 const WORD = new RegExp(`(\\d+(?:${AFTER_THOUSANDS_MARK})*)`, "g");
 const IN_THOUSANDS = /^\d{1,3}(?:\D+\d{3})+$/;
 
-export const valueOf = ({ printed }: Span): number => Number(printed.replace(/\D/g, ""));
+export const digitsOf = ({ printed }: Span): string => printed.replace(/\D/g, "");
+
+export const valueOf = (span: Span): number => Number(digitsOf(span));
 
 const slice = ({ before, printed, after }: Span, start: number, end = printed.length): Span => ({
   before: before + printed.slice(0, start),
@@ -44,8 +46,8 @@ function isOneNumber(chain: Span, words: Span[]): boolean {
   const value = valueOf(chain);
   const longWords = words.filter((word) => isLong(valueOf(word)));
   if (IN_THOUSANDS.test(chain.printed)) return true;
-  if (isNamed(chain))
-    return !longWords.some(isNamed) && (!isLong(value) || isOrdinaryMileage(value));
+  if (longWords.some(isNamed)) return false;
+  if (isNamed(chain)) return !isLong(value) || isOrdinaryMileage(value);
   if (readsLikeDial(chain.printed)) return true;
   const holdsSpeedMark = words.some(({ printed }) => isSpeedMark(printed));
   return isOrdinaryMileage(value) && longWords.length === 0 && !holdsSpeedMark;

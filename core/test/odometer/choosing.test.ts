@@ -36,6 +36,7 @@ describe("on a first inspection", () => {
 describe("a previous reading", () => {
   test.each([
     ["picks the run that fits over a longer one", ["191234", "48500"], 48213, 48500],
+    ["rules out a range below it", ["312 mi", "650 mi"], 600, 650],
     ["confirms a short mileage", [...DIALS, "4821"], 4700, 4821],
     ["finds the tenths that lost their point", ["485006"], 48213, 48500],
     ["finds the digits after a misread label", ["81048500"], 48213, 48500],
@@ -67,6 +68,7 @@ describe("a previous reading", () => {
     ["a trip meter that happens to fit", ["1204.6 mi"], 1000],
     ["a service reminder that happens to fit", ["Service at 50,000 mi"], 48213],
     ["one of two numbers that fit", ["48500", "49321"], 48213],
+    ["the range of a new car", ["312 mi", "650 mi"], 200],
     ["a number with a digit missing", ["4850 mi"], 48213],
   ])("never fills in %s", (_temptation, lines, previous) => {
     expect(pick(lines, previous).value).toBeNull();

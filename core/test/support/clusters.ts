@@ -8,8 +8,8 @@ export const CLUSTERS = [
   { name: "a nearly new car", mileage: 1204, lines: ["Trip B 1,198.3 mi", "1,204 mi", "418 mi"] },
   {
     name: "a pickup",
-    mileage: 21876,
-    lines: ["312 miles to E", "021876.4 mi", "NW 68°F", "PRND21"],
+    mileage: 1876,
+    lines: ["312 miles to E", "001876.4 mi", "NW 68°F", "PRND21"],
   },
   {
     name: "an electric car",
