@@ -33,7 +33,7 @@ describe("reading a number", () => {
 
 describe("what is not the odometer", () => {
   test.each([
-    ...["12345678", "80100", "80 100 120", "1160180", "1 2 3 4 5 6", "x1000", "2500 rpm"],
+    ...["12345678", "80100", "80 100 120", "1120140", "1 2 3 4 5 6", "x1000", "2500 rpm"],
     ...["12:45", "03/08/2026", "2026-03-08", "Mar 8, 2026", "104°F", "100%"],
     ...["Trip A 1204.6", "TRIP 1204", "Trip 2 1,204 mi", "Trip B 12345.6 mi"],
     ...["Range 312 mi", "312 miles to empty", "Service in 10,000 mi", "Next service at 50000 mi"],
