@@ -5,8 +5,10 @@ import { compactCode, isMva } from "../mva";
 export const idSchema = z.guid("Not a valid id").toLowerCase();
 
 export const instantSchema = z.iso
-  .datetime({ offset: true, error: "Give a date and time with its UTC offset" })
-  .refine((instant) => Date.parse(instant) >= 0, "Give a time after 1970");
+  .datetime({ offset: true, error: "Give a date and time with its UTC offset", abort: true })
+  .max(40, { error: "Give a time with fewer decimals", abort: true })
+  .refine((instant) => Date.parse(instant) >= 0, "Give a time after 1970")
+  .refine((instant) => instant < "3000", "Give a time before the year 3000");
 
 export const dateSchema = z.iso.date("Give a date as YYYY-MM-DD");
 

@@ -98,6 +98,8 @@ export const fileUploadSchema = z.object({
   sha256: sha256Schema.optional(),
 });
 
+export const fileQuerySchema = z.object({ size: z.literal("thumb").optional() });
+
 export const fileReceiptSchema = z.object({
   id: idSchema,
   sha256: sha256Schema,

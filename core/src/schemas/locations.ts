@@ -46,9 +46,15 @@ export const storeDetailsSchema = z.object({
 
 export const companyDetailsSchema = storeDetailsSchema.omit({ name: true });
 
-export const companyChangeSchema = companyDetailsSchema.partial().extend({
+/** `name` stands for the company's name when `companyName` is absent. */
+export const companyChangeSchema = storeDetailsSchema.partial().extend({
   // A multipart form sends its booleans as text.
   removeLogo: z.union([z.boolean(), z.stringbool()]).optional(),
+});
+
+export const newLocationRequestSchema = storeDetailsSchema.extend({
+  /** The requester's own earlier request, whose logo this one keeps unless it brings another. */
+  logoFromRequestId: idSchema.nullish(),
 });
 
 export const locationRequestSchema = z.object({
@@ -93,5 +99,7 @@ export type CompanyChange = z.infer<typeof companyChangeSchema>;
 export type Location = z.infer<typeof locationSchema>;
 export type LocationChange = z.infer<typeof locationChangeSchema>;
 export type LocationRequest = z.infer<typeof locationRequestSchema>;
+export type LocationRequestQuery = z.infer<typeof locationRequestQuerySchema>;
+export type NewLocationRequest = z.infer<typeof newLocationRequestSchema>;
 export type NewLocation = z.infer<typeof newLocationSchema>;
 export type StoreDetails = z.infer<typeof storeDetailsSchema>;

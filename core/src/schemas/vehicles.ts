@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { pageOf, pageQuerySchema } from "./envelopes";
-import { idSchema, instantSchema, mileageSchema } from "./fields";
+import { idSchema, instantSchema, mileageSchema, mvaSchema } from "./fields";
 import { fuelSchema, kindSchema } from "./inspections";
 
 export const vehicleSchema = z.object({
@@ -23,6 +23,12 @@ export const vehicleSchema = z.object({
     .nullable(),
   inspectionCount: z.int(),
 });
+
+/** Reads a vehicle's id as its location and its MVA. */
+export const vehicleIdSchema = z
+  .string()
+  .transform((id) => id.split("_"))
+  .pipe(z.tuple([idSchema, mvaSchema]));
 
 export const vehicleQuerySchema = z.object({
   /** Asks for the vehicle as it stood at this time on the phone's clock. */

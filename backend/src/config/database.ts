@@ -1,0 +1,47 @@
+import { migrate } from "drizzle-orm/node-postgres/migrator";
+import { Client, Pool } from "pg";
+import type { Logger } from "winston";
+import { createModels, type Models } from "../models";
+import { databaseOn } from "../models/database";
+import { MIGRATIONS_FOLDER } from "../paths";
+import { describeFailure } from "./logger";
+
+const CONNECT_TIMEOUT_MS = 5000;
+const QUERY_TIMEOUT_MS = 8000;
+
+export interface OpenDatabase {
+  models: Models;
+  close: () => Promise<void>;
+}
+
+/** Connects to PostgreSQL and brings its tables up to date. */
+export async function openDatabase(url: string, logger: Logger): Promise<OpenDatabase> {
+  const connection = { connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS };
+  const noteLoss = (error: Error) =>
+    logger.warn("Lost a database connection", describeFailure(error));
+
+  await migrateAlone(new Client(connection).on("error", noteLoss));
+
+  const pool = new Pool({
+    ...connection,
+    query_timeout: QUERY_TIMEOUT_MS,
+    statement_timeout: QUERY_TIMEOUT_MS,
+    // Frees the locks of a server that vanished in the middle of a transaction.
+    idle_in_transaction_session_timeout: 2 * QUERY_TIMEOUT_MS,
+  });
+  // An error that nobody hears ends the process. The pool only repeats those of idle connections.
+  pool.on("connect", (client) => client.on("error", noteLoss));
+  pool.on("error", () => undefined);
+  return { models: createModels(pool), close: () => pool.end() };
+}
+
+/** Servers that start together take turns. The lock ends with the connection. */
+async function migrateAlone(client: Client) {
+  await client.connect();
+  try {
+    await client.query("select pg_advisory_lock(hashtextextended('migrations', 0))");
+    await migrate(databaseOn(client), { migrationsFolder: MIGRATIONS_FOLDER });
+  } finally {
+    await client.end();
+  }
+}

@@ -1,0 +1,33 @@
+import { codeRequestSchema, profileChangeSchema, verificationSchema } from "@onceover/core";
+import type { RequestHandler } from "express";
+import { bearerToken } from "../middlewares/authenticate";
+import { closeSession } from "../services/sessions";
+import { sendCode, verifyCode } from "../services/signIn";
+import { changeProfile, deleteAccount, presentUser } from "../services/users";
+import { parse } from "./input";
+
+export const askForCode: RequestHandler = async (req, res) => {
+  await sendCode(req.context, parse(codeRequestSchema, req.body).email);
+  res.sendStatus(204);
+};
+
+export const signIn: RequestHandler = async (req, res) => {
+  const { email, code } = parse(verificationSchema, req.body);
+  res.json(await verifyCode(req.context, email, code));
+};
+
+export const signOut: RequestHandler = async (req, res) => {
+  await closeSession(req.context, bearerToken(req));
+  res.sendStatus(204);
+};
+
+export const show: RequestHandler = (req, res) => res.json(presentUser(req.call.caller));
+
+export const change: RequestHandler = async (req, res) => {
+  res.json(await changeProfile(req.call, parse(profileChangeSchema, req.body)));
+};
+
+export const remove: RequestHandler = async (req, res) => {
+  await deleteAccount(req.call);
+  res.sendStatus(204);
+};

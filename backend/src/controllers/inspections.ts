@@ -1,0 +1,23 @@
+import { inspectionQuerySchema, recordSchema } from "@onceover/core";
+import type { RequestHandler } from "express";
+import { deleteInspection } from "../services/deletion";
+import { findInspection, listInspections, presentInspection } from "../services/inspections";
+import { receiveRecord } from "../services/records";
+import { clockCorrectionOf, parse, pathId } from "./input";
+
+export const receive: RequestHandler = async (req, res) => {
+  res.json(await receiveRecord(req.call, parse(recordSchema, req.body), clockCorrectionOf(req)));
+};
+
+export const list: RequestHandler = async (req, res) => {
+  res.json(await listInspections(req.call, parse(inspectionQuerySchema, req.query)));
+};
+
+export const show: RequestHandler = async (req, res) => {
+  res.json(presentInspection(await findInspection(req.call, pathId(req))));
+};
+
+export const remove: RequestHandler = async (req, res) => {
+  await deleteInspection(req.call, pathId(req));
+  res.sendStatus(204);
+};

@@ -1,0 +1,20 @@
+import { locationChangeSchema, newLocationSchema, pageQuerySchema } from "@onceover/core";
+import type { RequestHandler } from "express";
+import { changeLocation, createLocation, listLocations } from "../services/locations";
+import { parse, pathId } from "./input";
+import { LOGO_FIELD, withUpload } from "./multipart";
+
+export const list: RequestHandler = async (req, res) => {
+  res.json(await listLocations(req.call, parse(pageQuerySchema, req.query)));
+};
+
+export const create: RequestHandler = async (req, res) => {
+  const location = await withUpload(req, res, LOGO_FIELD, (logo) =>
+    createLocation(req.call, parse(newLocationSchema, req.body), logo),
+  );
+  res.json(location);
+};
+
+export const change: RequestHandler = async (req, res) => {
+  res.json(await changeLocation(req.call, pathId(req), parse(locationChangeSchema, req.body)));
+};

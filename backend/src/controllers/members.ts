@@ -1,0 +1,13 @@
+import { pageQuerySchema } from "@onceover/core";
+import type { RequestHandler } from "express";
+import { listMembers, removeMember } from "../services/team";
+import { parse, pathId } from "./input";
+
+export const list: RequestHandler = async (req, res) => {
+  res.json(await listMembers(req.call, pathId(req), parse(pageQuerySchema, req.query)));
+};
+
+export const remove: RequestHandler = async (req, res) => {
+  await removeMember(req.call, pathId(req), pathId(req, "userId"));
+  res.sendStatus(204);
+};

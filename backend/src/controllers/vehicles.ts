@@ -1,0 +1,15 @@
+import { vehicleChangesQuerySchema, vehicleIdSchema, vehicleQuerySchema } from "@onceover/core";
+import type { RequestHandler } from "express";
+import { listVehicleChanges, readVehicle } from "../services/vehicles";
+import { clockCorrectionOf, parse, pathPart } from "./input";
+
+export const show: RequestHandler = async (req, res) => {
+  const [locationId, mva] = pathPart(req, "id", vehicleIdSchema);
+  const { asOf } = parse(vehicleQuerySchema, req.query);
+  const onServerClock = asOf ? new Date(Date.parse(asOf) + clockCorrectionOf(req)) : undefined;
+  res.json(await readVehicle(req.call, { locationId, mva }, onServerClock));
+};
+
+export const listChanges: RequestHandler = async (req, res) => {
+  res.json(await listVehicleChanges(req.call, parse(vehicleChangesQuerySchema, req.query)));
+};

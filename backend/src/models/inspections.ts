@@ -1,0 +1,58 @@
+import { and, eq, getTableColumns, sql } from "drizzle-orm";
+import type { Database } from "./database";
+import { inspectionSearch } from "./inspectionSearch";
+import {
+  inspectionContents as contents,
+  inspections,
+  type ContentRow,
+  type InspectionRow,
+} from "./tables";
+
+const { printedDate, printedMonthDay, printedTime, ...rowColumns } = getTableColumns(inspections);
+
+export const inspectionModel = (db: Database) => ({
+  search: inspectionSearch(db),
+
+  async add(row: InspectionRow, content: ContentRow) {
+    await db.insert(inspections).values(row);
+    await db.insert(contents).values(content);
+  },
+
+  /** A deleted inspection is found too, with no content. */
+  async find(id: string) {
+    const { locationId, orderedAt } = inspections;
+    const [row] = await db
+      .select({ locationId, orderedAt, content: contents })
+      .from(inspections)
+      .leftJoin(contents, eq(contents.id, inspections.id))
+      .where(eq(inspections.id, id));
+    return row;
+  },
+
+  /** All of one car's inspections, the deleted ones included, in no order. */
+  async historyOf(locationId: string, mva: string): Promise<InspectionRow[]> {
+    return db
+      .select(rowColumns)
+      .from(inspections)
+      .where(and(eq(inspections.locationId, locationId), eq(inspections.mva, mva)));
+  },
+
+  async move(id: string, orderedAt: Date) {
+    await db.update(inspections).set({ orderedAt }).where(eq(inspections.id, id));
+  },
+
+  /** Notes a file's hash unless it has one. Gives every hash, or nothing after a deletion. */
+  async addFile(id: string, fileId: string, sha256: string) {
+    const [row] = await db
+      .update(contents)
+      .set({ files: sql`${JSON.stringify({ [fileId]: sha256 })}::jsonb || ${contents.files}` })
+      .where(eq(contents.id, id))
+      .returning({ files: contents.files });
+    return row?.files;
+  },
+
+  async markDeleted(id: string, deletedAt: Date) {
+    await db.update(inspections).set({ deletedAt }).where(eq(inspections.id, id));
+    await db.delete(contents).where(eq(contents.id, id));
+  },
+});

@@ -1,0 +1,86 @@
+import type { InspectionRecord, Vehicle } from "@onceover/core";
+import { sql } from "drizzle-orm";
+import {
+  bigint,
+  index,
+  integer,
+  json,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { users } from "./accounts";
+import { moment } from "./columns";
+import { locations } from "./locations";
+
+/** What finds and orders an inspection. It outlives a deletion, as the marker. */
+export const inspections = pgTable(
+  "inspections",
+  {
+    id: uuid().primaryKey(),
+    locationId: uuid()
+      .notNull()
+      .references(() => locations.id),
+    mva: text().notNull(),
+    /** Text, because a timestamp would lose the phone's UTC offset. */
+    completedAt: text().notNull(),
+    mileage: integer(),
+    previousMileage: integer(),
+    previousMileageAt: text(),
+    clockCorrectionMs: bigint({ mode: "number" }).notNull(),
+    receivedAt: moment().notNull(),
+    orderedAt: moment().notNull(),
+    deletedAt: moment(),
+    printedDate: text().generatedAlwaysAs(sql`substr(completed_at, 1, 10)`),
+    printedMonthDay: text().generatedAlwaysAs(sql`substr(completed_at, 6, 5)`),
+    printedTime: text().generatedAlwaysAs(sql`substr(completed_at, 12, 5)`),
+  },
+  ({ id, locationId, mva, orderedAt, deletedAt, printedDate, printedMonthDay, printedTime }) => {
+    const undeleted = sql`deleted_at is null`;
+    // The trailing columns let a search pick its page from the index alone.
+    return [
+      index("inspections_by_age").on(locationId, orderedAt, id, mva, printedDate).where(undeleted),
+      index("inspections_by_car").on(locationId, mva, orderedAt, id, deletedAt),
+      index("inspections_by_date").on(locationId, printedDate, orderedAt, id).where(undeleted),
+      index("inspections_by_day").on(locationId, printedMonthDay, orderedAt, id).where(undeleted),
+      index("inspections_by_time").on(locationId, printedTime, orderedAt, id).where(undeleted),
+    ];
+  },
+);
+
+/** What an inspection says. With its photos and damages it is one document, never edited. */
+export const inspectionContents = pgTable("inspection_contents", {
+  id: uuid()
+    .primaryKey()
+    .references(() => inspections.id),
+  record: json().$type<InspectionRecord>().notNull(),
+  inspectorName: text().notNull(),
+  sentBy: uuid()
+    .notNull()
+    .references(() => users.id),
+  /** The SHA-256 of each file that is safely stored, by file id. */
+  files: jsonb().$type<Record<string, string>>().notNull(),
+});
+
+/** Each car's history summed up, for phones to keep. */
+export const vehicles = pgTable(
+  "vehicles",
+  {
+    locationId: uuid()
+      .notNull()
+      .references(() => locations.id),
+    mva: text().notNull(),
+    summary: json().$type<Vehicle>().notNull(),
+    changedAt: moment().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.locationId, table.mva] }),
+    index("vehicles_by_change").on(table.locationId, table.changedAt),
+  ],
+);
+
+export type InspectionRow = Required<typeof inspections.$inferInsert>;
+export type ContentRow = typeof inspectionContents.$inferSelect;
+export type VehicleRow = typeof vehicles.$inferSelect;

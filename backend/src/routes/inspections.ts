@@ -1,0 +1,18 @@
+import { Router } from "express";
+import * as files from "../controllers/files";
+import * as inspections from "../controllers/inspections";
+import * as vehicles from "../controllers/vehicles";
+import type { Guards } from "../middlewares/guards";
+
+export const inspectionRoutes = ({ signedIn }: Guards) =>
+  Router()
+    .get("/inspections", signedIn, inspections.list)
+    .post("/inspections", signedIn, inspections.receive)
+    .get("/inspections/:id", signedIn, inspections.show)
+    .delete("/inspections/:id", signedIn, inspections.remove)
+
+    .post("/inspections/:id/files", signedIn, files.receive)
+    .get("/inspections/:id/files/:fileId", signedIn, files.show)
+
+    .get("/vehicles", signedIn, vehicles.listChanges)
+    .get("/vehicles/:id", signedIn, vehicles.show);

@@ -1,0 +1,23 @@
+import { vehicleId } from "@onceover/core";
+import type { Call } from "../context";
+import { requireManager } from "./access";
+import { inspectionFolder, removeFiles } from "./files";
+import { refreshVehicle } from "./vehicles";
+
+/** Removes an inspection's record and files, and leaves a marker for phones that still hold it. */
+export async function deleteInspection(call: Call, id: string): Promise<void> {
+  const { models, clock, caller } = call;
+  const found = await models.inspections.find(id);
+  requireManager(caller, found?.locationId ?? null, "inspection");
+  if (!found?.content) return;
+
+  const { record } = found.content;
+  const { locationId, mva } = record;
+  await models.transaction(async (tx) => {
+    await tx.lock(vehicleId(locationId, mva));
+    await tx.inspections.markDeleted(id, clock());
+    await tx.discards.add({ folder: inspectionFolder(record), createdAt: clock() });
+    await refreshVehicle(tx, record, await tx.inspections.historyOf(locationId, mva), clock());
+  });
+  await removeFiles(call, record);
+}
