@@ -1,0 +1,2 @@
+export { createMemoryMedia } from "./media";
+export { createMemoryModels } from "./models";
