@@ -1,0 +1,16 @@
+import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
+import { defineTask } from "expo-task-manager";
+
+const TASK_NAME = "onceover-sync";
+const SHORTEST_INTERVAL_MINUTES = 15;
+
+/** Call from the entry file: a background launch mounts no screen. */
+export function runInBackground(work: () => Promise<void>): Promise<void> {
+  defineTask(TASK_NAME, () =>
+    work().then(
+      () => BackgroundTaskResult.Success,
+      () => BackgroundTaskResult.Failed,
+    ),
+  );
+  return registerTaskAsync(TASK_NAME, { minimumInterval: SHORTEST_INTERVAL_MINUTES });
+}

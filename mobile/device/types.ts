@@ -1,0 +1,115 @@
+import type { RecognizedText } from "@onceover/core";
+import type { CameraPictureOptions, CameraViewProps } from "expo-camera";
+import type { ComponentType, ReactNode, Ref } from "react";
+
+/** What only a phone has. Adapters translate these calls; every decision lives above them. */
+export interface Device {
+  apiUrl: string;
+  storage: KeyValueStorage;
+  files: Files;
+  keychain: Keychain;
+  crypto: { randomId: () => string; sha256: (bytes: Bytes) => Promise<string> };
+  camera: Camera;
+  picker: Picker;
+  images: Images;
+  recognizeText: (uri: string) => Promise<RecognizedText>;
+  /** The app's typeface as base64 TrueType, for the report. */
+  readFont: (weight: FontWeight) => Promise<string>;
+  /** Prints Letter pages with no margins, and gives the address of a temporary PDF. */
+  printToPdf: (html: string) => Promise<string>;
+  sharePdf: (path: string) => Promise<void>;
+  shareText: (message: string) => Promise<void>;
+  /** Reports each change of connection until the returned function is called. */
+  watchNetwork: (listener: (isConnected: boolean) => void) => () => void;
+  DateInput: ComponentType<DateInputProps>;
+}
+
+export type Bytes = Uint8Array<ArrayBuffer>;
+export type FontWeight = "regular" | "bold";
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface KeyValueStorage {
+  getAllKeys: () => Promise<readonly string[]>;
+  multiGet: (keys: readonly string[]) => Promise<readonly (readonly [string, string | null])[]>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+}
+
+export interface FolderEntry {
+  name: string;
+  /** For a folder, the size of all that it holds. */
+  bytes: number;
+  modifiedAt: number;
+}
+
+/** Paths are relative to the app's documents, whose address changes between iOS builds. */
+export interface Files {
+  uri: (path: string) => string;
+  exists: (path: string) => boolean;
+  list: (folder: string) => FolderEntry[];
+  read: (path: string) => Promise<Bytes>;
+  readBase64: (path: string) => Promise<string>;
+  /** The file appears whole or not at all. */
+  write: (path: string, bytes: Bytes) => Promise<void>;
+  /** Moves in a temporary file that the camera or another library made. */
+  adopt: (uri: string, path: string) => Promise<void>;
+  /** Removes a file or a whole folder, if it is there. */
+  remove: (path: string) => Promise<void>;
+  formPart: (path: string, type: string) => Blob;
+}
+
+export interface Keychain {
+  readToken: () => Promise<string | null>;
+  saveToken: (token: string) => Promise<void>;
+  forgetToken: () => Promise<void>;
+}
+
+export interface Shutter {
+  takePictureAsync: (options: CameraPictureOptions) => Promise<{ uri: string }>;
+}
+
+export type CameraPreviewProps = CameraViewProps & { shutterRef?: Ref<Shutter> };
+
+export interface Camera {
+  Preview: ComponentType<CameraPreviewProps>;
+  isAllowed: () => Promise<boolean>;
+  askPermission: () => Promise<boolean>;
+  openSettings: () => Promise<void>;
+}
+
+/** Each call gives a temporary file's address, or null when there is no picture. */
+export interface Picker {
+  takePhoto: () => Promise<string | null>;
+  /** The photo that the system camera took while Android had closed the app. */
+  recoverPhoto: () => Promise<string | null>;
+  chooseImage: () => Promise<string | null>;
+}
+
+export interface ResizeOptions {
+  /** Given the upright picture's size, names the one side to set, or null to keep the size. */
+  fit: (upright: Size) => Partial<Size> | null;
+  format: "jpeg" | "png";
+  /** From 0 to 1. */
+  quality: number;
+}
+
+export interface Images {
+  /** An upright copy in a temporary file, or null when the source is no image. */
+  resize: (uri: string, options: ResizeOptions) => Promise<(Size & { uri: string }) | null>;
+  stamp: (jpeg: Bytes, text: string, quality: number) => Promise<Bytes>;
+  clearCache: () => Promise<unknown>;
+}
+
+export interface DateInputProps {
+  label: string;
+  value: Date;
+  earliest?: Date;
+  scheme: "light" | "dark";
+  onChange: (date: Date) => void;
+  /** The date as the app writes it, for a platform whose picker is only a dialog. */
+  children: ReactNode;
+}
