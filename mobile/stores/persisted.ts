@@ -1,0 +1,60 @@
+import pLimit from "p-limit";
+import type { z } from "zod";
+import { createStore } from "zustand/vanilla";
+import type { Shelf } from "./shelf";
+
+// Both stores write first and change their state after, so a screen never shows what a
+// restart would lose, and a failed write reaches its caller.
+
+/** Records by id, each under a key of its own, so that saving one costs the same among many. */
+export function createRecordStore<Value>(shelf: Shelf, name: string, schema: z.ZodType<Value>) {
+  const { setState, ...readable } = createStore<Record<string, Value>>(() => ({}));
+  const inTurn = pLimit(1);
+  const prefix = `${name}:`;
+  const get = (id: string) => readable.getState()[id];
+  const save = async (id: string, value: Value) =>
+    setState({ [id]: await shelf.write(prefix + id, schema, value) });
+
+  return {
+    ...readable,
+    get,
+    all: () => Object.values(readable.getState()),
+    load: async () => setState(await shelf.read(prefix, schema), true),
+    put: (id: string, value: Value) => inTurn(save, id, value),
+
+    /** Does nothing when the record has been removed in the meantime. */
+    update: (id: string, change: (current: Value) => Partial<Value>) =>
+      inTurn(async () => {
+        const current = get(id);
+        if (current) await save(id, { ...current, ...change(current) });
+      }),
+
+    remove: (id: string) =>
+      inTurn(async () => {
+        await shelf.remove(prefix + id);
+        const { [id]: removed, ...rest } = readable.getState();
+        setState(rest, true);
+      }),
+  };
+}
+
+export function createValueStore<Value extends object>(
+  shelf: Shelf,
+  key: string,
+  schema: z.ZodType<Value>,
+  initial: Value,
+) {
+  const { setState, ...readable } = createStore<Value>(() => initial);
+  const inTurn = pLimit(1);
+
+  return {
+    ...readable,
+    load: async () => setState(Object.values(await shelf.read(key, schema))[0] ?? initial),
+    update: (change: Partial<Value>) =>
+      inTurn(async () => {
+        const next = { ...readable.getState(), ...change };
+        const isChanged = JSON.stringify(next) !== JSON.stringify(readable.getState());
+        if (isChanged) setState(await shelf.write(key, schema, next));
+      }),
+  };
+}

@@ -1,0 +1,60 @@
+import { z } from "zod";
+import type { KeyValueStorage } from "@/device/types";
+
+/** Raise it, with a migration and a test, whenever a stored shape changes. */
+export const FORMAT_VERSION = 1;
+
+const SET_ASIDE = "unreadable:";
+
+export type Shelf = ReturnType<typeof createShelf>;
+
+/** The phone's storage, with a version on every value. What cannot be read is never lost. */
+export function createShelf(storage: KeyValueStorage) {
+  const unreadable = new Map<string, string>();
+  const setAside = new Set<string>();
+
+  async function makeRoomAt(key: string) {
+    const text = unreadable.get(key);
+    if (text === undefined) return;
+    const newKey = `${SET_ASIDE}${Date.now()}:${key}`;
+    await storage.setItem(newKey, text);
+    setAside.add(newKey);
+    unreadable.delete(key);
+  }
+
+  return {
+    /** Every readable value whose key starts with `prefix`, by the rest of its key. */
+    async read<Value>(prefix: string, schema: z.ZodType<Value>): Promise<Record<string, Value>> {
+      const envelope = z.object({ version: z.literal(FORMAT_VERSION), value: schema });
+      const keys = await storage.getAllKeys();
+      for (const key of keys) if (key.startsWith(SET_ASIDE)) setAside.add(key);
+
+      const values: Record<string, Value> = {};
+      for (const [key, text] of await storage.multiGet(
+        keys.filter((key) => key.startsWith(prefix)),
+      )) {
+        try {
+          values[key.slice(prefix.length)] = envelope.parse(JSON.parse(text ?? "")).value;
+        } catch {
+          unreadable.set(key, text ?? "");
+        }
+      }
+      return values;
+    },
+
+    /** Checks on the way out too, so that a bug cannot store what would not open again. */
+    async write<Value>(key: string, schema: z.ZodType<Value>, unchecked: Value): Promise<Value> {
+      const value = schema.parse(unchecked);
+      await makeRoomAt(key);
+      await storage.setItem(key, JSON.stringify({ version: FORMAT_VERSION, value }));
+      return value;
+    },
+
+    async remove(key: string) {
+      await makeRoomAt(key);
+      await storage.removeItem(key);
+    },
+
+    unreadableKeys: (): string[] => [...unreadable.keys(), ...setAside],
+  };
+}

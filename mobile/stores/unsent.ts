@@ -1,0 +1,26 @@
+import { idSchema, instantSchema, recordSchema } from "@onceover/core";
+import { z } from "zod";
+
+const letterheadSchema = z.object({
+  companyName: z.string(),
+  companyAddress: z.string(),
+  companyPhone: z.string(),
+  locationName: z.string(),
+  locationAddress: z.string(),
+});
+
+/** A finished inspection, from Finish until the server has confirmed all of it. */
+export const unsentSchema = z.object({
+  record: recordSchema,
+  letterhead: letterheadSchema,
+  /** The phone's estimate, until the server gives its own. */
+  orderedAt: instantSchema,
+  isRecordConfirmed: z.boolean(),
+  /** Photo ids, and the inspection's own id for the PDF. */
+  confirmedFileIds: z.array(idSchema),
+  /** What the server turned down; a null file is the record itself. */
+  refusals: z.array(z.object({ fileId: idSchema.nullable(), reason: z.string() })),
+});
+
+export type Unsent = z.infer<typeof unsentSchema>;
+export type Letterhead = z.infer<typeof letterheadSchema>;
