@@ -1,0 +1,98 @@
+import {
+  formatAsRecorded,
+  recordedDate,
+  stepCounter,
+  STEPS,
+  stepsWithoutPhoto,
+  toInstant,
+  type InspectionKind,
+  type Instant,
+  type MileageComparison,
+  type PhotoStep,
+  type StepId,
+} from "@onceover/core";
+import { t } from ".";
+
+// Phrases that several screens and the report share.
+
+export const NO_VALUE = "—";
+
+export const joined = (...parts: (string | false | null | undefined)[]) =>
+  parts.filter(Boolean).join(" · ");
+
+export const today = () => recordedDate(toInstant(new Date()));
+
+const isThisYear = (instant: Instant) => instant.startsWith(today().slice(0, 4));
+
+export const dayText = (instant: Instant) =>
+  formatAsRecorded(instant, t(isThisYear(instant) ? "format.day" : "format.dayWithYear"));
+
+export const timeText = (instant: Instant) => formatAsRecorded(instant, t("format.time"));
+
+export const dayAndTimeText = (instant: Instant) => `${dayText(instant)}, ${timeText(instant)}`;
+
+/** The time alone for today, else with its day. */
+export const whenText = (instant: Instant) =>
+  recordedDate(instant) === today() ? timeText(instant) : dayAndTimeText(instant);
+
+export const inspectionTitle = ({ mva, kind }: { mva: string; kind: InspectionKind }) =>
+  joined(mva, t(`kind.${kind}`));
+
+export const stepName = (step: PhotoStep) => t(`step.names.${step}`);
+
+/** "3/8 Passenger side". */
+export const stepTitle = (step: StepId) =>
+  [stepCounter(step), stepName(step)].filter(Boolean).join(" ");
+
+/** A step's name, or "Extra photo 2". */
+export function photoName(
+  photos: readonly { id: string; step: PhotoStep }[],
+  photoId: string,
+): string {
+  const step = photos.find(({ id }) => id === photoId)?.step ?? "extra";
+  if (step !== "extra") return stepName(step);
+  const extras = photos.filter((photo) => photo.step === "extra");
+  return `${stepName(step)} ${extras.findIndex(({ id }) => id === photoId) + 1}`;
+}
+
+export const photographedText = (photos: Parameters<typeof stepsWithoutPhoto>[0]) =>
+  t("step.photographed", {
+    taken: STEPS.length - stepsWithoutPhoto(photos).length,
+    all: STEPS.length,
+  });
+
+/** Puts core's comparison into words. `caveat` says why there is no previous reading, or how sure it is. */
+export function mileageWording(
+  comparison: MileageComparison,
+  formatTime: (instant: Instant) => string,
+) {
+  const { previous, current, difference, concern } = comparison;
+  const known = "text" in previous ? previous : null;
+  return {
+    previous: {
+      value: known?.text ?? NO_VALUE,
+      note: known?.at ? formatTime(known.at) : undefined,
+    },
+    current: current ?? NO_VALUE,
+    difference: {
+      value: difference?.text ?? NO_VALUE,
+      note:
+        typeof difference?.days === "number"
+          ? t("mileage.inDays", { count: difference.days })
+          : undefined,
+      tone: difference ? (concern ? ("warning" as const) : ("primary" as const)) : undefined,
+    },
+    caveat: caveatOf(previous, formatTime),
+  };
+}
+
+function caveatOf(
+  previous: MileageComparison["previous"],
+  formatTime: (instant: Instant) => string,
+) {
+  if (previous.state === "confirmed") return undefined;
+  if (previous.state !== "asOfLastSync") return t(`mileage.${previous.state}`);
+  return previous.syncedAt
+    ? t("mileage.asOfLastSync", { time: formatTime(previous.syncedAt) })
+    : t("mileage.neverSynced");
+}

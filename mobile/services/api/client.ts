@@ -1,0 +1,66 @@
+import { clockCorrection, toInstant } from "@onceover/core";
+import axios, { isAxiosError, type AxiosRequestConfig } from "axios";
+import axiosRetry, { exponentialDelay, type IAxiosRetryConfig } from "axios-retry";
+import type { z } from "zod";
+import type { Stores } from "@/stores";
+import { ApiError, isWorthRepeating } from "./errors";
+
+const TIMEOUT_MS = 15_000;
+const FIRST_BACKOFF_MS = 200;
+
+/** For the uploads, which the server takes any number of times. Nothing else is repeated. */
+export const WITH_BACKOFF: IAxiosRetryConfig = {
+  retries: 3,
+  retryCondition: (error) => isWorthRepeating(error.response?.status),
+  retryDelay: (attempt, error) => exponentialDelay(attempt - 1, error, FIRST_BACKOFF_MS),
+  shouldResetTimeout: true,
+};
+
+export type Send = <Reply>(reply: z.ZodType<Reply>, request: AxiosRequestConfig) => Promise<Reply>;
+
+export const authorization = (token: string | null): Record<string, string> =>
+  token ? { Authorization: `Bearer ${token}` } : {};
+
+export function createClient(
+  apiUrl: string,
+  { live, session }: Stores,
+  onProblem: (code: string) => void,
+): Send {
+  // Expo's fetch cannot send a file by its address, so that adapter is left out.
+  const http = axios.create({ baseURL: apiUrl, timeout: TIMEOUT_MS, adapter: ["xhr", "http"] });
+  axiosRetry(http, { retries: 0 });
+  http.interceptors.request.use((request) => {
+    request.headers.set("X-Device-Time", toInstant(new Date()));
+    return request;
+  });
+
+  function followServerClock(serverTime: unknown) {
+    const { clockCorrectionMs } = session.getState();
+    const serverMs = Date.parse(String(serverTime));
+    if (clockCorrection(Date.now() + clockCorrectionMs, serverMs) === 0) return;
+    // The next answer brings the time again, should this write fail.
+    session.update({ clockCorrectionMs: clockCorrection(Date.now(), serverMs) }).catch(() => {});
+  }
+
+  return async (reply, request) => {
+    const { token } = live.getState();
+    const isSameSession = () => live.getState().token === token;
+    try {
+      const response = await http.request({ ...request, headers: authorization(token) });
+      // A Wi-Fi portal answers 200 too, but not in our shapes.
+      const body = reply.parse(response.data);
+      if (!isSameSession()) throw new ApiError();
+      live.setState({ isOnline: true });
+      // A file may come from the HTTP cache, with the time of an earlier day.
+      if (!request.responseType) followServerClock(response.headers["x-server-time"]);
+      return body;
+    } catch (cause) {
+      const error = new ApiError(isAxiosError(cause) ? cause.response : undefined);
+      if (isSameSession()) {
+        live.setState({ isOnline: error.status !== null });
+        if (error.problem) onProblem(error.problem.code);
+      }
+      throw error;
+    }
+  };
+}

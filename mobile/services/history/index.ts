@@ -1,0 +1,73 @@
+import { newestFirst, toInstant, type Inspection } from "@onceover/core";
+import { problemCode } from "../api";
+import type { Context } from "../context";
+import { folderOf, type Owner } from "../paths";
+import { cacheInspections } from "./cache";
+import { belongsIn, type ListQuery } from "./rows";
+
+export * from "./rows";
+
+/** Where a later page starts. */
+export interface PageStart {
+  cursor: string;
+  after: Inspection;
+}
+
+export const isGone = (error: unknown) =>
+  ["not_found", "inspection_deleted"].includes(problemCode(error) ?? "");
+
+export type History = ReturnType<typeof createHistory>;
+
+/** Reads inspections from the server, and keeps the phone's copies in step with what it reads. */
+export function createHistory({ device, stores, api }: Context) {
+  // A full disk costs the offline copy, not the list on screen.
+  const remember = (inspections: Inspection[]) =>
+    cacheInspections(stores, inspections).catch(() => {});
+
+  async function forget(deleted: Owner) {
+    await stores.cached.remove(deleted.id);
+    await stores.unsent.remove(deleted.id);
+    await device.files.remove(folderOf(deleted));
+  }
+
+  return {
+    remember,
+    forget,
+
+    async fetchPage(query: ListQuery, start: PageStart | null) {
+      const expected = stores.cached
+        .all()
+        .map(({ inspection }) => inspection)
+        .filter(belongsIn(query));
+      const { items, nextCursor } = await api.inspections({ ...query, cursor: start?.cursor });
+      const last = items.at(-1);
+      const next: PageStart | null =
+        nextCursor && last ? { cursor: nextCursor, after: last } : null;
+
+      const isDeleted = (saved: Inspection) =>
+        (!start || newestFirst(saved, start.after) > 0) &&
+        (!next || newestFirst(saved, next.after) < 0) &&
+        !items.some(({ id }) => id === saved.id);
+      await Promise.all(expected.filter(isDeleted).map(({ id }) => stores.cached.remove(id)));
+      await remember(items);
+      await stores.listSavedAt.put(query.locationId, toInstant(new Date())).catch(() => {});
+      return { items, next };
+    },
+
+    async fetchOne(id: string): Promise<Inspection> {
+      try {
+        const inspection = await api.inspection(id);
+        await remember([inspection]);
+        return inspection;
+      } catch (error) {
+        if (isGone(error)) await stores.cached.remove(id);
+        throw error;
+      }
+    },
+
+    async delete(inspection: Owner) {
+      await api.deleteInspection(inspection.id);
+      await forget(inspection);
+    },
+  };
+}

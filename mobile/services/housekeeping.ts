@@ -1,0 +1,53 @@
+import { isMemberOf } from "@/stores/session";
+import type { Context } from "./context";
+import type { Logos } from "./logos";
+import { CHOSEN_LOGO_FOLDER, folderOf, INSPECTIONS_FOLDER } from "./paths";
+
+export const UPLOADED_FILES_BUDGET_BYTES = 500 * 1024 * 1024;
+
+export type Housekeeping = ReturnType<typeof createHousekeeping>;
+
+/** Removes from the phone what the server also has, and never anything else. */
+export function createHousekeeping({ device, stores }: Context, logos: Logos) {
+  const { files } = device;
+
+  const isOnlyOnPhone = (id: string) =>
+    Boolean(stores.drafts.get(id) ?? stores.unsent.get(id)) ||
+    stores.unreadableKeys().some((key) => key.endsWith(id));
+
+  const uploadedFolders = () =>
+    files
+      .list(INSPECTIONS_FOLDER)
+      .flatMap(({ name: locationId }) =>
+        files
+          .list(`${INSPECTIONS_FOLDER}/${locationId}`)
+          .map((entry) => ({ ...entry, locationId, id: entry.name })),
+      )
+      .filter(({ id }) => !isOnlyOnPhone(id));
+
+  return {
+    /** After a sign-out or a removal from a team. */
+    async wipeOtherLocations() {
+      const isOther = (locationId = "") => !isMemberOf(stores.session.getState(), locationId);
+      for (const { inspection } of stores.cached.all()) {
+        if (isOther(inspection.locationId)) await stores.cached.remove(inspection.id);
+      }
+      for (const store of [stores.listSavedAt, stores.fleetSyncs, stores.fleetParts]) {
+        const otherKeys = Object.keys(store.getState()).filter((key) => isOther(key.split(":")[0]));
+        await Promise.all(otherKeys.map(store.remove));
+      }
+      const otherFolders = uploadedFolders().filter(({ locationId }) => isOther(locationId));
+      await Promise.all([...otherFolders.map(folderOf), CHOSEN_LOGO_FOLDER].map(files.remove));
+      await logos.removeUnused();
+      await device.images.clearCache();
+    },
+
+    async trimUploadedFiles() {
+      let keptBytes = 0;
+      for (const folder of uploadedFolders().sort((a, b) => b.modifiedAt - a.modifiedAt)) {
+        keptBytes += folder.bytes;
+        if (keptBytes > UPLOADED_FILES_BUDGET_BYTES) await files.remove(folderOf(folder));
+      }
+    },
+  };
+}

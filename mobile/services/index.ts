@@ -1,0 +1,94 @@
+import type { Device } from "@/device/types";
+import { createStores } from "@/stores";
+import { isMemberOf } from "@/stores/session";
+import { createAccount } from "./account";
+import { createApi, createClient } from "./api";
+import { createFleet } from "./fleet";
+import { createHistory } from "./history";
+import { createHousekeeping } from "./housekeeping";
+import { createLogos } from "./logos";
+import { oneAtATime } from "./oneAtATime";
+import { createImageSources } from "./photos/sources";
+import { createReports } from "./report";
+import { createUploads } from "./uploads";
+import { createWalkAround } from "./walkAround";
+
+export type Services = ReturnType<typeof createServices>;
+
+export function createServices(device: Device) {
+  const stores = createStores(device.storage);
+  const api = createApi(
+    createClient(device.apiUrl, stores, (code) => void followUp(code).catch(() => {})),
+  );
+  const context = { device, stores, api };
+
+  const logos = createLogos(context);
+  const housekeeping = createHousekeeping(context, logos);
+  const account = createAccount(context, { housekeeping, logos });
+  const fleet = createFleet(context);
+  const history = createHistory(context);
+  const reports = createReports(context);
+  const walkAround = createWalkAround(context, fleet);
+  const uploads = createUploads(context, { fleet, history, reports, housekeeping });
+  const imageSources = createImageSources(context);
+
+  async function followUp(problemCode: string): Promise<void> {
+    if (problemCode === "unauthenticated") await account.forget();
+    // This is how a phone first hears that its user was removed from a team.
+    if (problemCode === "not_found" || problemCode === "forbidden") await account.refresh();
+  }
+
+  let isOpen = false;
+
+  /** Reads what the phone has stored. Nothing may be written until this has succeeded. */
+  const open = oneAtATime(async () => {
+    if (isOpen) return;
+    const [token] = await Promise.all([device.keychain.readToken(), stores.load()]);
+    // The app may have ended between saving a record and removing its draft.
+    const finished = stores.drafts.all().filter(({ id }) => stores.unsent.get(id));
+    await Promise.all(finished.map(({ id }) => stores.drafts.remove(id)));
+    // The iOS keychain outlives the app, so a token alone is a leftover.
+    stores.live.setState({ token: stores.session.getState().user ? token : null });
+    isOpen = true;
+  });
+
+  async function refresh() {
+    await account.refresh().catch(() => {});
+    const session = stores.session.getState();
+    const drafts = stores.drafts.all().filter(({ locationId }) => isMemberOf(session, locationId));
+    await Promise.allSettled([
+      ...drafts.map(walkAround.confirmPrevious),
+      ...session.locations.map(({ id }) => fleet.refresh(id)),
+    ]);
+  }
+
+  /** Sends what waits and fetches what changed. Whatever fails is left for the next sync. */
+  async function sync() {
+    await open();
+    if (stores.live.getState().token) await Promise.all([uploads.flush(), refresh()]);
+  }
+
+  return {
+    ...context,
+    account,
+    fleet,
+    history,
+    imageSources,
+    logos,
+    reports,
+    uploads,
+    walkAround,
+    open,
+    refresh,
+    sync,
+  };
+}
+
+const servicesByDevice = new WeakMap<Device, Services>();
+
+/** One set for each device, so that the screens and the background task share one queue. */
+export function servicesFor(device: Device): Services {
+  const services = servicesByDevice.get(device) ?? createServices(device);
+  servicesByDevice.set(device, services);
+  return services;
+}

@@ -1,0 +1,45 @@
+import { t } from "@/locales";
+import type { Context } from "./context";
+import { PlainFailure } from "./failures";
+import { CHOSEN_LOGO_FOLDER, logoPathOnPhone, LOGOS_FOLDER } from "./paths";
+import { LOGO } from "./photos/sizes";
+
+export type Logos = ReturnType<typeof createLogos>;
+
+export function createLogos({ device, stores, api }: Context) {
+  const { files } = device;
+  const apiPaths = () =>
+    stores.session.getState().locations.flatMap(({ company }) => company.logoPath ?? []);
+
+  async function removeUnused() {
+    const used = apiPaths().map(logoPathOnPhone);
+    const stored = files.list(LOGOS_FOLDER).map(({ name }) => `${LOGOS_FOLDER}/${name}`);
+    await Promise.all(stored.filter((path) => !used.includes(path)).map(files.remove));
+  }
+
+  return {
+    removeUnused,
+
+    /** Keeps each company's logo on the phone, for reports made with no signal. */
+    async refresh() {
+      for (const apiPath of apiPaths()) {
+        const path = logoPathOnPhone(apiPath);
+        if (!files.exists(path)) await files.write(path, await api.downloadLogo(apiPath));
+      }
+      await removeUnused();
+    },
+
+    /** Lets the user pick a logo, and gives the path of an upright PNG of it. */
+    async choose(): Promise<string | null> {
+      const uri = await device.picker.chooseImage();
+      if (!uri) return null;
+      const logo = await device.images.resize(uri, LOGO);
+      if (!logo) throw new PlainFailure(t("failure.logoNotAnImage"));
+      // A new name each time, because image views cache by address.
+      const path = `${CHOSEN_LOGO_FOLDER}/${device.crypto.randomId()}.png`;
+      await files.remove(CHOSEN_LOGO_FOLDER);
+      await files.adopt(logo.uri, path);
+      return path;
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import { authorization, fileUrl } from "../api";
+import type { Context } from "../context";
+import { logoPathOnPhone, photoPaths, type Owner } from "../paths";
+
+export interface ImageAddress {
+  uri: string;
+  /** The server's files need the session's token. */
+  isRemote: boolean;
+}
+
+/** Where to show a picture from: the phone's own file when it has one, else the server. */
+export function createImageSources({ device: { files, apiUrl }, stores }: Context) {
+  function firstOf(paths: string[], apiPath: string): ImageAddress {
+    const path = paths.find(files.exists);
+    return path
+      ? { uri: files.uri(path), isRemote: false }
+      : { uri: apiUrl + apiPath, isRemote: true };
+  }
+
+  return {
+    photo(owner: Owner, photoId: string, size: "thumb" | "full"): ImageAddress {
+      const { raw, stamped, small } = photoPaths(owner, photoId);
+      const apiPath = fileUrl(owner.id, photoId);
+      return size === "thumb"
+        ? firstOf([small, raw], `${apiPath}?size=thumb`)
+        : firstOf([stamped, raw], apiPath);
+    },
+    logo: (apiPath: string) => firstOf([logoPathOnPhone(apiPath)], apiPath),
+    headers: () => authorization(stores.live.getState().token),
+  };
+}

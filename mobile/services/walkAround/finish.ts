@@ -1,0 +1,95 @@
+import {
+  recordSchema,
+  stepsWithoutPhoto,
+  toInstant,
+  type Location,
+  type User,
+} from "@onceover/core";
+import { t } from "@/locales";
+import type { Draft } from "@/stores/draft";
+import { serverNow } from "@/stores/session";
+import type { Letterhead } from "@/stores/unsent";
+import type { Context } from "../context";
+import { PlainFailure } from "../failures";
+import type { Fleet } from "../fleet";
+import { oneAtATime } from "../oneAtATime";
+import { frozenLogoPath, logoPathOnPhone } from "../paths";
+import type { Darkroom } from "../photos/darkroom";
+import { inWalkingOrder, needsMileageConfirmed, whatIsMissing } from "./progress";
+
+const letterheadOf = ({ name, address, company }: Location): Letterhead => ({
+  companyName: company.name,
+  companyAddress: company.address,
+  companyPhone: company.phone,
+  locationName: name,
+  locationAddress: address,
+});
+
+/** Freezes a draft into the record that is reported and uploaded. A second tap joins the first. */
+export function createFinish(
+  { device, stores }: Context,
+  { darkroom, fleet }: { darkroom: Darkroom; fleet: Fleet },
+) {
+  const { files } = device;
+
+  function recordOf(draft: Draft, inspector: User) {
+    const skipped = stepsWithoutPhoto(draft.photos).map(({ id: step }) => ({
+      id: device.crypto.randomId(),
+      step,
+      skipped: true,
+    }));
+    const taken = draft.photos.map((photo) => ({ ...photo, skipped: false }));
+    return recordSchema.parse({
+      ...draft,
+      createdBy: inspector.id,
+      inspectorName: inspector.displayName,
+      completedAt: toInstant(new Date()),
+      mileageSource: draft.mileage === null ? null : draft.mileageSource,
+      photos: inWalkingOrder([...taken, ...skipped]).map((photo, index) => ({ ...photo, index })),
+    });
+  }
+
+  /** Whatever the clock says, it comes after all that this phone knows of the car. */
+  function estimateOrder(draft: Draft): string {
+    const now = serverNow(stores.session.getState());
+    const newestKnown = fleet.recall(draft).vehicle.lastInspection?.orderedAt;
+    return new Date(
+      Math.max(now.getTime(), newestKnown ? Date.parse(newestKnown) + 1 : 0),
+    ).toISOString();
+  }
+
+  async function freezeLogo(draft: Draft, { company }: Location) {
+    const logo = company.logoPath && logoPathOnPhone(company.logoPath);
+    if (logo && files.exists(logo))
+      await files.write(frozenLogoPath(draft), await files.read(logo));
+  }
+
+  return oneAtATime(async (draftId: string) => {
+    const seenMileage = stores.drafts.get(draftId)?.mileage;
+    await darkroom.developAll(draftId);
+    const draft = stores.drafts.get(draftId);
+    if (!draft) return;
+
+    const { user, locations } = stores.session.getState();
+    const location = locations.find(({ id }) => id === draft.locationId);
+    if (!user || !location) throw new PlainFailure(t("failure.notAMember"));
+    const missing = whatIsMissing(draft);
+    if (missing) throw new PlainFailure(t(`missing.${missing}`));
+    // Customers are billed on this number, so none is frozen that the inspector has not seen.
+    if (draft.mileage !== seenMileage) throw new PlainFailure(t("missing.glance"));
+    if (needsMileageConfirmed(draft)) throw new PlainFailure(t("missing.confirmation"));
+
+    if (!stores.unsent.get(draftId)) {
+      await freezeLogo(draft, location);
+      await stores.unsent.put(draftId, {
+        record: recordOf(draft, user),
+        letterhead: letterheadOf(location),
+        orderedAt: estimateOrder(draft),
+        isRecordConfirmed: false,
+        confirmedFileIds: [],
+        refusals: [],
+      });
+    }
+    await stores.drafts.remove(draftId);
+  });
+}

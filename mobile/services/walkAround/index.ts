@@ -1,0 +1,90 @@
+import { startBlock, toInstant, type InspectionKind, type Location } from "@onceover/core";
+import { t } from "@/locales";
+import type { Draft } from "@/stores/draft";
+import { serverNow } from "@/stores/session";
+import type { Context } from "../context";
+import { PlainFailure } from "../failures";
+import type { Fleet, KnownCar } from "../fleet";
+import { folderOf } from "../paths";
+import { createDarkroom } from "../photos/darkroom";
+import { createEditDraft } from "./editDraft";
+import { createFinish } from "./finish";
+import { createShots } from "./shots";
+
+export type { DraftEdit } from "./editDraft";
+export * from "./edits";
+export * from "./progress";
+export type { Exposure, ShotPurpose } from "./shots";
+
+const UNTOUCHED = {
+  shots: [],
+  photos: [],
+  skippedSteps: [],
+  damages: [],
+  closeUpFor: null,
+  odometer: null,
+  mileage: null,
+  mileageSource: null,
+  confirmedDifference: null,
+  fuel: null,
+  warningLights: false,
+  lowTire: false,
+} satisfies Partial<Draft>;
+
+const previousOf = ({ vehicle, reading }: KnownCar) => ({
+  ...reading,
+  previousInspectionId: vehicle.lastInspection?.id ?? null,
+});
+
+export type WalkAround = ReturnType<typeof createWalkAround>;
+
+/** A draft's life, from Start to Finish or Discard. */
+export function createWalkAround(context: Context, fleet: Fleet) {
+  const { device, stores } = context;
+  const edit = createEditDraft(context);
+  const darkroom = createDarkroom(context, edit);
+
+  /** Takes the server's word on the previous reading, if it comes before Finish. */
+  async function confirmPrevious(draft: Draft) {
+    const own = fleet
+      .unknownToServer(draft)
+      .filter(({ record }) => draft.unsentAtStart.includes(record.id));
+    const answer = await fleet.askAsOf(draft, draft.startedAt, own);
+    await edit(draft.id, previousOf(answer));
+  }
+
+  return {
+    ...createShots(context, edit, darkroom),
+    edit,
+    confirmPrevious,
+    developAll: darkroom.developAll,
+    finish: createFinish(context, { darkroom, fleet }),
+
+    /** `known` is what the scan showed; Start itself never waits for the server. */
+    async start(location: Location, kind: InspectionKind, known: KnownCar): Promise<Draft> {
+      const block = startBlock(location, serverNow(stores.session.getState()));
+      if (block) throw new PlainFailure(t(`block.${block}`));
+      const car = { locationId: location.id, mva: known.vehicle.mva };
+      const draft: Draft = {
+        ...UNTOUCHED,
+        ...car,
+        ...previousOf(known),
+        id: device.crypto.randomId(),
+        kind,
+        startedAt: toInstant(new Date()),
+        unsentAtStart: fleet.unknownToServer(car).map(({ record }) => record.id),
+      };
+      await stores.drafts.put(draft.id, draft);
+      // With no answer the draft stays marked "as of last sync", and every sync asks again.
+      confirmPrevious(draft).catch(() => {});
+      return draft;
+    },
+
+    async discard(draft: Draft) {
+      await stores.drafts.remove(draft.id);
+      // Lets a shot that is being stamped finish writing, so that no file is left behind.
+      await darkroom.developAll(draft.id);
+      if (!stores.unsent.get(draft.id)) await device.files.remove(folderOf(draft));
+    },
+  };
+}
