@@ -1,0 +1,92 @@
+import { ActivityIndicator, StyleSheet } from "react-native";
+import { RADIUS, SHADOW, SIZE, type Tone } from "@/constants/theme";
+import { usePalette } from "@/contexts/ThemeContext";
+import { useOnePress } from "@/hooks/useOnePress";
+import { Gradient } from "./Gradient";
+import { Icon, type IconName } from "./Icon";
+import { layout } from "./layout";
+import { Text } from "./Text";
+import { Touchable, type TouchableProps } from "./Touchable";
+
+interface ButtonProps extends TouchableProps {
+  icon?: IconName;
+  variant?: "main" | "soft" | "plain";
+  tone?: Tone;
+  large?: boolean;
+  /** For work that something other than this button started. */
+  isBusy?: boolean;
+}
+
+export function Button({
+  icon,
+  variant = "main",
+  tone = "primary",
+  large,
+  isBusy,
+  onPress,
+  style,
+  ...props
+}: ButtonProps) {
+  const palette = usePalette();
+  const { press, isRunning } = useOnePress(onPress);
+  const isWorking = isBusy || isRunning;
+  const ink = variant === "main" ? "onBrand" : tone;
+  const grounds = {
+    main: styles.main,
+    soft: { backgroundColor: palette.tints[tone] },
+    plain: styles.plain,
+  };
+
+  return (
+    <Touchable
+      {...props}
+      onPress={press}
+      disabled={isWorking}
+      aria-busy={isWorking}
+      style={[layout.row, styles.button, grounds[variant], large && styles.large, style]}
+    >
+      {variant === "main" && (
+        <Gradient
+          style={[layout.overlay, { borderRadius: large ? RADIUS.card : RADIUS.control }]}
+        />
+      )}
+      {isWorking && <ActivityIndicator aria-hidden color={palette[ink]} />}
+      {!isWorking && icon && <Icon name={icon} ink={ink} size={large ? 28 : 20} />}
+      <Text variant={large ? "heading" : "strong"} ink={ink} centered>
+        {props.label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface TextLinkProps extends TouchableProps {
+  small?: boolean;
+  /** Keeps a full-size target without making its line of text any taller. */
+  isInline?: boolean;
+}
+
+export function TextLink({ small, isInline, ...props }: TextLinkProps) {
+  return (
+    <Touchable {...props} style={[layout.centered, styles.link, isInline && styles.inline]}>
+      <Text variant={small ? "label" : "strong"} ink="primary">
+        {props.label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: SIZE.control,
+    justifyContent: "center",
+    gap: 8,
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+    borderRadius: RADIUS.control,
+  },
+  main: { boxShadow: SHADOW.action },
+  plain: { minHeight: SIZE.target },
+  large: { minHeight: SIZE.shutter, borderRadius: RADIUS.card },
+  link: { minHeight: SIZE.target, minWidth: SIZE.target },
+  inline: { marginVertical: -10 },
+});

@@ -1,0 +1,87 @@
+import { useState, type ReactNode, type Ref } from "react";
+import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import { FONTS, RADIUS, SIZE } from "@/constants/theme";
+import { usePalette } from "@/contexts/ThemeContext";
+import { Icon, type IconName } from "./Icon";
+import { Inline, Stack } from "./layout";
+import { Text } from "./Text";
+
+export interface FieldProps extends TextInputProps {
+  label: string;
+  /** For a field whose purpose shows from its place; screen readers still get the label. */
+  hidesLabel?: boolean;
+  icon?: IconName;
+  trailing?: ReactNode;
+  error?: string;
+  ref?: Ref<TextInput>;
+}
+
+export function Field({
+  label,
+  hidesLabel,
+  icon,
+  trailing,
+  error,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}: FieldProps) {
+  const palette = usePalette();
+  const [hasFocus, setHasFocus] = useState(false);
+  const restingBorder = hasFocus ? palette.primary : palette.border;
+
+  return (
+    <Stack gap={6}>
+      {!hidesLabel && <Text variant="strong">{label}</Text>}
+      <Inline
+        style={[
+          styles.box,
+          { backgroundColor: palette.card, borderColor: error ? palette.error : restingBorder },
+        ]}
+      >
+        {icon && <Icon name={icon} ink="quiet" />}
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={palette.quiet}
+          maxFontSizeMultiplier={2}
+          style={[styles.input, { color: palette.text }, style]}
+          onFocus={(event) => {
+            setHasFocus(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setHasFocus(false);
+            onBlur?.(event);
+          }}
+          {...props}
+        />
+        {trailing}
+      </Inline>
+      {error && (
+        <Text role="alert" variant="label" ink="error">
+          {error}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    minHeight: SIZE.control,
+    paddingHorizontal: 14,
+    borderWidth: 1.5,
+    borderRadius: RADIUS.control,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    paddingVertical: 14,
+    fontFamily: FONTS.regular,
+    fontSize: 16,
+    // The box's border shows the focus.
+    outlineWidth: 0,
+    outlineStyle: "solid",
+  },
+});

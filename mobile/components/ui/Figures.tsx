@@ -1,0 +1,67 @@
+import { Fragment } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import type { Tone } from "@/constants/theme";
+import { usePalette } from "@/contexts/ThemeContext";
+import { joined } from "@/locales/wording";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+const NARROW_PHONE = 360;
+
+interface Figure {
+  label: string;
+  value: string | number;
+  note?: string;
+  tone?: Tone;
+  onPress?: () => void;
+}
+
+/** A row of labelled numbers with a rule between each two. */
+export function Figures({ figures }: { figures: Figure[] }) {
+  const { border } = usePalette();
+  return (
+    <View style={styles.row}>
+      {figures.map((figure, index) => (
+        <Fragment key={figure.label}>
+          {index > 0 && <View style={[styles.rule, { backgroundColor: border }]} />}
+          <FigureCell {...figure} />
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+function FigureCell({ label, value, note, tone, onPress }: Figure) {
+  const isNarrow = useWindowDimensions().width < NARROW_PHONE;
+  const spoken = joined(`${label} ${value}`, note);
+  const content = (
+    <>
+      <Text variant="caption" ink="quiet" centered>
+        {label}
+      </Text>
+      <Text variant={isNarrow ? "heading" : "title"} ink={tone} centered>
+        {value}
+      </Text>
+      {note && (
+        <Text variant="caption" ink="quiet" centered>
+          {note}
+        </Text>
+      )}
+    </>
+  );
+  return onPress ? (
+    <Touchable label={spoken} onPress={onPress} style={styles.cell}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible role="group" aria-label={spoken} style={styles.cell}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", rowGap: 8, marginHorizontal: -8 },
+  cell: { flexGrow: 1, minWidth: "24%", paddingHorizontal: 3 },
+  rule: { width: 1 },
+});

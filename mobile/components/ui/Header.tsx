@@ -1,0 +1,81 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { RADIUS, SIZE } from "@/constants/theme";
+import { Gradient } from "./Gradient";
+import { IconButton } from "./IconButton";
+import { Inline, layout } from "./layout";
+import { Text } from "./Text";
+
+interface HeaderGroundProps {
+  /** Square below, for a `Body` that carries the gradient on behind its first card. */
+  joinsBody?: boolean;
+  children?: ReactNode;
+}
+
+export function HeaderGround({ joinsBody, children }: HeaderGroundProps) {
+  const paddingTop = useSafeAreaInsets().top + 14;
+  return (
+    <Gradient style={[styles.ground, { paddingTop }, !joinsBody && styles.rounded]}>
+      {children}
+    </Gradient>
+  );
+}
+
+/** The gradient behind a body's first card. It reaches far up, to fill a pull to refresh. */
+export const HeaderApron = () => <Gradient style={[styles.apron, styles.rounded]} />;
+
+interface HeaderProps extends HeaderGroundProps {
+  title: string;
+  subtitle?: string;
+  action?: ReactNode;
+  isFirstScreen?: boolean;
+}
+
+export function Header({
+  title,
+  subtitle,
+  action,
+  isFirstScreen,
+  joinsBody,
+  children,
+}: HeaderProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <HeaderGround joinsBody={joinsBody}>
+      <Inline>
+        <View style={styles.side}>
+          {!isFirstScreen && (
+            <IconButton
+              icon="arrow-back"
+              label={t("action.back")}
+              onPress={() => navigation.goBack()}
+            />
+          )}
+        </View>
+        <View style={layout.fill}>
+          <Text role="heading" variant="heading" ink="onBrand" centered maxFontSizeMultiplier={1.4}>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant="caption" ink="onBrand" centered numberOfLines={1}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        <View style={styles.side}>{action}</View>
+      </Inline>
+      {children}
+    </HeaderGround>
+  );
+}
+
+const styles = StyleSheet.create({
+  ground: { gap: 12, padding: SIZE.gutter },
+  rounded: { borderBottomLeftRadius: RADIUS.header, borderBottomRightRadius: RADIUS.header },
+  apron: { position: "absolute", left: 0, right: 0, top: -600, height: 644 },
+  side: { width: SIZE.target, height: SIZE.target },
+});

@@ -1,0 +1,41 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { View } from "react-native";
+import type { Ink, Tone } from "@/constants/theme";
+import { usePalette } from "@/contexts/ThemeContext";
+import { layout } from "./layout";
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+export function Icon({
+  name,
+  ink = "text",
+  size = 20,
+}: {
+  name: IconName;
+  ink?: Ink;
+  size?: number;
+}) {
+  return <Ionicons aria-hidden name={name} size={size} color={usePalette()[ink]} />;
+}
+
+export function IconTile({
+  name,
+  tone = "primary",
+  size = 44,
+}: {
+  name: IconName;
+  tone?: Tone;
+  size?: number;
+}) {
+  const backgroundColor = usePalette().tints[tone];
+  return (
+    <View
+      style={[
+        layout.centered,
+        { width: size, height: size, borderRadius: size * 0.3, backgroundColor },
+      ]}
+    >
+      <Icon name={name} ink={tone} size={size / 2} />
+    </View>
+  );
+}

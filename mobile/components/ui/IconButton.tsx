@@ -1,0 +1,24 @@
+import { RADIUS, SIZE, STAGE, type Tone } from "@/constants/theme";
+import { usePalette } from "@/contexts/ThemeContext";
+import { Icon, type IconName } from "./Icon";
+import { layout } from "./layout";
+import { Touchable, type TouchableProps } from "./Touchable";
+
+interface IconButtonProps extends TouchableProps {
+  icon: IconName;
+  /** Without a tone it is the round, translucent button of headers and the camera. */
+  tone?: Tone;
+}
+
+export function IconButton({ icon, tone, style, ...props }: IconButtonProps) {
+  const { tints } = usePalette();
+  const ground = tone
+    ? { backgroundColor: tints[tone], borderRadius: RADIUS.tile }
+    : { backgroundColor: STAGE.control, borderRadius: RADIUS.pill };
+  const size = { width: SIZE.target, height: SIZE.target, opacity: props.disabled ? 0.4 : 1 };
+  return (
+    <Touchable {...props} style={[layout.centered, size, ground, style]}>
+      <Icon name={icon} ink={tone ?? "onBrand"} size={22} />
+    </Touchable>
+  );
+}

@@ -1,0 +1,94 @@
+import { BlurView } from "expo-blur";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ViewProps,
+} from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { RADIUS } from "@/constants/theme";
+import { usePalette } from "@/contexts/ThemeContext";
+import { layout } from "./layout";
+import { Text } from "./Text";
+
+/** The rounded panel at the foot of the screen. */
+export function Panel({ style, children }: ViewProps) {
+  const paddingBottom = useSafeAreaInsets().bottom + 16;
+  return (
+    <View style={[styles.panel, { backgroundColor: usePalette().card }, style]}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      >
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
+
+interface SheetProps {
+  title: string;
+  /** For content that shows its own title. */
+  hidesTitle?: boolean;
+  /** Leaves what is behind sharp, such as the label that was just scanned. */
+  isBackdropClear?: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Open for as long as it is rendered. */
+export function Sheet({ title, hidesTitle, isBackdropClear, onClose, children }: SheetProps) {
+  const { t } = useTranslation();
+  const minHeight = useSafeAreaInsets().top + 44;
+  return (
+    <Modal
+      transparent
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={layout.fill}>
+        {!isBackdropClear && (
+          <BlurView intensity={30} tint="dark" style={[layout.overlay, styles.shade]} />
+        )}
+        <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+          <Pressable
+            role="button"
+            aria-label={t("action.dismiss")}
+            style={[styles.outside, { minHeight }]}
+            onPress={onClose}
+          />
+          <Panel>
+            {!hidesTitle && (
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
+            )}
+            {children}
+          </Panel>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  shade: { backgroundColor: "rgba(15, 23, 42, 0.35)" },
+  outside: { flex: 1, outlineWidth: 0, outlineStyle: "solid" },
+  panel: {
+    flexShrink: 1,
+    overflow: "hidden",
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  content: { gap: 12, padding: 20 },
+});

@@ -1,0 +1,56 @@
+import { AccessibilityInfo, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast, { type ToastConfigParams } from "react-native-toast-message";
+import { RADIUS, SIZE } from "@/constants/theme";
+import { usePalette } from "@/contexts/ThemeContext";
+import { explain } from "@/services/failures";
+import { Icon } from "./Icon";
+import { Inline } from "./layout";
+import { Text } from "./Text";
+
+function show(type: "success" | "error", message: string, visibilityTime: number) {
+  Toast.show({ type, text1: message, visibilityTime });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export const showSuccess = (message: string) => show("success", message, 2500);
+export const showWarning = (message: string) => show("error", message, 5000);
+export const showFailure = (error: unknown) => showWarning(explain(error));
+
+/** Lets work run on, and shows its failure if it has one. */
+export const attempt = (work: unknown): void => void Promise.resolve(work).catch(showFailure);
+
+function ToastCard({ type, text1, isVisible }: ToastConfigParams<unknown>) {
+  const { card, border } = usePalette();
+  const tone = type === "error" ? "error" : "success";
+  return (
+    isVisible && (
+      <Inline
+        role="alert"
+        gap={10}
+        style={[styles.toast, { backgroundColor: card, borderColor: border }]}
+      >
+        <Icon name={tone === "error" ? "alert-circle" : "checkmark-circle"} ink={tone} size={24} />
+        <Text variant="strong">{text1}</Text>
+      </Inline>
+    )
+  );
+}
+
+const renderToast = (toast: ToastConfigParams<unknown>) => <ToastCard {...toast} />;
+
+export function Toasts() {
+  // Below the header, whose buttons stay in reach.
+  const topOffset = useSafeAreaInsets().top + 80;
+  return <Toast config={{ success: renderToast, error: renderToast }} topOffset={topOffset} />;
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    marginHorizontal: SIZE.gutter,
+    padding: 14,
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+    boxShadow: "0 8px 24px rgba(15, 23, 42, 0.25)",
+  },
+});
