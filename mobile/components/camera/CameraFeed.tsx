@@ -1,0 +1,91 @@
+import { useIsFocused } from "@react-navigation/native";
+import type { CameraViewProps } from "expo-camera";
+import { useLayoutEffect, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
+import { Button, EmptyState, layout } from "@/components/ui";
+import { STAGE } from "@/constants/theme";
+import { useServices } from "@/contexts/ServicesContext";
+import { SchemeContext } from "@/contexts/ThemeContext";
+import type { CameraControl } from "@/hooks/useCamera";
+
+interface PreviewProps extends Pick<
+  CameraViewProps,
+  "barcodeScannerSettings" | "onBarcodeScanned"
+> {
+  camera: CameraControl;
+  /** What the inspector is asked to point at. */
+  subject: string;
+}
+
+/** The live picture with `children` over it, or the reason why there is none. */
+export function CameraFeed({ children, ...props }: PreviewProps & { children: ReactNode }) {
+  const { t } = useTranslation();
+  const { device } = useServices();
+  const { isAllowed, state, mounts, restart } = props.camera;
+  // On Android a second preview disconnects the first, so only the screen in front has one.
+  const isFocused = useIsFocused();
+
+  if (isAllowed === false) {
+    return (
+      <Trouble title={t("camera.deniedTitle")} body={t("camera.deniedBody")}>
+        <Button
+          icon="settings-outline"
+          label={t("camera.openSettings")}
+          onPress={device.camera.openSettings}
+        />
+      </Trouble>
+    );
+  }
+  return (
+    <>
+      {isAllowed && isFocused && <Preview key={mounts} {...props} />}
+      {state === "failed" ? (
+        <Trouble title={t("camera.failedTitle")} body={t("camera.failedBody")}>
+          <Button icon="refresh" label={t("action.tryAgain")} onPress={restart} />
+        </Trouble>
+      ) : (
+        children
+      )}
+    </>
+  );
+}
+
+function Preview({
+  camera: { setState, shutterRef, isTorchOn },
+  subject,
+  ...scanning
+}: PreviewProps) {
+  const { device } = useServices();
+  useLayoutEffect(() => {
+    setState("starting");
+    return () => setState("off");
+  }, [setState]);
+
+  return (
+    <device.camera.Preview
+      {...scanning}
+      testID={subject}
+      shutterRef={shutterRef}
+      enableTorch={isTorchOn}
+      onCameraReady={() => setState((state) => (state === "starting" ? "ready" : state))}
+      onMountError={() => setState("failed")}
+      style={layout.overlay}
+    />
+  );
+}
+
+function Trouble(props: { title: string; body: string; children: ReactNode }) {
+  return (
+    <SchemeContext value="dark">
+      <ScrollView style={styles.trouble} contentContainerStyle={styles.content}>
+        <EmptyState icon="camera-outline" {...props} />
+      </ScrollView>
+    </SchemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  trouble: { position: "absolute", inset: 0, backgroundColor: STAGE.background },
+  content: { flexGrow: 1 },
+});

@@ -1,0 +1,62 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { TrialBadge } from "@/components/locations";
+import { Avatar, HeaderGround, Icon, Inline, layout, Text, Touchable } from "@/components/ui";
+import { useLocation, useUser } from "@/hooks/useSession";
+import { useStack } from "@/navigation/routes";
+import { LocationMenu } from "./LocationMenu";
+
+function partOfDay(hour: number) {
+  if (hour < 12) return "morning";
+  return hour < 18 ? "afternoon" : "evening";
+}
+
+export function HomeHeader() {
+  const { t } = useTranslation();
+  const stack = useStack();
+  const { displayName, role } = useUser();
+  const location = useLocation();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  const place = (
+    <>
+      <Text variant="caption" ink="onBrand" numberOfLines={1}>
+        {t(`home.greeting.${partOfDay(new Date().getHours())}`, {
+          name: displayName.replace(/ .*/, ""),
+        })}
+      </Text>
+      <Inline gap={6}>
+        <Text variant="title" ink="onBrand" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+          {location.name}
+        </Text>
+        {role === "manager" && <Icon name="chevron-down" ink="onBrand" />}
+      </Inline>
+    </>
+  );
+
+  return (
+    <HeaderGround joinsBody>
+      <Inline gap={12}>
+        {role === "manager" ? (
+          <Touchable
+            label={t("home.locationMenu", { name: location.name })}
+            onPress={() => setIsMenuOpen(true)}
+            style={layout.fill}
+          >
+            {place}
+          </Touchable>
+        ) : (
+          <View style={layout.fill}>{place}</View>
+        )}
+        <Touchable label={t("profile.title")} onPress={() => stack.navigate("Profile")}>
+          <Avatar name={displayName} isOnGradient />
+        </Touchable>
+      </Inline>
+      <Inline>
+        <TrialBadge location={location} isOnGradient />
+      </Inline>
+      {isMenuOpen && <LocationMenu onClose={() => setIsMenuOpen(false)} />}
+    </HeaderGround>
+  );
+}

@@ -1,0 +1,66 @@
+import {
+  pinsOn,
+  PlacedPin,
+  ZoomablePhoto,
+  type PhotoHandlers,
+  type Point,
+} from "@/components/photos";
+import { attempt, layout } from "@/components/ui";
+import { useServices } from "@/contexts/ServicesContext";
+import { useEditDraft } from "@/hooks/useDraft";
+import { photoName } from "@/locales/wording";
+import { withPin, withPinChanged } from "@/services/walkAround";
+import type { Draft, DraftPhoto } from "@/stores/draft";
+
+interface MarkablePhotoProps extends Pick<PhotoHandlers, "onSwipe"> {
+  draft: Draft;
+  photo: DraftPhoto;
+  selectedId: string | null;
+  onSelect: (pinId: string) => void;
+}
+
+/** A photo on which a tap drops a pin, and pins can be dragged. */
+export function MarkablePhoto({ draft, photo, selectedId, onSelect, onSwipe }: MarkablePhotoProps) {
+  const { device } = useServices();
+  const edit = useEditDraft(draft);
+
+  async function dropPin(point: Point) {
+    const id = device.crypto.randomId();
+    await edit(
+      withPin({
+        ...point,
+        id,
+        photoId: photo.id,
+        type: "scratch",
+        isNew: false,
+        note: null,
+        closeUpPhotoId: null,
+      }),
+    );
+    onSelect(id);
+  }
+
+  return (
+    <ZoomablePhoto
+      owner={draft}
+      photo={photo}
+      label={photoName(draft.photos, photo.id)}
+      onTap={(point) => attempt(dropPin(point))}
+      onSwipe={onSwipe}
+      style={layout.fill}
+    >
+      {(surface) =>
+        pinsOn(draft, photo.id).map((pin) => (
+          <PlacedPin
+            key={pin.id}
+            {...surface}
+            pin={pin}
+            isSelected={pin.id === selectedId}
+            onSelect={() => onSelect(pin.id)}
+            onMove={(point) => attempt(edit(withPinChanged(pin.id, point)))}
+          />
+        ))
+      }
+    </ZoomablePhoto>
+  );
+}

@@ -1,0 +1,3 @@
+export * from "./MarkablePhoto";
+export * from "./PinEditor";
+export * from "./TypePicker";

@@ -1,0 +1,3 @@
+export * from "./MileageConcern";
+export * from "./MileageFigures";
+export * from "./ReadingBadges";

@@ -1,0 +1,3 @@
+export * from "./ManagedLocation";
+export * from "./PendingRequest";
+export * from "./TrialSheet";

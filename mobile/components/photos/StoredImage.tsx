@@ -1,0 +1,42 @@
+import { Image, type ImageProps } from "expo-image";
+import { useMemo, useState } from "react";
+import { View, type StyleProp, type ViewStyle } from "react-native";
+import { Icon, layout } from "@/components/ui";
+import { useServices } from "@/contexts/ServicesContext";
+import { useIsOnline } from "@/hooks/useSession";
+import type { ImageAddress } from "@/services/photos/sources";
+
+interface StoredImageProps extends ImageAddress {
+  /** Empty for a picture that only repeats the text beside it. */
+  label: string;
+  fit?: ImageProps["contentFit"];
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A picture from the phone or the server, or an icon while neither can give it. */
+export function StoredImage({ uri, isRemote, label, fit = "contain", style }: StoredImageProps) {
+  const { imageSources } = useServices();
+  const source = useMemo(
+    () => (isRemote ? { uri, headers: imageSources.headers() } : { uri }),
+    [uri, isRemote, imageSources],
+  );
+  // A picture that failed is tried again when the signal returns.
+  const attempt = `${useIsOnline()} ${uri}`;
+  const [failedAttempt, setFailedAttempt] = useState<string>();
+
+  return (
+    <View style={[layout.centered, { overflow: "hidden" }, style]}>
+      {failedAttempt === attempt ? (
+        <Icon name="image-outline" ink="quiet" size={28} />
+      ) : (
+        <Image
+          source={source}
+          alt={label}
+          contentFit={fit}
+          style={layout.overlay}
+          onError={() => setFailedAttempt(attempt)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Card, Chip, Inline, layout, Text } from "@/components/ui";
+import { useEditDraft } from "@/hooks/useDraft";
+import type { Draft } from "@/stores/draft";
+import { FuelGauge } from "./FuelGauge";
+
+const FLAGS = [
+  { flag: "warningLights", icon: "warning-outline" },
+  { flag: "lowTire", icon: "disc-outline" },
+] as const;
+
+export function ConditionCard({ draft }: { draft: Draft }) {
+  const { t } = useTranslation();
+  const edit = useEditDraft(draft);
+  return (
+    <Card>
+      <Inline style={layout.spread}>
+        <Text variant="strong">{t("readings.fuel")}</Text>
+        <Text variant={draft.fuel ? "strong" : "caption"} ink={draft.fuel ? "primary" : "quiet"}>
+          {draft.fuel ?? t("readings.fuelHint")}
+        </Text>
+      </Inline>
+      <FuelGauge fuel={draft.fuel} onChange={(fuel) => edit({ fuel })} />
+      <Inline style={layout.wrap}>
+        {FLAGS.map(({ flag, icon }) => (
+          <Chip
+            key={flag}
+            kind="flag"
+            icon={icon}
+            label={t(`readings.${flag}`)}
+            isOn={draft[flag]}
+            onPress={() => edit((current) => ({ [flag]: !current[flag] }))}
+            style={styles.flag}
+          />
+        ))}
+      </Inline>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  flag: { flexGrow: 1, paddingHorizontal: 8 },
+});

@@ -1,0 +1,4 @@
+export * from "./ConditionCard";
+export * from "./FuelGauge";
+export * from "./MileageCard";
+export * from "./OdometerPhoto";

@@ -1,0 +1,67 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { IconButton, Row, Sheet, useConfirm } from "@/components/ui";
+import { KIND_LOOKS } from "@/constants/kinds";
+import { useServices } from "@/contexts/ServicesContext";
+import { inspectionTitle } from "@/locales/wording";
+import { useStack } from "@/navigation/routes";
+import type { Draft } from "@/stores/draft";
+
+export function useDiscard() {
+  const { t } = useTranslation();
+  const { walkAround } = useServices();
+  const stack = useStack();
+  const { ask, sheet } = useConfirm();
+
+  const discard = (draft: Draft) =>
+    ask({
+      title: t("draft.discardTitle", { mva: draft.mva }),
+      body: t("draft.discardBody"),
+      confirmLabel: t("draft.discardConfirm"),
+      onConfirm() {
+        stack.popTo("Home");
+        return walkAround.discard(draft);
+      },
+    });
+
+  return { discard, sheet };
+}
+
+export function DraftMenu({ draft }: { draft: Draft }) {
+  const { t } = useTranslation();
+  const { walkAround } = useServices();
+  const { discard, sheet } = useDiscard();
+  const [isOpen, setIsOpen] = useState(false);
+  const otherKind = draft.kind === "checkin" ? "checkout" : "checkin";
+
+  function changeKind() {
+    setIsOpen(false);
+    return walkAround.edit(draft.id, { kind: otherKind });
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t("review.more")}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={inspectionTitle(draft)} onClose={() => setIsOpen(false)}>
+          <Row
+            {...KIND_LOOKS[otherKind]}
+            title={t(`review.changeTo.${otherKind}`)}
+            onPress={changeKind}
+          />
+          <Row
+            icon="trash-outline"
+            tone="error"
+            title={t("draft.discard")}
+            onPress={() => discard(draft)}
+          />
+          {sheet}
+        </Sheet>
+      )}
+    </>
+  );
+}

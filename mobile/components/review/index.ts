@@ -1,0 +1,2 @@
+export * from "./DraftMenu";
+export * from "./PhotoGrid";

@@ -1,0 +1,63 @@
+import type { BarcodeScanningResult, BarcodeSettings } from "expo-camera";
+import { notificationAsync } from "expo-haptics";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { CameraFeed, Prompt } from "@/components/camera";
+import { showWarning } from "@/components/ui";
+import { RADIUS, STAGE } from "@/constants/theme";
+import type { CameraControl } from "@/hooks/useCamera";
+import { createScanJudge } from "@/services/scanning";
+
+const MVA_BARCODES: BarcodeSettings = { barcodeTypes: ["code39", "code128"] };
+
+interface BarcodeFinderProps {
+  camera: CameraControl;
+  state: "looking" | "paused" | "found";
+  onFound: (mva: string) => void;
+}
+
+export function BarcodeFinder({ camera, state, onFound }: BarcodeFinderProps) {
+  const { t } = useTranslation();
+  const [judge] = useState(createScanJudge);
+
+  function onRead(barcode: BarcodeScanningResult) {
+    const verdict = judge(barcode);
+    if (verdict === "keepLooking") return;
+    if (verdict === "notAVehicle") return showWarning(t("scanner.notAVehicle"));
+    void notificationAsync();
+    onFound(verdict.mva);
+  }
+
+  return (
+    <View style={styles.finder}>
+      <CameraFeed
+        camera={camera}
+        subject="barcode"
+        barcodeScannerSettings={MVA_BARCODES}
+        onBarcodeScanned={state === "looking" ? onRead : undefined}
+      >
+        <View style={styles.aim}>
+          <View style={[styles.frame, state === "found" && styles.found]} />
+          {state === "looking" && <Prompt text={t("scanner.prompt")} />}
+        </View>
+      </CameraFeed>
+    </View>
+  );
+}
+
+const FRAME_HEIGHT = 146;
+
+const styles = StyleSheet.create({
+  finder: { flex: 1, overflow: "hidden" },
+  // High up, so that the label stays in view above the sheet that follows a read.
+  aim: { position: "absolute", top: "20%", left: "9%", right: "9%", marginTop: -FRAME_HEIGHT / 2 },
+  frame: {
+    height: FRAME_HEIGHT,
+    borderWidth: 4,
+    borderColor: "white",
+    borderRadius: RADIUS.card,
+    boxShadow: "0 0 0 1000px rgba(5, 7, 13, 0.55)",
+  },
+  found: { borderColor: STAGE.found },
+});

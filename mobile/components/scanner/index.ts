@@ -1,0 +1,4 @@
+export * from "./BarcodeFinder";
+export * from "./ScannedCar";
+export * from "./StartButtons";
+export * from "./TypeMva";

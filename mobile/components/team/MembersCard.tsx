@@ -1,0 +1,75 @@
+import { LIMITS, type Member } from "@onceover/core";
+import { useTranslation } from "react-i18next";
+import {
+  Avatar,
+  Badge,
+  Card,
+  IconButton,
+  Row,
+  SectionTitle,
+  Segments,
+  Text,
+  useConfirm,
+} from "@/components/ui";
+import { usePalette } from "@/contexts/ThemeContext";
+import { useUser } from "@/hooks/useSession";
+
+interface MembersCardProps {
+  members: Member[];
+  onRemove: (member: Member) => Promise<unknown>;
+}
+
+const nameOf = ({ displayName, email }: Member) => displayName || email;
+const managersFirst = (a: Member, b: Member) =>
+  Number(b.role === "manager") - Number(a.role === "manager");
+
+export function MembersCard({ members, onRemove }: MembersCardProps) {
+  const { t } = useTranslation();
+  const { primary, border } = usePalette();
+  const user = useUser();
+  const { ask, sheet } = useConfirm();
+
+  const askToRemove = (member: Member) =>
+    ask({
+      title: t("team.removeTitle", { name: nameOf(member) }),
+      body: t("team.removeBody"),
+      confirmLabel: t("team.removeConfirm"),
+      onConfirm: () => onRemove(member),
+    });
+
+  return (
+    <Card>
+      <SectionTitle title={t("team.members")}>
+        <Text variant="caption" ink="quiet">
+          {t("team.seats", { taken: members.length, seats: LIMITS.seats })}
+        </Text>
+      </SectionTitle>
+      <Segments
+        colors={Array.from({ length: LIMITS.seats }, (_, seat) =>
+          seat < members.length ? primary : border,
+        )}
+      />
+      {[...members].sort(managersFirst).map((member) => (
+        <Row
+          key={member.id}
+          leading={<Avatar name={nameOf(member)} />}
+          title={nameOf(member)}
+          detail={t(`role.${member.role}`)}
+          trailing={
+            member.id === user.id ? (
+              <Badge text={t("team.you")} />
+            ) : (
+              <IconButton
+                icon="person-remove-outline"
+                tone="quiet"
+                label={t("team.remove", { name: nameOf(member) })}
+                onPress={() => askToRemove(member)}
+              />
+            )
+          }
+        />
+      ))}
+      {sheet}
+    </Card>
+  );
+}

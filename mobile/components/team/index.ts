@@ -1,0 +1,2 @@
+export * from "./InviteCard";
+export * from "./MembersCard";

@@ -1,0 +1,65 @@
+import pTimeout from "p-timeout";
+import { useEffect, useRef, useState } from "react";
+import { useServices } from "@/contexts/ServicesContext";
+import type { Shutter } from "@/device/types";
+import { t } from "@/locales";
+import { isDiskFull, PlainFailure } from "@/services/failures";
+import type { Exposure } from "@/services/walkAround";
+import { useOnForeground } from "./useOnForeground";
+
+const CAMERA_TIMEOUT_MS = 8000;
+// High enough that the stamped copy loses nothing visible, and quicker to save than full quality.
+const PICTURE_OPTIONS = { quality: 0.92, imageType: "jpg" } as const;
+
+export type CameraControl = ReturnType<typeof useCamera>;
+
+/** The permission, state, torch and shutter of one screen's camera. */
+export function useCamera() {
+  const { camera } = useServices().device;
+  const shutterRef = useRef<Shutter>(null);
+  const [isAllowed, setIsAllowed] = useState<boolean | null>(null);
+  const [state, setState] = useState<"off" | "starting" | "ready" | "failed">("off");
+  const [mounts, setMounts] = useState(0);
+  const [isTorchOn, setIsTorchOn] = useState(false);
+
+  useEffect(() => {
+    camera.askPermission().then(setIsAllowed, () => setIsAllowed(false));
+  }, [camera]);
+  // The user may be coming back from Settings.
+  useOnForeground(() => void (isAllowed === false && camera.isAllowed().then(setIsAllowed)));
+
+  useEffect(() => {
+    if (state !== "starting") return;
+    const timer = setTimeout(() => setState("failed"), CAMERA_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [state]);
+
+  const restart = () => setMounts((count) => count + 1);
+
+  async function takePicture(): Promise<Exposure> {
+    const takenAt = new Date();
+    try {
+      if (!shutterRef.current) throw new Error("The camera is closed");
+      const taking = shutterRef.current.takePictureAsync({ ...PICTURE_OPTIONS });
+      const { uri } = await pTimeout(taking, { milliseconds: CAMERA_TIMEOUT_MS });
+      return { uri, takenAt };
+    } catch (cause) {
+      // A capture that never ends blocks all later ones until the preview is mounted anew.
+      restart();
+      throw isDiskFull(cause) ? cause : new PlainFailure(t("camera.shotFailed"), { cause });
+    }
+  }
+
+  const toggleTorch = () => setIsTorchOn(!isTorchOn);
+  return {
+    isAllowed,
+    state,
+    setState,
+    mounts,
+    restart,
+    isTorchOn,
+    toggleTorch,
+    shutterRef,
+    takePicture,
+  };
+}

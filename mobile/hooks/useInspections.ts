@@ -1,0 +1,67 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useMemo } from "react";
+import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
+import { useServices } from "@/contexts/ServicesContext";
+import {
+  isGone,
+  mergeRows,
+  unsentRow,
+  type ListQuery,
+  type PageStart,
+  type Row,
+} from "@/services/history";
+import { useLocation } from "./useSession";
+
+/** The current location's inspections: the server's pages, merged with what the phone holds. */
+export function useInspections(filter: Omit<ListQuery, "locationId"> = {}) {
+  const { history, stores } = useServices();
+  const query = { ...filter, locationId: useLocation().id };
+  const request = useInfiniteQuery({
+    queryKey: ["inspections", query],
+    queryFn: ({ pageParam }) => history.fetchPage(query, pageParam),
+    initialPageParam: null as PageStart | null,
+    getNextPageParam: ({ next }) => next,
+    // Coming back to a screen fetches its list again.
+    enabled: useIsFocused(),
+  });
+
+  // Each confirmed file changes the unsent store, but only a new or ended record changes a list.
+  useStore(stores.unsent, useShallow(Object.keys));
+  const cached = Object.values(useStore(stores.cached)).map(({ inspection }) => inspection);
+  const savedAt = useStore(stores.listSavedAt, (times) => times[query.locationId]);
+
+  const rows = mergeRows(query, {
+    fetched: request.data?.pages.flatMap(({ items }) => items) ?? [],
+    hasMore: request.hasNextPage && !request.isError,
+    onPhone: [...cached, ...stores.unsent.all().map(unsentRow)],
+  });
+  return { rows, request, savedAt };
+}
+
+export type InspectionList = ReturnType<typeof useInspections>;
+
+export function useInspectionOnPhone(id: string): Row | undefined {
+  const { stores } = useServices();
+  const unsent = useStore(stores.unsent, (all) => all[id]);
+  const cached = useStore(stores.cached, (all) => all[id]?.inspection);
+  return useMemo(() => (unsent ? unsentRow(unsent) : cached), [unsent, cached]);
+}
+
+/** One inspection: the phone's copy at once, then the server's. */
+export function useInspection(id: string) {
+  const { history, stores } = useServices();
+  const onPhone = useInspectionOnPhone(id);
+  const isUnsent = stores.unsent.get(id) !== undefined;
+  const request = useQuery({
+    queryKey: ["inspection", id],
+    queryFn: () => history.fetchOne(id),
+    enabled: !isUnsent,
+  });
+  return {
+    inspection: isGone(request.error) ? undefined : (onPhone ?? request.data),
+    isUnsent,
+    request,
+  };
+}

@@ -1,0 +1,64 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useState } from "react";
+import { useForm, type DefaultValues, type FieldPath, type FieldValues } from "react-hook-form";
+import type { z } from "zod";
+import { ApiError } from "@/services/api";
+import { explain } from "@/services/failures";
+import { useOnePress } from "./useOnePress";
+
+export interface Submission {
+  submit: () => void;
+  isSubmitting: boolean;
+  /** `isPassing` when the same input may well work in a moment. */
+  failure: { message: string; isPassing: boolean } | null;
+}
+
+interface ServerForm<Values extends FieldValues> {
+  /** The schema that the server checks too. */
+  schema: z.ZodType<Values, Values>;
+  initial: DefaultValues<Values>;
+  send: (values: Values) => Promise<unknown>;
+  /** Words for a refusal that is about the form's first field. */
+  blame?: (error: ApiError) => string | undefined;
+}
+
+/** A form that shows each error beside its field, and keeps what was typed. */
+export function useServerForm<Values extends FieldValues>({
+  schema,
+  initial,
+  send,
+  blame,
+}: ServerForm<Values>) {
+  const form = useForm<Values>({ resolver: zodResolver(schema), defaultValues: initial });
+  const [failure, setFailure] = useState<Submission["failure"]>(null);
+  const fields = Object.keys(initial) as FieldPath<Values>[];
+
+  function showRefusal(error: unknown) {
+    const apiError = error instanceof ApiError ? error : undefined;
+    const named = [
+      { path: fields[0], message: apiError && blame?.(apiError) },
+      ...(apiError?.problem?.errors ?? []),
+    ];
+    for (const field of fields) {
+      const message = named.find((each) => each.path === field && each.message)?.message;
+      if (message) return form.setError(field, { message }, { shouldFocus: true });
+    }
+    const isPassing =
+      apiError !== undefined && (apiError.status === null || apiError.status >= 500);
+    setFailure({ message: explain(error), isPassing });
+  }
+
+  const { press, isRunning } = useOnePress(() => {
+    setFailure(null);
+    return form.handleSubmit((values) => send(values).catch(showRefusal))();
+  });
+
+  return {
+    control: form.control,
+    reset: form.reset,
+    isDirty: form.formState.isDirty,
+    submit: () => void press(),
+    isSubmitting: isRunning,
+    failure,
+  };
+}

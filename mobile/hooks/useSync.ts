@@ -1,0 +1,38 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { useEffect, useEffectEvent } from "react";
+import { useServices } from "@/contexts/ServicesContext";
+import { useOnForeground } from "./useOnForeground";
+
+const RETRY_UPLOADS_EVERY_MS = 20_000;
+const REFRESH_EVERY_MS = 60_000;
+
+/** Syncs at launch or sign-in, on foreground, when the signal returns, and now and then. */
+export function useSync() {
+  const { device, stores, uploads, refresh, sync } = useServices();
+  const queries = useQueryClient();
+
+  function catchUp() {
+    void sync();
+    void queries.invalidateQueries(undefined, { cancelRefetch: false });
+  }
+  useOnForeground(catchUp);
+
+  const onNetworkChange = useEffectEvent((isConnected: boolean) => {
+    // The report can be wrong, so it changes the banner and never forbids a request.
+    if (isConnected) catchUp();
+    else stores.live.setState({ isOnline: false });
+  });
+
+  useEffect(() => {
+    void sync();
+    const stopWatching = device.watchNetwork((isConnected) => onNetworkChange(isConnected));
+    const timers = [
+      setInterval(() => void uploads.flush(), RETRY_UPLOADS_EVERY_MS),
+      setInterval(() => void refresh(), REFRESH_EVERY_MS),
+    ];
+    return () => {
+      stopWatching();
+      timers.forEach(clearInterval);
+    };
+  }, [device, uploads, refresh, sync]);
+}

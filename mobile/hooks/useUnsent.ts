@@ -1,0 +1,10 @@
+import { useStore } from "zustand";
+import { useServices } from "@/contexts/ServicesContext";
+import { isVisibleTo } from "@/services/uploads";
+import { useSession } from "./useSession";
+
+/** The finished inspections that wait on this phone and that this user may see, newest first. */
+export const useUnsent = () =>
+  Object.values(useStore(useServices().stores.unsent))
+    .filter(isVisibleTo(useSession()))
+    .sort((a, b) => Date.parse(b.orderedAt) - Date.parse(a.orderedAt));

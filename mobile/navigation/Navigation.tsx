@@ -1,0 +1,51 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type NavigationState,
+} from "@react-navigation/native";
+import { useState } from "react";
+import { useStore } from "zustand";
+import { useServices } from "@/contexts/ServicesContext";
+import { useScheme } from "@/contexts/ThemeContext";
+import { useSync } from "@/hooks/useSync";
+import { isStale } from "@/services/walkAround";
+import type { Stores } from "@/stores";
+import { RootStack } from "./RootStack";
+import { routesForDraft } from "./routes";
+import { standingOf } from "./standing";
+
+/** If the app was killed in the middle of a walk-around, it opens there again. */
+function interruptedStack({ drafts, preferences, session }: Stores) {
+  const draft = drafts.get(preferences.getState().openDraftId ?? "");
+  const isOwn = session.getState().locations.some(({ id }) => id === draft?.locationId);
+  return draft && isOwn && !isStale(draft)
+    ? { routes: [{ name: "Home" }, ...routesForDraft(draft)] }
+    : undefined;
+}
+
+function openDraftIn(state: NavigationState | undefined): string | null {
+  const params: { draftId?: string } | undefined = state?.routes.at(-1)?.params;
+  return params?.draftId ?? null;
+}
+
+export function Navigation({ token }: { token: string | null }) {
+  const { stores } = useServices();
+  const standing = useStore(stores.session, (session) => standingOf(session, token));
+  const [initialState] = useState(() => interruptedStack(stores));
+  useSync();
+
+  return (
+    <NavigationContainer
+      theme={useScheme() === "dark" ? DarkTheme : DefaultTheme}
+      documentTitle={{ enabled: false }}
+      initialState={initialState}
+      // If this cannot be saved, the draft is still on Home.
+      onStateChange={(state) =>
+        void stores.preferences.update({ openDraftId: openDraftIn(state) }).catch(() => {})
+      }
+    >
+      <RootStack standing={standing} />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,55 @@
+import type { LocationRequest, PhotoStep } from "@onceover/core";
+import { useNavigation } from "@react-navigation/native";
+import type { StackNavigationProp, StackScreenProps } from "@react-navigation/stack";
+import { nextOpenStep } from "@/services/walkAround";
+import type { Draft } from "@/stores/draft";
+
+export type Routes = {
+  SignIn: undefined;
+  Code: { email: string };
+  Name: undefined;
+  Welcome: undefined;
+  Join: undefined;
+  LocationRequest: { rejected?: LocationRequest };
+
+  Home: undefined;
+  Scanner: undefined;
+  Capture: { draftId: string };
+  SingleShot: { draftId: string; step: PhotoStep; replacesId?: string };
+  Readings: { draftId: string };
+  Review: { draftId: string };
+  DamageMarker: { draftId: string; pictureId: string };
+  Extras: { draftId: string };
+  Finished: { inspectionId: string };
+
+  History: undefined;
+  VehicleHistory: { mva: string };
+  InspectionDetail: { inspectionId: string };
+  Uploads: undefined;
+
+  Profile: undefined;
+  Team: undefined;
+  CompanyProfile: undefined;
+  OperatorReview: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;
+
+export const useStack = () => useNavigation<StackNavigationProp<Routes>>();
+
+type Route = { [Name in keyof Routes]: { name: Name; params: Routes[Name] } }[keyof Routes];
+
+/** Replaces every screen above Home, so that going back never leads into finished business. */
+export function useOverHome() {
+  const stack = useStack();
+  return (routes: Route[]) =>
+    stack.reset({ routes: [{ name: "Home", key: stack.getState().routes[0]?.key }, ...routes] });
+}
+
+/** The screens that would be open had the inspector never left this draft. */
+export function routesForDraft(draft: Draft): Route[] {
+  const params = { draftId: draft.id };
+  if (nextOpenStep(draft)) return [{ name: "Capture", params }];
+  const readings: Route = { name: "Readings", params };
+  return draft.fuel ? [readings, { name: "Review", params }] : [readings];
+}

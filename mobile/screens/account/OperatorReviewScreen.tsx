@@ -1,0 +1,86 @@
+import type { Location, LocationRequest } from "@onceover/core";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ManagedLocation, PendingRequest } from "@/components/operator";
+import {
+  Chip,
+  EmptyState,
+  Header,
+  IconButton,
+  Inline,
+  Notice,
+  PagedList,
+  Screen,
+  Unfilled,
+} from "@/components/ui";
+import { useServices } from "@/contexts/ServicesContext";
+import { usePages } from "@/hooks/usePages";
+import type { ScreenProps } from "@/navigation/routes";
+import { explain } from "@/services/failures";
+
+const LISTS = ["requests", "locations"] as const;
+const ICONS = { requests: "file-tray-outline", locations: "storefront-outline" } as const;
+
+export function OperatorReviewScreen({ navigation }: ScreenProps<"OperatorReview">) {
+  const { t } = useTranslation();
+  const { api } = useServices();
+  const [shown, setShown] = useState<(typeof LISTS)[number]>("requests");
+  const { items, request } = usePages<LocationRequest | Location>(
+    shown,
+    shown === "requests" ? api.pendingRequests : api.allLocations,
+  );
+
+  return (
+    <Screen>
+      <Header
+        isFirstScreen
+        title={t("operator.title")}
+        action={
+          <IconButton
+            icon="person-outline"
+            label={t("profile.title")}
+            onPress={() => navigation.navigate("Profile")}
+          />
+        }
+      />
+      <PagedList
+        items={items}
+        paging={request}
+        top={
+          <>
+            <Inline role="radiogroup" aria-label={t("operator.title")}>
+              {LISTS.map((list) => (
+                <Chip
+                  key={list}
+                  icon={ICONS[list]}
+                  label={t(`operator.${list}.title`)}
+                  isOn={list === shown}
+                  onPress={() => setShown(list)}
+                />
+              ))}
+            </Inline>
+            {request.isError && items.length > 0 && (
+              <Notice icon="cloud-offline-outline" text={explain(request.error)} />
+            )}
+          </>
+        }
+        renderItem={(item) =>
+          "requester" in item ? (
+            <PendingRequest request={item} />
+          ) : (
+            <ManagedLocation location={item} />
+          )
+        }
+        empty={
+          <Unfilled request={request}>
+            <EmptyState
+              icon={ICONS[shown]}
+              title={t(`operator.${shown}.emptyTitle`)}
+              body={t(`operator.${shown}.emptyBody`)}
+            />
+          </Unfilled>
+        }
+      />
+    </Screen>
+  );
+}

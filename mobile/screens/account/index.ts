@@ -1,0 +1,4 @@
+export * from "./CompanyProfileScreen";
+export * from "./OperatorReviewScreen";
+export * from "./ProfileScreen";
+export * from "./TeamScreen";

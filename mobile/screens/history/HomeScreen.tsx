@@ -1,0 +1,64 @@
+import { useTranslation } from "react-i18next";
+import { InspectionCard, StaleListNotice } from "@/components/history";
+import { Drafts, HomeHeader, HomeNotices, TodayCard } from "@/components/home";
+import {
+  Body,
+  Button,
+  EmptyState,
+  Screen,
+  SectionTitle,
+  TextLink,
+  Unfilled,
+} from "@/components/ui";
+import { useServices } from "@/contexts/ServicesContext";
+import { useInspections } from "@/hooks/useInspections";
+import type { ScreenProps } from "@/navigation/routes";
+
+const RECENT_COUNT = 5;
+
+export function HomeScreen({ navigation }: ScreenProps<"Home">) {
+  const { t } = useTranslation();
+  const { sync } = useServices();
+  const list = useInspections();
+
+  return (
+    <Screen
+      footer={
+        <Button
+          large
+          icon="barcode-outline"
+          label={t("scanner.title")}
+          onPress={() => navigation.navigate("Scanner")}
+        />
+      }
+    >
+      <HomeHeader />
+      <Body joinsHeader onRefresh={() => Promise.race([list.request.refetch(), sync()])}>
+        <TodayCard list={list} />
+        <HomeNotices />
+        <Drafts />
+        <SectionTitle title={t("home.recent")}>
+          <TextLink
+            isInline
+            label={t("home.seeAll")}
+            onPress={() => navigation.navigate("History")}
+          />
+        </SectionTitle>
+        {list.rows.length > 0 ? (
+          <StaleListNotice list={list} />
+        ) : (
+          <Unfilled request={list.request}>
+            <EmptyState
+              icon="car-outline"
+              title={t("history.emptyTitle")}
+              body={t("history.emptyBody")}
+            />
+          </Unfilled>
+        )}
+        {list.rows.slice(0, RECENT_COUNT).map((row) => (
+          <InspectionCard key={row.id} row={row} />
+        ))}
+      </Body>
+    </Screen>
+  );
+}

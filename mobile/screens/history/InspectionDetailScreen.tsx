@@ -1,0 +1,86 @@
+import { compareMileage, stepsWithoutPhoto } from "@onceover/core";
+import { useTranslation } from "react-i18next";
+import { DeleteInspection, PhotoBrowser, StatusBadge } from "@/components/history";
+import { MileageFigures, ReadingBadges } from "@/components/mileage";
+import { Body, Card, EmptyState, Header, Notice, Row, Screen, Unfilled } from "@/components/ui";
+import { ShareButton, UploadStatus } from "@/components/uploads";
+import { useInspection } from "@/hooks/useInspections";
+import { useIsOnline, useUser } from "@/hooks/useSession";
+import { dayAndTimeText, joined, NO_VALUE, photographedText, stepName } from "@/locales/wording";
+import type { ScreenProps } from "@/navigation/routes";
+import { isGone } from "@/services/history";
+
+export function InspectionDetailScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<"InspectionDetail">) {
+  const { t } = useTranslation();
+  const { inspection, isUnsent, request } = useInspection(params.inspectionId);
+  const mayDelete = useUser().role === "manager" && !isUnsent;
+  const isOnline = useIsOnline();
+
+  if (!inspection) {
+    return (
+      <Screen>
+        <Header title={t("detail.title")} />
+        {isGone(request.error) ? (
+          <EmptyState
+            icon="trash-outline"
+            title={t("detail.goneTitle")}
+            body={t("detail.goneBody")}
+          />
+        ) : (
+          <Unfilled request={request} />
+        )}
+      </Screen>
+    );
+  }
+
+  const { mva, kind, completedAt, photos } = inspection;
+  const skipped = stepsWithoutPhoto(photos)
+    .map(({ id }) => stepName(id))
+    .join(", ");
+  return (
+    <Screen footer={<ShareButton record={inspection} />}>
+      <Header
+        title={mva}
+        subtitle={joined(t(`kind.${kind}`), dayAndTimeText(completedAt))}
+        action={mayDelete && <DeleteInspection record={inspection} />}
+      />
+      <Body onRefresh={isUnsent ? undefined : request.refetch}>
+        <Card>
+          <MileageFigures comparison={compareMileage(inspection, completedAt)} />
+          <ReadingBadges readings={inspection}>
+            <StatusBadge status={inspection.status} />
+          </ReadingBadges>
+          {isUnsent && <UploadStatus inspectionId={inspection.id} />}
+        </Card>
+        {!isUnsent && !isOnline && (
+          <Notice icon="cloud-offline-outline" text={t("detail.offline")} />
+        )}
+        {request.data?.pdfPath === null && (
+          <Notice icon="time-outline" text={t("detail.reportNotUploaded")} />
+        )}
+        <PhotoBrowser record={inspection} />
+        <Card>
+          <Row
+            icon="person-outline"
+            title={inspection.inspectorName || NO_VALUE}
+            detail={t("report.inspector")}
+          />
+          <Row
+            icon="camera-outline"
+            tone="secondary"
+            title={photographedText(photos)}
+            detail={skipped && t("report.skippedSteps", { steps: skipped })}
+          />
+          <Row
+            icon="time-outline"
+            title={t("detail.vehicleHistory")}
+            onPress={() => navigation.navigate("VehicleHistory", { mva }, { pop: true })}
+          />
+        </Card>
+      </Body>
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import { verificationSchema } from "@onceover/core";
+import { useTranslation } from "react-i18next";
+import {
+  Button,
+  CalmScreen,
+  Card,
+  FormField,
+  IconTile,
+  showSuccess,
+  SubmitButton,
+  TextLink,
+} from "@/components/ui";
+import { CODE_TYPE } from "@/constants/theme";
+import { useServices } from "@/contexts/ServicesContext";
+import { useServerForm } from "@/hooks/useServerForm";
+import type { ScreenProps } from "@/navigation/routes";
+import { explainSignInRefusal } from "@/services/failures";
+
+const codeSchema = verificationSchema.pick({ code: true });
+
+export function CodeScreen({
+  navigation,
+  route: {
+    params: { email },
+  },
+}: ScreenProps<"Code">) {
+  const { t } = useTranslation();
+  const { api, account } = useServices();
+  const form = useServerForm({
+    schema: codeSchema,
+    initial: { code: "" },
+    send: ({ code }) => account.signIn(email, code),
+    blame: explainSignInRefusal,
+  });
+
+  async function resend() {
+    await api.requestCode(email);
+    form.reset();
+    showSuccess(t("signIn.resent"));
+  }
+
+  return (
+    <CalmScreen
+      emblem={<IconTile name="mail-unread-outline" size={96} />}
+      title={t("signIn.codeTitle")}
+      lead={t("signIn.codeLead", { email })}
+      endnote={<TextLink label={t("signIn.otherEmail")} onPress={() => navigation.goBack()} />}
+    >
+      <Card>
+        <FormField
+          form={form}
+          name="code"
+          label={t("signIn.code")}
+          autoFocus
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          style={CODE_TYPE}
+          onChangeText={(code) => codeSchema.safeParse({ code }).success && form.submit()}
+          onSubmitEditing={form.submit}
+        />
+        <SubmitButton form={form} label={t("signIn.verify")} />
+        <Button variant="plain" label={t("signIn.resend")} onPress={resend} />
+      </Card>
+    </CalmScreen>
+  );
+}

@@ -1,0 +1,49 @@
+import { codeRequestSchema } from "@onceover/core";
+import { useTranslation } from "react-i18next";
+import { LegalLinks } from "@/components/account";
+import { CalmScreen, Card, FormField, Logo, SubmitButton, Text } from "@/components/ui";
+import { useServices } from "@/contexts/ServicesContext";
+import { useServerForm } from "@/hooks/useServerForm";
+import type { ScreenProps } from "@/navigation/routes";
+import { explainSignInRefusal } from "@/services/failures";
+
+export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
+  const { t } = useTranslation();
+  const { api } = useServices();
+  const form = useServerForm({
+    schema: codeRequestSchema,
+    initial: { email: "" },
+    send: ({ email }) => api.requestCode(email).then(() => navigation.navigate("Code", { email })),
+    blame: explainSignInRefusal,
+  });
+
+  return (
+    <CalmScreen
+      emblem={<Logo />}
+      isBrand
+      title={t("app.name")}
+      lead={t("app.tagline")}
+      endnote={<LegalLinks />}
+    >
+      <Card>
+        <FormField
+          form={form}
+          name="email"
+          label={t("signIn.email")}
+          icon="mail-outline"
+          placeholder={t("signIn.emailPlaceholder")}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="send"
+          onSubmitEditing={form.submit}
+        />
+        <SubmitButton form={form} label={t("signIn.send")} />
+        <Text variant="caption" ink="quiet" centered>
+          {t("signIn.noPassword")}
+        </Text>
+      </Card>
+    </CalmScreen>
+  );
+}

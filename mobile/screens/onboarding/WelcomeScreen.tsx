@@ -1,0 +1,101 @@
+import { useTranslation } from "react-i18next";
+import { useLeaving } from "@/components/account";
+import { RequestBadge, StoreCard } from "@/components/locations";
+import {
+  Button,
+  CalmScreen,
+  Card,
+  IconTile,
+  Inline,
+  layout,
+  Logo,
+  Notice,
+  Row,
+  TextLink,
+  Unfilled,
+} from "@/components/ui";
+import { UnsentNotice } from "@/components/uploads";
+import { useOwnRequests } from "@/hooks/useOwnRequests";
+import type { ScreenProps } from "@/navigation/routes";
+import { explain } from "@/services/failures";
+
+/** For a user with no location: the two ways in, or where their request stands. */
+export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
+  const { t } = useTranslation();
+  const {
+    unsettled: [latest],
+    request,
+  } = useOwnRequests();
+  const { signOut, sheet } = useLeaving();
+  const join = () => navigation.navigate("Join");
+  const endnote = (
+    <Inline gap={24} style={layout.centered}>
+      <TextLink label={t("profile.title")} onPress={() => navigation.navigate("Profile")} />
+      <TextLink label={t("profile.signOut")} onPress={signOut} />
+      {sheet}
+    </Inline>
+  );
+
+  if (latest) {
+    const state = latest.status === "rejected" ? "rejected" : "pending";
+    const emblem =
+      state === "rejected" ? (
+        <IconTile name="close-circle-outline" tone="error" size={96} />
+      ) : (
+        <IconTile name="hourglass-outline" size={96} />
+      );
+    return (
+      <CalmScreen
+        emblem={emblem}
+        title={t(`request.${state}Title`)}
+        lead={t(`request.${state}Lead`)}
+        endnote={endnote}
+      >
+        {request.isError && <Notice icon="cloud-offline-outline" text={explain(request.error)} />}
+        <StoreCard store={latest} badge={<RequestBadge status={latest.status} />}>
+          {latest.reason && <Notice tone="error" icon="chatbox-outline" text={latest.reason} />}
+        </StoreCard>
+        <UnsentNotice />
+        {state === "rejected" && (
+          <>
+            <Button
+              label={t("request.resubmit")}
+              onPress={() => navigation.navigate("LocationRequest", { rejected: latest })}
+            />
+            <Button variant="plain" label={t("join.title")} onPress={join} />
+          </>
+        )}
+      </CalmScreen>
+    );
+  }
+
+  return (
+    <CalmScreen
+      emblem={<Logo />}
+      title={t("welcome.title")}
+      lead={t(request.data ? "welcome.lead" : "app.tagline")}
+      endnote={endnote}
+    >
+      <Unfilled request={request}>
+        <Card>
+          <Row
+            icon="ticket-outline"
+            title={t("join.title")}
+            detail={t("welcome.joinDetail")}
+            onPress={join}
+          />
+        </Card>
+        <Card>
+          <Row
+            icon="storefront-outline"
+            tone="secondary"
+            title={t("welcome.register")}
+            detail={t("welcome.registerDetail")}
+            onPress={() => navigation.navigate("LocationRequest", {})}
+          />
+        </Card>
+      </Unfilled>
+      <UnsentNotice />
+    </CalmScreen>
+  );
+}

@@ -1,0 +1,51 @@
+import { ODOMETER_STEP, type StepId } from "@onceover/core";
+import { useState } from "react";
+import { TorchButton, Viewfinder } from "@/components/camera";
+import { LastTime, StandMap, StepStrip, useRetake, WalkControls } from "@/components/capture";
+import { Stage } from "@/components/ui";
+import { useServices } from "@/contexts/ServicesContext";
+import { useCamera } from "@/hooks/useCamera";
+import { useDraft } from "@/hooks/useDraft";
+import { stepTitle } from "@/locales/wording";
+import type { ScreenProps } from "@/navigation/routes";
+import { nextOpenStep, pictureOf } from "@/services/walkAround";
+
+export function CaptureScreen({ navigation, route: { params } }: ScreenProps<"Capture">) {
+  const { drafts } = useServices().stores;
+  const draft = useDraft(params.draftId);
+  const camera = useCamera();
+  const { retake, sheet } = useRetake(draft);
+  const [step, setStep] = useState(nextOpenStep(draft) ?? ODOMETER_STEP);
+
+  function advance() {
+    const next = nextOpenStep(drafts.get(draft.id) ?? draft, step);
+    if (next) setStep(next);
+    else if (navigation.isFocused()) navigation.replace("Readings", params);
+  }
+
+  const retakeStep = (again: StepId) => retake(pictureOf(draft, again), () => setStep(again));
+
+  return (
+    <Stage
+      title={stepTitle(step)}
+      onClose={() => navigation.goBack()}
+      action={<TorchButton camera={camera} />}
+    >
+      <StepStrip draft={draft} current={step} onJump={setStep} />
+      <Viewfinder camera={camera} step={step}>
+        <StandMap draft={draft} step={step} />
+        {draft.kind === "checkin" && draft.previousInspectionId && (
+          <LastTime inspectionId={draft.previousInspectionId} step={step} />
+        )}
+      </Viewfinder>
+      <WalkControls
+        draft={draft}
+        step={step}
+        camera={camera}
+        onAdvance={advance}
+        onRetake={retakeStep}
+      />
+      {sheet}
+    </Stage>
+  );
+}

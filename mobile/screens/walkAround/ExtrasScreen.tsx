@@ -1,0 +1,75 @@
+import { LIMITS } from "@onceover/core";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { EmptyTile, TileGrid } from "@/components/photos";
+import { PhotoTile } from "@/components/review";
+import {
+  Body,
+  Button,
+  Header,
+  IconButton,
+  layout,
+  Screen,
+  Text,
+  useConfirm,
+} from "@/components/ui";
+import { STAGE } from "@/constants/theme";
+import { useDraft, useEditDraft } from "@/hooks/useDraft";
+import type { ScreenProps } from "@/navigation/routes";
+import { picturesOf, withoutPicture } from "@/services/walkAround";
+
+const MOST = { most: LIMITS.extraPhotos };
+
+export function ExtrasScreen({ navigation, route: { params } }: ScreenProps<"Extras">) {
+  const { t } = useTranslation();
+  const draft = useDraft(params.draftId);
+  const edit = useEditDraft(draft);
+  const { ask, sheet } = useConfirm();
+  const extras = picturesOf(draft, "extra");
+  const isFull = extras.length >= LIMITS.extraPhotos;
+
+  const askToDelete = (pictureId: string) =>
+    ask({
+      title: t("extras.deleteTitle"),
+      body: t("extras.deleteBody"),
+      confirmLabel: t("extras.deleteConfirm"),
+      onConfirm: () => edit(withoutPicture(pictureId)),
+    });
+
+  return (
+    <Screen footer={<Button label={t("action.done")} onPress={() => navigation.goBack()} />}>
+      <Header
+        title={t("extras.title")}
+        subtitle={t("extras.count", { taken: extras.length, ...MOST })}
+      />
+      <Body>
+        <Text ink="quiet">{isFull ? t("extras.full", MOST) : t("extras.lead")}</Text>
+        <TileGrid columns={2}>
+          {extras.map((picture, index) => (
+            <View key={picture.id} style={layout.fill}>
+              <PhotoTile draft={draft} picture={picture} />
+              <IconButton
+                icon="trash-outline"
+                label={t("extras.delete", { number: index + 1 })}
+                onPress={() => askToDelete(picture.id)}
+                style={styles.delete}
+              />
+            </View>
+          ))}
+          {!isFull && (
+            <EmptyTile
+              tone="primary"
+              label={t("extras.add")}
+              onPress={() => navigation.navigate("SingleShot", { ...params, step: "extra" })}
+            />
+          )}
+        </TileGrid>
+      </Body>
+      {sheet}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  delete: { position: "absolute", top: 4, right: 4, backgroundColor: STAGE.plate },
+});

@@ -1,0 +1,39 @@
+import { compareMileage } from "@onceover/core";
+import { useTranslation } from "react-i18next";
+import { MileageFigures } from "@/components/mileage";
+import { Body, Button, Card, Screen } from "@/components/ui";
+import { FinishedHeader, ReportStatus, ShareButton, UploadStatus } from "@/components/uploads";
+import { useInspectionOnPhone } from "@/hooks/useInspections";
+import { useLastKnown } from "@/hooks/useLastKnown";
+import type { ScreenProps } from "@/navigation/routes";
+
+export function FinishedScreen({ navigation, route: { params } }: ScreenProps<"Finished">) {
+  const { t } = useTranslation();
+  const inspection = useLastKnown(useInspectionOnPhone(params.inspectionId));
+  return (
+    <Screen
+      footer={
+        <>
+          <ShareButton record={inspection} />
+          <Button
+            variant="soft"
+            icon="barcode-outline"
+            label={t("finished.nextCar")}
+            onPress={() => navigation.replace("Scanner")}
+          />
+        </>
+      }
+    >
+      <FinishedHeader record={inspection} onClose={() => navigation.goBack()} />
+      <Body joinsHeader>
+        <Card>
+          <MileageFigures comparison={compareMileage(inspection, inspection.completedAt)} />
+        </Card>
+        <Card>
+          <ReportStatus record={inspection} />
+          <UploadStatus inspectionId={inspection.id} />
+        </Card>
+      </Body>
+    </Screen>
+  );
+}
