@@ -1,0 +1,66 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { Image } from "expo-image";
+import { crypto } from "@/device/crypto";
+import { fontUri } from "@/device/fonts";
+import { picker } from "@/device/picker";
+import { createResize } from "@/device/resize";
+import { createStamp } from "@/device/stamp";
+import type { Device } from "@/device/types";
+import { API_PATH } from "../../server/protocol";
+import { rig } from "../rig";
+import { browserCamera } from "./camera";
+import { DateInput } from "./DateInput";
+import { base64Of, openBrowserFiles } from "./files";
+import { lens } from "./lens";
+import { download, printToPdf } from "./printer";
+import { recognizeText } from "./recognizeText";
+
+const TOKEN_KEY = "keychain";
+
+const readFont: Device["readFont"] = async (weight) =>
+  base64Of(await (await fetch(await fontUri(weight))).blob());
+
+export async function createBrowserDevice(
+  skia: Parameters<typeof createStamp>[0],
+): Promise<Device> {
+  const [files, regular, bold] = await Promise.all([
+    openBrowserFiles(),
+    readFont("regular"),
+    readFont("bold"),
+  ]);
+  return {
+    apiUrl: window.location.origin + API_PATH,
+    storage: AsyncStorage,
+    files,
+    keychain: {
+      readToken: () => AsyncStorage.getItem(TOKEN_KEY),
+      saveToken: (token) => AsyncStorage.setItem(TOKEN_KEY, token),
+      forgetToken: () => AsyncStorage.removeItem(TOKEN_KEY),
+    },
+    crypto,
+    camera: browserCamera,
+    picker: {
+      ...picker,
+      takePhoto: () =>
+        rig.getState().source === "webcam" ? picker.takePhoto() : lens.takeStill("close_up"),
+    },
+    images: {
+      // In a browser a decoded picture is held by its object URL.
+      resize: createResize((image) =>
+        URL.revokeObjectURL((image as typeof image & { uri: string }).uri),
+      ),
+      stamp: createStamp(skia, () => Promise.resolve(bold)),
+      clearCache: () => Image.clearMemoryCache(),
+    },
+    recognizeText,
+    readFont: (weight) => Promise.resolve({ regular, bold }[weight]),
+    printToPdf,
+    sharePdf: (path) => Promise.resolve(download(files.uri(path), path.replace(/.*\//, ""))),
+    shareText: (message) => Promise.resolve(void window.prompt("Share this message:", message)),
+    watchNetwork: (listener) =>
+      rig.subscribe(({ isAirplaneMode }, before) => {
+        if (isAirplaneMode !== before.isAirplaneMode) listener(!isAirplaneMode);
+      }),
+    DateInput,
+  };
+}

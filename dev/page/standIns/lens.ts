@@ -1,0 +1,86 @@
+import { fitInside } from "@/services/photos/sizes";
+import { sceneSvg, type Subject } from "../../sample/scenes";
+import { rig } from "../rig";
+
+const PREVIEW = { width: 900, height: 1200 };
+// The sample car is photographed with the phone held sideways.
+const STILL = { width: 1600, height: 1200 };
+const FRAME_EVERY_MS = 200;
+
+const canvas = Object.assign(document.createElement("canvas"), PREVIEW);
+const context = canvas.getContext("2d", { alpha: false });
+let subject: Subject = "barcode";
+let paints = 0;
+
+async function drawScene(of: Subject, size: typeof PREVIEW) {
+  const image = new Image();
+  image.src = `data:image/svg+xml,${encodeURIComponent(sceneSvg(of, rig.getState(), size))}`;
+  await image.decode();
+  return image;
+}
+
+function pickedFile() {
+  const { source, files, fileIndex } = rig.getState();
+  return source === "files" ? files[fileIndex] : undefined;
+}
+
+async function paintPreview() {
+  const paint = ++paints;
+  const file = pickedFile();
+  // A file that is no image leaves the preview black, and the app finds out at the shutter.
+  const picture = await (file
+    ? createImageBitmap(file).catch(() => null)
+    : drawScene(subject, PREVIEW));
+  if (paint !== paints) return;
+  context?.fillRect(0, 0, PREVIEW.width, PREVIEW.height);
+  if (!picture) return;
+  const { width, height } = fitInside(picture, PREVIEW);
+  context?.drawImage(
+    picture,
+    (PREVIEW.width - width) / 2,
+    (PREVIEW.height - height) / 2,
+    width,
+    height,
+  );
+}
+
+rig.subscribe(() => void paintPreview());
+
+/** What the pretend camera sees: the sample car, or the picked files one after another. */
+export const lens = {
+  aimAt(next: Subject) {
+    subject = next;
+    void paintPreview();
+  },
+
+  nextFile: () =>
+    rig.setState(({ files, fileIndex }) => ({
+      fileIndex: (fileIndex + 1) % Math.max(1, files.length),
+    })),
+
+  stream(): MediaStream {
+    const stream = canvas.captureStream();
+    for (const track of stream.getTracks()) {
+      // Without this it passes for a selfie camera, whose preview is mirrored.
+      track.getSettings = () => ({ ...PREVIEW, facingMode: "environment" });
+    }
+    // A canvas sends a frame only when it is drawn on.
+    const timer = setInterval(
+      () => (stream.active ? context?.fillRect(0, 0, 1, 1) : clearInterval(timer)),
+      FRAME_EVERY_MS,
+    );
+    return stream;
+  },
+
+  /** As on a phone, a photo is no frame of the preview: a picked file arrives whole, with its EXIF. */
+  async takeStill(of: Subject): Promise<string> {
+    const file = pickedFile();
+    if (file) {
+      lens.nextFile();
+      return URL.createObjectURL(file);
+    }
+    const still = Object.assign(document.createElement("canvas"), STILL);
+    still.getContext("2d")?.drawImage(await drawScene(of, STILL), 0, 0);
+    return still.toDataURL("image/jpeg");
+  },
+};

@@ -1,0 +1,85 @@
+import { useStore } from "zustand";
+import { rig, type Rig } from "../rig";
+
+export function CameraControls() {
+  const { source, isCameraAllowed } = useStore(rig);
+  return (
+    <>
+      <label>
+        Source
+        <select
+          value={source}
+          onChange={({ target }) => rig.setState({ source: target.value as Rig["source"] })}
+        >
+          <option value="sample">Sample car</option>
+          <option value="webcam">Webcam</option>
+          <option value="files">Picked files</option>
+        </select>
+      </label>
+      {source === "sample" && <SampleCarFields />}
+      {source === "files" && <PickedFiles />}
+      <label>
+        Access allowed
+        <input
+          type="checkbox"
+          checked={isCameraAllowed}
+          onChange={({ target }) => rig.setState({ isCameraAllowed: target.checked })}
+        />
+      </label>
+    </>
+  );
+}
+
+function SampleCarFields() {
+  const { barcode, odometer } = useStore(rig);
+  return (
+    <>
+      <label>
+        Barcode
+        <input value={barcode} onChange={({ target }) => rig.setState({ barcode: target.value })} />
+      </label>
+      <label>
+        Odometer
+        <input
+          type="number"
+          min={0}
+          defaultValue={odometer}
+          onChange={({ target }) => rig.setState({ odometer: Number(target.value) })}
+        />
+      </label>
+      <p>Both are drawn on the car, and the app reads them from the pixels.</p>
+    </>
+  );
+}
+
+function PickedFiles() {
+  const { files, fileIndex } = useStore(rig);
+  return (
+    <>
+      <label>
+        Images
+        <input
+          type="file"
+          multiple
+          onChange={({ target }) =>
+            rig.setState({ files: [...(target.files ?? [])], fileIndex: 0 })
+          }
+        />
+      </label>
+      <label>
+        In view
+        <select
+          value={fileIndex}
+          onChange={({ target }) => rig.setState({ fileIndex: target.selectedIndex })}
+        >
+          {files.map(({ name }, index) => (
+            <option key={index} value={index}>
+              {name}
+            </option>
+          ))}
+        </select>
+      </label>
+      <p>Each scan or shot moves on to the next file.</p>
+    </>
+  );
+}

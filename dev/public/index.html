@@ -1,0 +1,13 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Onceover</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="/workbench.css" />
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,5 @@
+export const LOGINS = {
+  manager: "manager@example.com",
+  employee: "employee@example.com",
+  operator: "operator@example.com",
+};
