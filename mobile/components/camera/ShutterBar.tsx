@@ -5,11 +5,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Inline, layout, Text, Touchable, type TouchableProps } from "@/components/ui";
 import { RADIUS, SIZE } from "@/constants/theme";
 import type { CameraControl } from "@/hooks/useCamera";
-import { useOnePress } from "@/hooks/useOnePress";
+import { DOUBLE_TAP_MS, useOnePress } from "@/hooks/useOnePress";
 import type { Exposure } from "@/services/walkAround";
-
-// A quick camera could otherwise fit a whole photo between the two halves of a double tap.
-const DOUBLE_TAP_MS = 350;
 
 interface ShutterBarProps {
   camera: CameraControl;
@@ -21,6 +18,7 @@ interface ShutterBarProps {
 export function ShutterBar({ camera, onShot, left, right }: ShutterBarProps) {
   const { t } = useTranslation();
   const paddingBottom = useSafeAreaInsets().bottom + 14;
+  // A quick camera could otherwise fit a whole photo between the two halves of a double tap.
   const { press, isRunning } = useOnePress(() =>
     Promise.all([
       camera.takePicture().then(onShot),
@@ -30,7 +28,7 @@ export function ShutterBar({ camera, onShot, left, right }: ShutterBarProps) {
   const isLocked = isRunning || camera.state !== "ready";
 
   return (
-    <Inline style={[layout.spread, styles.bar, { paddingBottom }, isRunning && styles.untouchable]}>
+    <Inline style={[layout.spread, styles.bar, { paddingBottom }, isRunning && layout.untouchable]}>
       <View style={styles.side}>{left}</View>
       <Touchable
         label={t("camera.shutter")}
@@ -59,7 +57,6 @@ export function SideAction({ caption, children, ...props }: TouchableProps & { c
 
 const styles = StyleSheet.create({
   bar: { flexGrow: 1, paddingHorizontal: SIZE.gutter, paddingTop: 12 },
-  untouchable: { pointerEvents: "none" },
   side: { width: 80 },
   action: { alignItems: "center", gap: 4 },
   ring: { padding: 3, borderWidth: 4, borderColor: "white", borderRadius: RADIUS.pill },

@@ -82,12 +82,12 @@ export function StepStrip({ draft, current, onJump }: StepStripProps) {
           )}
         />
       </Touchable>
-      {isOpen && (
-        <Sheet title={t("capture.allSteps")} onClose={() => setIsOpen(false)}>
-          {STEP_IDS.map(stepRow)}
-          {sheet}
-        </Sheet>
-      )}
+      {sheet ??
+        (isOpen && (
+          <Sheet title={t("capture.allSteps")} onClose={() => setIsOpen(false)}>
+            {STEP_IDS.map(stepRow)}
+          </Sheet>
+        ))}
     </>
   );
 }

@@ -62,21 +62,24 @@ export function Drafts() {
           />
         </Card>
       ))}
-      {stale ? (
-        <Sheet title={t("draft.staleTitle", { mva: stale.mva })} onClose={() => stopAsking(stale)}>
-          <Text ink="quiet">{t("draft.staleBody", { time: dayAndTimeText(stale.startedAt) })}</Text>
-          <Button label={t("draft.resume")} onPress={() => resume(stale)} />
-          <Button
-            variant="soft"
-            tone="error"
-            label={t("draft.discard")}
-            onPress={() => discard(stale)}
-          />
-          {sheet}
-        </Sheet>
-      ) : (
-        sheet
-      )}
+      {sheet ??
+        (stale && (
+          <Sheet
+            title={t("draft.staleTitle", { mva: stale.mva })}
+            onClose={() => stopAsking(stale)}
+          >
+            <Text ink="quiet">
+              {t("draft.staleBody", { time: dayAndTimeText(stale.startedAt) })}
+            </Text>
+            <Button label={t("draft.resume")} onPress={() => resume(stale)} />
+            <Button
+              variant="soft"
+              tone="error"
+              label={t("draft.discard")}
+              onPress={() => discard(stale)}
+            />
+          </Sheet>
+        ))}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { MileageComparison } from "@onceover/core";
+import { compareMileage, type Instant } from "@onceover/core";
 import { useTranslation } from "react-i18next";
 import { Figures, Text } from "@/components/ui";
 import { dayAndTimeText, dayText, mileageWording } from "@/locales/wording";
@@ -13,16 +13,22 @@ export function Caveat({ text }: { text?: string }) {
   );
 }
 
+interface MileageFiguresProps {
+  reading: Parameters<typeof compareMileage>[0];
+  readAt: Instant;
+}
+
 /** Previous, now and the difference, side by side. */
-export function MileageFigures({ comparison }: { comparison: MileageComparison }) {
+export function MileageFigures({ reading, readAt }: MileageFiguresProps) {
   const { t } = useTranslation();
+  const comparison = compareMileage(reading, readAt);
   const { previous, current, difference } = mileageWording(comparison, dayText);
   return (
     <>
       <Figures
         figures={[
           { label: t("mileage.previousShort"), ...previous },
-          { label: t("mileage.now"), value: current },
+          { label: t("mileage.now"), value: current, note: dayText(readAt) },
           { label: t("mileage.difference"), ...difference },
         ]}
       />

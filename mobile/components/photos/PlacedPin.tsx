@@ -54,7 +54,8 @@ export function PlacedPin({ pin, shown, zoom, isSelected, onSelect, onMove }: Pl
         accessible
         role={onSelect ? "button" : "img"}
         aria-label={pinLabel(pin)}
-        onAccessibilityTap={onSelect}
+        accessibilityActions={onSelect && [{ name: "activate" }]}
+        onAccessibilityAction={onSelect}
         style={[layout.centered, styles.target, placed]}
       >
         <Pin {...pin} size={isSelected ? 36 : 28} />

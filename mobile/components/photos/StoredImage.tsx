@@ -10,11 +10,20 @@ interface StoredImageProps extends ImageAddress {
   /** Empty for a picture that only repeats the text beside it. */
   label: string;
   fit?: ImageProps["contentFit"];
+  /** Decodes every pixel, where a phone would otherwise keep only as many as the view has. */
+  isZoomable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A picture from the phone or the server, or an icon while neither can give it. */
-export function StoredImage({ uri, isRemote, label, fit = "contain", style }: StoredImageProps) {
+export function StoredImage({
+  uri,
+  isRemote,
+  label,
+  fit = "contain",
+  isZoomable,
+  style,
+}: StoredImageProps) {
   const { imageSources } = useServices();
   const source = useMemo(
     () => (isRemote ? { uri, headers: imageSources.headers() } : { uri }),
@@ -31,8 +40,10 @@ export function StoredImage({ uri, isRemote, label, fit = "contain", style }: St
       ) : (
         <Image
           source={source}
-          alt={label}
+          accessible={label !== ""}
+          accessibilityLabel={label}
           contentFit={fit}
+          allowDownscaling={!isZoomable}
           style={layout.overlay}
           onError={() => setFailedAttempt(attempt)}
         />

@@ -69,7 +69,7 @@ function FittedPhoto({
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={[StyleSheet.absoluteFill, layout.centered]}>
         <Animated.View style={[fit.shown, zoomed]}>
-          <StoredImage {...address} label={label} style={layout.overlay} />
+          <StoredImage {...address} label={label} isZoomable style={layout.overlay} />
           {children?.({ shown: fit.shown, zoom })}
         </Animated.View>
       </View>

@@ -27,7 +27,9 @@ export function useZoomGestures(
   });
 
   const pan = Gesture.Pan()
-    .minDistance(12)
+    // Slower to start upward, so that a screen round the photo can still be scrolled.
+    .activeOffsetX([-12, 12])
+    .activeOffsetY([-30, 30])
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
       const { scale, x, y } = zoom.get();

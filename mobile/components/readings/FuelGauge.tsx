@@ -15,7 +15,7 @@ interface FuelGaugeProps {
 /** One wide control that takes a tap or a drag. */
 export function FuelGauge({ fuel, onChange }: FuelGaugeProps) {
   const { t } = useTranslation();
-  const { tints } = usePalette();
+  const { primary, tints } = usePalette();
   const { box, onLayout } = useBoxSize();
   const chosenIndex = fuel ? FUEL_LEVELS.indexOf(fuel) : -1;
 
@@ -32,8 +32,8 @@ export function FuelGauge({ fuel, onChange }: FuelGaugeProps) {
   function lookOf(index: number) {
     if (index === chosenIndex)
       return { ink: "onBrand", backgroundColor: BRAND_GRADIENT[0] } as const;
-    const ink = index < chosenIndex ? "primary" : "quiet";
-    return { ink, backgroundColor: tints[ink] } as const;
+    if (index < chosenIndex) return { ink: "text", backgroundColor: `${primary}38` } as const;
+    return { ink: "quiet", backgroundColor: tints.quiet } as const;
   }
 
   return (

@@ -78,5 +78,5 @@ export function MileageCard({ draft, entry }: { draft: Draft; entry: MileageEntr
 const styles = StyleSheet.create({
   card: { gap: 10 },
   digits: { paddingVertical: 10, fontFamily: FONTS.bold, fontSize: 26 },
-  source: { maxWidth: "40%", textAlign: "right" },
+  source: { maxWidth: "44%", textAlign: "right" },
 });

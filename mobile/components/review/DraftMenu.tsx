@@ -34,6 +34,11 @@ export function DraftMenu({ draft }: { draft: Draft }) {
   const [isOpen, setIsOpen] = useState(false);
   const otherKind = draft.kind === "checkin" ? "checkout" : "checkin";
 
+  function askToDiscard() {
+    setIsOpen(false);
+    discard(draft);
+  }
+
   function changeKind() {
     setIsOpen(false);
     return walkAround.edit(draft.id, { kind: otherKind });
@@ -46,22 +51,22 @@ export function DraftMenu({ draft }: { draft: Draft }) {
         label={t("review.more")}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && (
-        <Sheet title={inspectionTitle(draft)} onClose={() => setIsOpen(false)}>
-          <Row
-            {...KIND_LOOKS[otherKind]}
-            title={t(`review.changeTo.${otherKind}`)}
-            onPress={changeKind}
-          />
-          <Row
-            icon="trash-outline"
-            tone="error"
-            title={t("draft.discard")}
-            onPress={() => discard(draft)}
-          />
-          {sheet}
-        </Sheet>
-      )}
+      {sheet ??
+        (isOpen && (
+          <Sheet title={inspectionTitle(draft)} onClose={() => setIsOpen(false)}>
+            <Row
+              {...KIND_LOOKS[otherKind]}
+              title={t(`review.changeTo.${otherKind}`)}
+              onPress={changeKind}
+            />
+            <Row
+              icon="trash-outline"
+              tone="error"
+              title={t("draft.discard")}
+              onPress={askToDiscard}
+            />
+          </Sheet>
+        ))}
     </>
   );
 }

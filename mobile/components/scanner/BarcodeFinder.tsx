@@ -1,6 +1,6 @@
 import type { BarcodeScanningResult, BarcodeSettings } from "expo-camera";
 import { notificationAsync } from "expo-haptics";
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { CameraFeed, Prompt } from "@/components/camera";
@@ -10,6 +10,7 @@ import type { CameraControl } from "@/hooks/useCamera";
 import { createScanJudge } from "@/services/scanning";
 
 const MVA_BARCODES: BarcodeSettings = { barcodeTypes: ["code39", "code128"] };
+const TIME_TO_AIM_AWAY_MS = 1500;
 
 interface BarcodeFinderProps {
   camera: CameraControl;
@@ -21,7 +22,16 @@ export function BarcodeFinder({ camera, state, onFound }: BarcodeFinderProps) {
   const { t } = useTranslation();
   const [judge] = useState(createScanJudge);
 
+  // Reads are ignored rather than switched off, which would restart Android's camera.
+  const ignoresUntil = useRef(0);
+  useEffect(() => {
+    if (state === "looking") return;
+    ignoresUntil.current = Infinity;
+    return () => void (ignoresUntil.current = Date.now() + TIME_TO_AIM_AWAY_MS);
+  }, [state]);
+
   function onRead(barcode: BarcodeScanningResult) {
+    if (Date.now() < ignoresUntil.current) return;
     const verdict = judge(barcode);
     if (verdict === "keepLooking") return;
     if (verdict === "notAVehicle") return showWarning(t("scanner.notAVehicle"));
@@ -35,7 +45,7 @@ export function BarcodeFinder({ camera, state, onFound }: BarcodeFinderProps) {
         camera={camera}
         subject="barcode"
         barcodeScannerSettings={MVA_BARCODES}
-        onBarcodeScanned={state === "looking" ? onRead : undefined}
+        onBarcodeScanned={onRead}
       >
         <View style={styles.aim}>
           <View style={[styles.frame, state === "found" && styles.found]} />

@@ -1,7 +1,8 @@
 import { useState, type ReactNode, type Ref } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 import { FONTS, RADIUS, SIZE } from "@/constants/theme";
-import { usePalette } from "@/contexts/ThemeContext";
+import { usePalette, useScheme } from "@/contexts/ThemeContext";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { Icon, type IconName } from "./Icon";
 import { Inline, Stack } from "./layout";
 import { Text } from "./Text";
@@ -30,6 +31,7 @@ export function Field({
   const palette = usePalette();
   const [hasFocus, setHasFocus] = useState(false);
   const restingBorder = hasFocus ? palette.primary : palette.border;
+  useAnnouncement(error);
 
   return (
     <Stack gap={6}>
@@ -44,6 +46,7 @@ export function Field({
         <TextInput
           aria-label={label}
           placeholderTextColor={palette.quiet}
+          keyboardAppearance={useScheme()}
           maxFontSizeMultiplier={2}
           style={[styles.input, { color: palette.text }, style]}
           onFocus={(event) => {

@@ -47,7 +47,7 @@ export function PagedList<Item extends { id: string }>({
       onEndReached={() =>
         paging?.hasNextPage && void paging.fetchNextPage({ cancelRefetch: false })
       }
-      refreshControl={usePullToRefresh(paging?.refetch)}
+      refreshControl={usePullToRefresh(paging?.refetch, joinsHeader)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

@@ -14,6 +14,7 @@ export function ProgressBar({
 }) {
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

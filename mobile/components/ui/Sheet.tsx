@@ -1,7 +1,8 @@
 import { BlurView } from "expo-blur";
-import type { ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
+  Animated,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -47,10 +48,18 @@ interface SheetProps {
 export function Sheet({ title, hidesTitle, isBackdropClear, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const minHeight = useSafeAreaInsets().top + 44;
+  // The modal itself is not animated, because iOS drops one that opens while another fades out.
+  const [rise] = useState(() => new Animated.Value(0));
+  useEffect(
+    () => Animated.timing(rise, { toValue: 1, duration: 140, useNativeDriver: false }).start(),
+    [rise],
+  );
+  const translateY = rise.interpolate({ inputRange: [0, 1], outputRange: [60, 0] });
+
   return (
     <Modal
       transparent
-      animationType="fade"
+
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
@@ -67,14 +76,16 @@ export function Sheet({ title, hidesTitle, isBackdropClear, onClose, children }:
             style={[styles.outside, { minHeight }]}
             onPress={onClose}
           />
-          <Panel>
-            {!hidesTitle && (
-              <Text role="heading" variant="title">
-                {title}
-              </Text>
-            )}
-            {children}
-          </Panel>
+          <Animated.View style={[styles.riser, { transform: [{ translateY }] }]}>
+            <Panel>
+              {!hidesTitle && (
+                <Text role="heading" variant="title">
+                  {title}
+                </Text>
+              )}
+              {children}
+            </Panel>
+          </Animated.View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
     </Modal>
@@ -84,6 +95,7 @@ export function Sheet({ title, hidesTitle, isBackdropClear, onClose, children }:
 const styles = StyleSheet.create({
   shade: { backgroundColor: "rgba(15, 23, 42, 0.35)" },
   outside: { flex: 1, outlineWidth: 0, outlineStyle: "solid" },
+  riser: { flexShrink: 1 },
   panel: {
     flexShrink: 1,
     overflow: "hidden",

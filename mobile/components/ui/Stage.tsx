@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SIZE, STAGE } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { IconButton } from "./IconButton";
 import { Inline, layout } from "./layout";
 import { Text } from "./Text";
@@ -21,6 +22,7 @@ export function Stage({ title, onClose, action, children }: StageProps) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const paddingTop = useSafeAreaInsets().top + 14;
+  useAnnouncement(title);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.stage}>
       {isFocused && <StatusBar style="light" />}
@@ -28,7 +30,7 @@ export function Stage({ title, onClose, action, children }: StageProps) {
         <IconButton icon="close" label={t("action.close")} onPress={onClose} />
         <Text
           role="heading"
-          aria-live="polite"
+
           variant="heading"
           ink="onBrand"
           centered

@@ -6,6 +6,7 @@ export const layout = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
   wrap: { flexWrap: "wrap" },
   spread: { justifyContent: "space-between" },
+  untouchable: { pointerEvents: "none" },
   overlay: { position: "absolute", inset: 0, pointerEvents: "none" },
 });
 

@@ -13,7 +13,7 @@ interface Question {
   onConfirm: () => unknown;
 }
 
-/** Asks in a sheet before acting. Render `sheet` inside any sheet that is already open. */
+/** Asks first. Render `sheet` in place of an open sheet: nested ones freeze iOS. */
 export function useConfirm() {
   const { t } = useTranslation();
   const [question, ask] = useState<Question | null>(null);

@@ -3,15 +3,17 @@ import { usePalette } from "@/contexts/ThemeContext";
 import { useOnePress } from "@/hooks/useOnePress";
 import { attempt } from "./toasts";
 
-export function usePullToRefresh(refresh?: () => Promise<unknown>) {
-  const { primary } = usePalette();
+export function usePullToRefresh(refresh?: () => Promise<unknown>, isOnGradient = false) {
+  const { primary, onBrand } = usePalette();
   const { press, isRunning } = useOnePress(() => refresh?.());
   return (
     refresh && (
       <RefreshControl
         refreshing={isRunning}
         onRefresh={() => attempt(press())}
-        tintColor={primary}
+        tintColor={isOnGradient ? onBrand : primary}
+        // iOS would draw the spinner behind the header's apron.
+        style={{ zIndex: 1 }}
         colors={[primary]}
       />
     )

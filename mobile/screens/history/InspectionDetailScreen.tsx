@@ -1,4 +1,4 @@
-import { compareMileage, stepsWithoutPhoto } from "@onceover/core";
+import { stepsWithoutPhoto } from "@onceover/core";
 import { useTranslation } from "react-i18next";
 import { DeleteInspection, PhotoBrowser, StatusBadge } from "@/components/history";
 import { MileageFigures, ReadingBadges } from "@/components/mileage";
@@ -49,7 +49,7 @@ export function InspectionDetailScreen({
       />
       <Body onRefresh={isUnsent ? undefined : request.refetch}>
         <Card>
-          <MileageFigures comparison={compareMileage(inspection, completedAt)} />
+          <MileageFigures reading={inspection} readAt={completedAt} />
           <ReadingBadges readings={inspection}>
             <StatusBadge status={inspection.status} />
           </ReadingBadges>

@@ -1,5 +1,5 @@
 import { ODOMETER_STEP, type StepId } from "@onceover/core";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { TorchButton, Viewfinder } from "@/components/camera";
 import { LastTime, StandMap, StepStrip, useRetake, WalkControls } from "@/components/capture";
 import { Stage } from "@/components/ui";
@@ -17,6 +17,15 @@ export function CaptureScreen({ navigation, route: { params } }: ScreenProps<"Ca
   const { retake, sheet } = useRetake(draft);
   const [step, setStep] = useState(nextOpenStep(draft) ?? ODOMETER_STEP);
 
+  // Android's back swipe is the system's own, and starts where a hand grips the phone.
+  useEffect(
+    () =>
+      navigation.addListener("beforeRemove", (event) => {
+        if (event.data.action.type === "GO_BACK") event.preventDefault();
+      }),
+    [navigation],
+  );
+
   function advance() {
     const next = nextOpenStep(drafts.get(draft.id) ?? draft, step);
     if (next) setStep(next);
@@ -28,7 +37,7 @@ export function CaptureScreen({ navigation, route: { params } }: ScreenProps<"Ca
   return (
     <Stage
       title={stepTitle(step)}
-      onClose={() => navigation.goBack()}
+      onClose={() => navigation.pop()}
       action={<TorchButton camera={camera} />}
     >
       <StepStrip draft={draft} current={step} onJump={setStep} />

@@ -1,4 +1,3 @@
-import { compareMileage } from "@onceover/core";
 import { useTranslation } from "react-i18next";
 import { MileageFigures } from "@/components/mileage";
 import { Body, Button, Card, Screen } from "@/components/ui";
@@ -27,7 +26,7 @@ export function FinishedScreen({ navigation, route: { params } }: ScreenProps<"F
       <FinishedHeader record={inspection} onClose={() => navigation.goBack()} />
       <Body joinsHeader>
         <Card>
-          <MileageFigures comparison={compareMileage(inspection, inspection.completedAt)} />
+          <MileageFigures reading={inspection} readAt={inspection.completedAt} />
         </Card>
         <Card>
           <ReportStatus record={inspection} />

@@ -1,4 +1,4 @@
-import { LIMITS } from "@onceover/core";
+import { LIMITS, toInstant } from "@onceover/core";
 import { useTranslation } from "react-i18next";
 import {
   MileageConcern,
@@ -30,7 +30,6 @@ export function ReviewScreen({ navigation, route: { params } }: ScreenProps<"Rev
   const openOverHome = useOverHome();
   const draft = useDraft(params.draftId);
   const { onceConfirmed, sheet } = useMileageConfirmation(draft.id);
-  const comparison = draftMileage(draft);
 
   async function finish() {
     await walkAround.finish(draft.id);
@@ -69,8 +68,8 @@ export function ReviewScreen({ navigation, route: { params } }: ScreenProps<"Rev
       />
       <Body>
         <Card>
-          <MileageFigures comparison={comparison} />
-          <MileageConcern comparison={comparison} />
+          <MileageFigures reading={draft} readAt={toInstant(new Date())} />
+          <MileageConcern comparison={draftMileage(draft)} />
           <ReadingBadges readings={draft}>
             <TextLink small isInline label={t("review.edit")} onPress={() => navigation.goBack()} />
           </ReadingBadges>

@@ -16,8 +16,8 @@ const PIN_COLORS = Object.entries(DAMAGE_COLORS)
 // The sizes here are the ones that each block adds up for its height.
 export const styles = ({ fonts }: ReportContent) =>
   new Html(`
-@font-face { font-family: Report; font-weight: 400; src: url(${fonts.regular.source}); }
-@font-face { font-family: Report; font-weight: 700; src: url(${fonts.bold.source}); }
+@font-face { font-family: Report; font-weight: 400; font-display: swap; src: url(${fonts.regular.source}); }
+@font-face { font-family: Report; font-weight: 700; font-display: swap; src: url(${fonts.bold.source}); }
 @page { size: letter; margin: 0; }
 * { box-sizing: border-box; margin: 0; print-color-adjust: exact; -webkit-print-color-adjust: exact; }
 body { width: ${PAGE.width}px; font: 13px/18px Report, sans-serif; color: ${text}; overflow-wrap: anywhere; -webkit-text-size-adjust: none; }
