@@ -18,6 +18,8 @@ export const LOGO_FIELD: FileField = { field: "logo", mostBytes: LIMITS.imageByt
 export const FILE_FIELD: FileField = { field: "file", mostBytes: LIMITS.pdfBytes };
 
 const HEAD_BYTES = 12;
+// Fewer, larger writes cost much less than one for each chunk.
+const WRITE_BYTES = 512 * 1024;
 const FORM_LIMITS = { files: 1, fields: 20, fieldSize: 8192, fieldNestingDepth: 0 };
 
 /**
@@ -60,7 +62,7 @@ async function saveAndMeasure(stream: Readable, target: Pick<Upload, "field" | "
     hash.update(chunk);
     head += chunk.toString("latin1", 0, HEAD_BYTES - head.length);
   });
-  const file = createWriteStream(target.path, { mode: 0o600 });
+  const file = createWriteStream(target.path, { mode: 0o600, highWaterMark: WRITE_BYTES });
   await pipeline(stream, file);
   return { ...target, head, size: file.bytesWritten, sha256: hash.digest("hex") };
 }

@@ -17,11 +17,12 @@ export function createDiskMedia(directory: string): MediaStore {
 
     async put(key, scratchPath) {
       const target = path.join(root, key);
+      const folder = path.dirname(target);
       await flush(scratchPath);
-      await mkdir(path.dirname(target), { recursive: true });
+      const isNewFolder = (await mkdir(folder, { recursive: true })) !== undefined;
       await rename(scratchPath, target);
       // A name is durable only once the folder that holds it is.
-      await Promise.all(foldersAbove(key).map(flush));
+      await Promise.all((isNewFolder ? foldersAbove(key) : [folder]).map(flush));
     },
 
     async open(key) {

@@ -1,4 +1,4 @@
-import { createReadStream } from "node:fs";
+import { open } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import type { Readable } from "node:stream";
 import { NoSuchKey, paginateListObjectsV2, S3 } from "@aws-sdk/client-s3";
@@ -13,6 +13,9 @@ export interface S3Settings {
   credentials?: { accessKeyId: string; secretAccessKey: string };
 }
 
+// A download holds its connection for as long as the phone takes, so the usual 50 are too few.
+const AGENT = { maxSockets: 1000 };
+
 export function createS3Media({ bucket: Bucket, ...connection }: S3Settings): MediaStore {
   const client = new S3({
     ...connection,
@@ -21,16 +24,22 @@ export function createS3Media({ bucket: Bucket, ...connection }: S3Settings): Me
     requestChecksumCalculation: "WHEN_REQUIRED",
     // Phones retry by themselves, so a quick 503 serves them better than a long wait.
     maxAttempts: 1,
-    requestHandler: { connectionTimeout: 5000, socketTimeout: 5000 },
+    requestHandler: {
+      connectionTimeout: 5000,
+      socketTimeout: 10_000,
+      httpAgent: AGENT,
+      httpsAgent: AGENT,
+    },
   });
 
   return {
     scratchDirectory: tmpdir(),
 
     async put(Key, scratchPath) {
-      const Body = createReadStream(scratchPath);
+      const file = await open(scratchPath);
+      const Body = file.createReadStream();
       try {
-        await client.putObject({ Bucket, Key, Body });
+        await client.putObject({ Bucket, Key, Body, ContentLength: (await file.stat()).size });
       } finally {
         Body.destroy();
       }

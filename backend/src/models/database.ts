@@ -7,6 +7,16 @@ export type Database = NodePgDatabase;
 export const databaseOn = (client: NodePgClient): Database =>
   drizzle({ client, casing: "snake_case" });
 
+/** For the queries that every upload makes, which take longer to build than to run. */
+export function preparedOnce<Query>(prepare: (db: Database) => Query) {
+  const queries = new WeakMap<Database, Query>();
+  return (db: Database): Query => {
+    const query = queries.get(db) ?? prepare(db);
+    queries.set(db, query);
+    return query;
+  };
+}
+
 // SQLSTATEs of a lost connection, a read-only standby, a full disk, a shutdown or a time-out.
 const OUTAGE_STATES = /^(08|25006|25P03|53|57|58)/;
 

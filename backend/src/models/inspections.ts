@@ -1,5 +1,5 @@
 import { and, eq, getTableColumns, sql } from "drizzle-orm";
-import type { Database } from "./database";
+import { preparedOnce, type Database } from "./database";
 import { inspectionSearch } from "./inspectionSearch";
 import {
   inspectionContents as contents,
@@ -9,6 +9,29 @@ import {
 } from "./tables";
 
 const { printedDate, printedMonthDay, printedTime, ...rowColumns } = getTableColumns(inspections);
+
+const inspectionById = preparedOnce((db) =>
+  db
+    .select({
+      locationId: inspections.locationId,
+      orderedAt: inspections.orderedAt,
+      content: contents,
+    })
+    .from(inspections)
+    .leftJoin(contents, eq(contents.id, inspections.id))
+    .where(eq(inspections.id, sql.placeholder("id")))
+    .prepare("inspection_by_id"),
+);
+
+// The right side of || wins, so a file's first hash stays.
+const fileAddition = preparedOnce((db) =>
+  db
+    .update(contents)
+    .set({ files: sql`${sql.placeholder("file")}::jsonb || ${contents.files}` })
+    .where(eq(contents.id, sql.placeholder("id")))
+    .returning({ files: contents.files })
+    .prepare("file_addition"),
+);
 
 export const inspectionModel = (db: Database) => ({
   search: inspectionSearch(db),
@@ -20,12 +43,7 @@ export const inspectionModel = (db: Database) => ({
 
   /** A deleted inspection is found too, with no content. */
   async find(id: string) {
-    const { locationId, orderedAt } = inspections;
-    const [row] = await db
-      .select({ locationId, orderedAt, content: contents })
-      .from(inspections)
-      .leftJoin(contents, eq(contents.id, inspections.id))
-      .where(eq(inspections.id, id));
+    const [row] = await inspectionById(db).execute({ id });
     return row;
   },
 
@@ -43,11 +61,7 @@ export const inspectionModel = (db: Database) => ({
 
   /** Notes a file's hash unless it has one. Gives every hash, or nothing after a deletion. */
   async addFile(id: string, fileId: string, sha256: string) {
-    const [row] = await db
-      .update(contents)
-      .set({ files: sql`${JSON.stringify({ [fileId]: sha256 })}::jsonb || ${contents.files}` })
-      .where(eq(contents.id, id))
-      .returning({ files: contents.files });
+    const [row] = await fileAddition(db).execute({ id, file: { [fileId]: sha256 } });
     return row?.files;
   },
 

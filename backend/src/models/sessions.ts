@@ -1,7 +1,16 @@
-import { eq, lt } from "drizzle-orm";
-import type { Database } from "./database";
+import { eq, lt, sql } from "drizzle-orm";
+import { preparedOnce, type Database } from "./database";
 import { seatsAsJson } from "./memberships";
 import { sessions, users, type SessionRow } from "./tables";
+
+const sessionByToken = preparedOnce((db) =>
+  db
+    .select({ expiresAt: sessions.expiresAt, user: users, seats: seatsAsJson })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(eq(sessions.tokenHash, sql.placeholder("tokenHash")))
+    .prepare("session_by_token"),
+);
 
 export const sessionModel = (db: Database) => ({
   async add(session: SessionRow) {
@@ -10,11 +19,7 @@ export const sessionModel = (db: Database) => ({
 
   /** All that a request needs to know of its caller, in one query. */
   async find(tokenHash: string) {
-    const [row] = await db
-      .select({ expiresAt: sessions.expiresAt, user: users, seats: seatsAsJson })
-      .from(sessions)
-      .innerJoin(users, eq(users.id, sessions.userId))
-      .where(eq(sessions.tokenHash, tokenHash));
+    const [row] = await sessionByToken(db).execute({ tokenHash });
     return row;
   },
 
