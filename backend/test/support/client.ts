@@ -46,8 +46,8 @@ export async function ok(request: Promise<Answer>) {
 export function formOf(fields: Record<string, string | Uint8Array>) {
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) {
-    if (typeof value === "string") form.append(name, value);
-    else form.append(name, new Blob([new Uint8Array(value)]), name);
+    if (value instanceof Uint8Array) form.append(name, new Blob([new Uint8Array(value)]), name);
+    else form.append(name, value);
   }
   return form;
 }

@@ -1,6 +1,5 @@
-import { once } from "node:events";
 import { mkdtemp, rm } from "node:fs/promises";
-import type { AddressInfo } from "node:net";
+import { createServer } from "node:http";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { milliseconds, type Duration } from "date-fns";
@@ -11,6 +10,7 @@ import { openDatabase } from "../../src/config/database";
 import { createDiskMedia } from "../../src/media";
 import { createClient } from "./client";
 import { createScratchDatabase } from "./database";
+import { listenOnLoopback } from "./loopback";
 import { latestCode, OPERATOR_EMAIL } from "./people";
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
@@ -62,11 +62,10 @@ export async function startTestServer({
     operatorEmails: [OPERATOR_EMAIL],
     ...overrides,
   };
-  const listener = createApp(context).listen(0, "127.0.0.1");
+  const listener = createServer(createApp(context));
   // On a busy machine, an idle connection could be closed just as a test uses it again.
   listener.keepAliveTimeout = milliseconds({ minutes: 2 });
-  await once(listener, "listening");
-  const url = `http://127.0.0.1:${(listener.address() as AddressInfo).port}`;
+  const url = `http://127.0.0.1:${await listenOnLoopback(listener)}`;
 
   return {
     ...places,

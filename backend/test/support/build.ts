@@ -1,0 +1,10 @@
+import { execFileSync } from "node:child_process";
+import { fileURLToPath } from "node:url";
+
+const BACKEND = fileURLToPath(new URL("../..", import.meta.url).href);
+
+export const BUILT_SERVER = `${BACKEND}dist/server.js`;
+
+export default function buildServer() {
+  execFileSync("npm", ["run", "build"], { cwd: BACKEND, stdio: "pipe" });
+}
