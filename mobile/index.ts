@@ -7,5 +7,5 @@ import { phone } from "./device/phone";
 import { servicesFor } from "./services";
 
 void preventAutoHideAsync();
-void runInBackground(servicesFor(phone).sync);
+runInBackground(servicesFor(phone).sync);
 registerRootComponent(() => createElement(App, { device: phone }));

@@ -5,12 +5,13 @@ const TASK_NAME = "onceover-sync";
 const SHORTEST_INTERVAL_MINUTES = 15;
 
 /** Call from the entry file: a background launch mounts no screen. */
-export function runInBackground(work: () => Promise<void>): Promise<void> {
+export function runInBackground(work: () => Promise<void>): void {
   defineTask(TASK_NAME, () =>
     work().then(
       () => BackgroundTaskResult.Success,
       () => BackgroundTaskResult.Failed,
     ),
   );
-  return registerTaskAsync(TASK_NAME, { minimumInterval: SHORTEST_INTERVAL_MINUTES });
+  // If the system refuses, uploads still run while the app is open, and the next launch asks again.
+  registerTaskAsync(TASK_NAME, { minimumInterval: SHORTEST_INTERVAL_MINUTES }).catch(console.warn);
 }

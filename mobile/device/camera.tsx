@@ -7,16 +7,21 @@ function Preview({ shutterRef, ...props }: CameraPreviewProps) {
   return (
     <CameraView
       ref={shutterRef as Ref<CameraView>}
-      ratio="4:3"
+      // With a ratio Android shows the whole photo; without one it fills the scanner's view.
+      ratio={props.barcodeScannerSettings ? undefined : "4:3"}
       responsiveOrientationWhenOrientationLocked
       {...props}
     />
   );
 }
 
+const isAllowed = async () => (await Permissions.getCameraPermissionsAsync()).granted;
+
 export const camera: Camera = {
   Preview,
-  isAllowed: async () => (await Permissions.getCameraPermissionsAsync()).granted,
-  askPermission: async () => (await Permissions.requestCameraPermissionsAsync()).granted,
+  isAllowed,
+  // A request can pause an Android app even when the permission is granted already.
+  askPermission: async () =>
+    (await isAllowed()) || (await Permissions.requestCameraPermissionsAsync()).granted,
   openSettings: () => Linking.openSettings(),
 };

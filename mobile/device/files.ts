@@ -1,9 +1,25 @@
 import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
-import type { Files } from "./types";
+import type { Bytes, Files } from "./types";
+
+// More than a file system keeps inside a file's own entry, so it needs free blocks.
+const PROBE = new Uint8Array(16 * 1024);
 
 const fileAt = (path: string) => new File(Paths.document, path);
 const folderAt = (path: string) => new Directory(Paths.document, path);
+
+function writeTemporary(bytes: Bytes): File {
+  const file = new File(Paths.cache, randomUUID());
+  try {
+    file.write(bytes);
+    // When the disk fills up, Android writes what fits and reports no error.
+    if (file.size !== bytes.length) throw new Error("No space left on device");
+    return file;
+  } catch (error) {
+    if (file.exists) file.delete();
+    throw error;
+  }
+}
 
 async function moveIn(source: File, path: string) {
   const destination = fileAt(path);
@@ -16,7 +32,13 @@ export const files: Files = {
   exists: (path) => fileAt(path).exists,
   read: (path) => fileAt(path).bytes(),
   readBase64: (path) => fileAt(path).base64(),
-  adopt: (uri, path) => moveIn(new File(uri), path),
+  write: async (path, bytes) => moveIn(writeTemporary(bytes), path),
+
+  async adopt(uri, path) {
+    // Android's image encoder hides a full disk too, and hands over a picture that is cut short.
+    writeTemporary(PROBE).delete();
+    await moveIn(new File(uri), path);
+  },
 
   list(path) {
     const folder = folderAt(path);
@@ -26,15 +48,8 @@ export const files: Files = {
     });
   },
 
-  async write(path, bytes) {
-    const partial = new File(Paths.cache, randomUUID());
-    partial.write(bytes);
-    await moveIn(partial, path);
-  },
-
   remove(path) {
-    const { exists, isDirectory } = Paths.info(Paths.join(Paths.document, path));
-    if (exists) (isDirectory ? folderAt(path) : fileAt(path)).delete();
+    [fileAt(path), folderAt(path)].find(({ exists }) => exists)?.delete();
     return Promise.resolve();
   },
 

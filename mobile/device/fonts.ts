@@ -7,6 +7,8 @@ const FONTS = { regular: Inter_400Regular, bold: Inter_700Bold };
 
 /** Where a bundled font can be read as a file. */
 export async function fontUri(weight: FontWeight): Promise<string> {
-  const { localUri, uri } = await Asset.fromModule(FONTS[weight]).downloadAsync();
+  const { name, type, hash, uri } = Asset.fromModule(FONTS[weight]);
+  // Android unpacks it into a cache that a full phone empties, and only a new Asset looks again.
+  const { localUri } = await new Asset({ name, type, hash, uri }).downloadAsync();
   return localUri ?? uri;
 }
