@@ -4,6 +4,7 @@ import cors from "cors";
 import express, { type Express } from "express";
 import helmet from "helmet";
 import type { Context } from "./context";
+import { readQuery } from "./controllers/input";
 import { answerWithProblem, unknownRoute } from "./middlewares/errors";
 import { createGuards, RATE_LIMITS, type RateLimits } from "./middlewares/guards";
 import { requestContext } from "./middlewares/requestContext";
@@ -25,6 +26,7 @@ export function createApp({ trustProxy, rateLimits, ...context }: AppOptions): E
   const guards = createGuards({ ...RATE_LIMITS, ...rateLimits });
   return express()
     .set("trust proxy", trustProxy ?? 0)
+    .set("query parser", readQuery)
     .disable("etag")
     .use(requestContext(context), requestLog, helmet(), compression())
     .use(cors({ exposedHeaders: ["X-Server-Time", "X-Request-Id", "Retry-After"] }))

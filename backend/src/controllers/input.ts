@@ -5,6 +5,10 @@ import { problems } from "../problems";
 
 const MOST_ERRORS = 20;
 
+/** Reads a query string, in which a parameter left empty counts as absent. */
+export const readQuery = (text: string | null) =>
+  Object.fromEntries([...new URLSearchParams(text ?? "")].filter(([, value]) => value !== ""));
+
 /** A body or a query, checked. A refusal names each field that is wrong. */
 export function parse<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
   const result = schema.safeParse(input ?? {});

@@ -6,7 +6,7 @@ import { isDatabaseOutage } from "../models/database";
 import { Problem, problems } from "../problems";
 
 const DRAIN_BYTES = 2 * LIMITS.pdfBytes;
-const DRAIN_MS = 5000;
+const DRAIN_MS = 30_000;
 
 export const unknownRoute: RequestHandler = () => {
   throw problems.notFound("address");

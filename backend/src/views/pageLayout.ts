@@ -1,3 +1,5 @@
+import { readFileSync } from "node:fs";
+import { INTER_FONT } from "../paths";
 import { DARK, FONTS, GRADIENT, htmlDocument, LIGHT, MOTTO } from "./brand";
 
 /** Written in HTML, and holding nothing that a user typed. */
@@ -12,7 +14,11 @@ const variables = (palette: typeof LIGHT) =>
     .map(([name, color]) => `--${name}: ${color};`)
     .join(" ");
 
+// The font travels inside the page, so that reading it tells no other host anything.
+const FONT_URL = `data:font/woff2;base64,${readFileSync(INTER_FONT, "base64")}`;
+
 const STYLE = `
+@font-face { font-family: Inter; font-weight: 100 900; src: url(${FONT_URL}) }
 :root { ${variables(LIGHT)} }
 @media (prefers-color-scheme: dark) { :root { ${variables(DARK)} } }
 body { margin: 0; background: var(--background); color: var(--text); font: 1rem/1.55 ${FONTS} }

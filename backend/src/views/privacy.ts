@@ -40,7 +40,8 @@ export const PRIVACY_PAGE = layOutPage({
         report. A marker with the MVA, times and mileage remains, so that no phone sends the
         inspection again.</li>
       <li><b>Sign-in codes</b> last 10 minutes, and <b>sessions</b> 90 days from their last use.
-        Both are stored only as hashes.</li>
+        Both are stored only as hashes. An address that asks for a code is noted for about a day,
+        even if it has no account.</li>
       <li><b>Backups</b> can hold deleted data until they are replaced.</li></ul>`,
 
     "Your choices": `<p>In Profile you can change your name or delete your account. Deleting it

@@ -27,6 +27,7 @@ onBothStorages((server) => {
 
   test.each([
     [{}, "august lateNight afternoon thursday lastYear"],
+    [{ locationId: "", q: "b2", from: "", to: "", mva: "" }, "lateNight"],
     [{ q: "a123" }, "afternoon thursday"],
     [{ q: " a123-45 " }, "afternoon thursday"],
     [{ q: "234" }, "august afternoon thursday lastYear"],
