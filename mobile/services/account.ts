@@ -4,6 +4,7 @@ import { SIGNED_OUT } from "@/stores/session";
 import type { Context } from "./context";
 import type { Housekeeping } from "./housekeeping";
 import type { Logos } from "./logos";
+import { oneAtATime } from "./oneAtATime";
 
 export type Account = ReturnType<typeof createAccount>;
 
@@ -16,39 +17,57 @@ export function createAccount(
   // A slow refresh must not undo a newer change.
   const inTurn = pLimit(1);
 
+  // Here and in `forget` the wipe comes before the last write, so one that is cut short is redone.
   async function adopt(user: User) {
-    const stillOwn = session.getState().locations.filter(({ id }) => user.locationIds.includes(id));
-    const hasLostLocation = stillOwn.length < session.getState().locations.length;
-    await session.update({ user, locations: stillOwn });
-    if (hasLostLocation) await housekeeping.wipeOtherLocations();
+    await session.update({ user });
+    const { locations } = session.getState();
+    const stillOwn = locations.filter(({ id }) => user.locationIds.includes(id));
+    if (stillOwn.length === locations.length) return;
+    try {
+      await housekeeping.wipeOtherLocations();
+    } finally {
+      await session.update({ locations: stillOwn });
+    }
   }
 
-  const refresh = () =>
+  /** Asks the server whether the session stands, and for which locations. */
+  const check = () =>
     inTurn(async () => {
-      if (!live.getState().token) return;
-      const user = await api.me();
-      await adopt(user);
-      if (user.locationIds.length === 0) return;
-      await session.update({ locations: await api.ownLocations() });
-      await logos.refresh();
+      if (live.getState().token) await adopt(await api.me());
     });
 
-  /** Ends the session on this phone. Drafts and unsent inspections stay. */
-  async function forget() {
-    live.setState({ token: null });
-    await device.keychain.forgetToken();
-    await session.update(SIGNED_OUT);
-    await housekeeping.wipeOtherLocations();
+  async function refresh() {
+    await check();
+    await inTurn(async () => {
+      const { token } = live.getState();
+      if (!token || !session.getState().user?.locationIds.length) return;
+      await session.update({ locations: await api.ownLocations(token) });
+      await logos.refresh();
+    });
   }
 
+  /** Ends the session on this phone. Drafts and unsent inspections stay. */
+  const forget = oneAtATime(async () => {
+    live.setState({ token: null });
+    try {
+      await Promise.all([device.keychain.forgetToken(), housekeeping.wipeOtherLocations()]);
+    } finally {
+      await session.update(SIGNED_OUT);
+    }
+  });
+
   return {
+    check,
     refresh,
     forget,
 
     async signIn(email: string, code: string) {
       const { token, user } = await api.verifyCode(email, code);
-      await adopt(user);
-      await session.update({ chosenLocationId: user.currentLocationId });
+      // The code is spent, so neither of these may fail the sign-in; both are tried again later.
+      await forget().catch(() => {});
+      const isMember = user.locationIds.length > 0;
+      const locations = isMember ? await api.ownLocations(token).catch(() => []) : [];
+      await session.update({ user, locations, chosenLocationId: user.currentLocationId });
       await device.keychain.saveToken(token);
       live.setState({ token });
     },

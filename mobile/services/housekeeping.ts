@@ -1,6 +1,6 @@
-import { isMemberOf } from "@/stores/session";
 import type { Context } from "./context";
 import type { Logos } from "./logos";
+import { oneAtATime } from "./oneAtATime";
 import { CHOSEN_LOGO_FOLDER, folderOf, INSPECTIONS_FOLDER } from "./paths";
 
 export const UPLOADED_FILES_BUDGET_BYTES = 500 * 1024 * 1024;
@@ -28,13 +28,10 @@ export function createHousekeeping({ device, stores }: Context, logos: Logos) {
   return {
     /** After a sign-out or a removal from a team. */
     async wipeOtherLocations() {
-      const isOther = (locationId = "") => !isMemberOf(stores.session.getState(), locationId);
-      for (const { inspection } of stores.cached.all()) {
-        if (isOther(inspection.locationId)) await stores.cached.remove(inspection.id);
-      }
+      const isOther = (locationId = "") => !stores.hasAccessTo(locationId);
+      await stores.cached.removeWhere((_id, { inspection }) => isOther(inspection.locationId));
       for (const store of [stores.listSavedAt, stores.fleetSyncs, stores.fleetParts]) {
-        const otherKeys = Object.keys(store.getState()).filter((key) => isOther(key.split(":")[0]));
-        await Promise.all(otherKeys.map(store.remove));
+        await store.removeWhere((key) => isOther(key.split(":")[0]));
       }
       const otherFolders = uploadedFolders().filter(({ locationId }) => isOther(locationId));
       await Promise.all([...otherFolders.map(folderOf), CHOSEN_LOGO_FOLDER].map(files.remove));
@@ -42,12 +39,12 @@ export function createHousekeeping({ device, stores }: Context, logos: Logos) {
       await device.images.clearCache();
     },
 
-    async trimUploadedFiles() {
+    trimUploadedFiles: oneAtATime(async () => {
       let keptBytes = 0;
       for (const folder of uploadedFolders().sort((a, b) => b.modifiedAt - a.modifiedAt)) {
         keptBytes += folder.bytes;
         if (keptBytes > UPLOADED_FILES_BUDGET_BYTES) await files.remove(folderOf(folder));
       }
-    },
+    }),
   };
 }

@@ -1,6 +1,5 @@
 import type { Device } from "@/device/types";
 import { createStores } from "@/stores";
-import { isMemberOf } from "@/stores/session";
 import { createAccount } from "./account";
 import { createApi, createClient } from "./api";
 import { createFleet } from "./fleet";
@@ -29,7 +28,7 @@ export function createServices(device: Device) {
   const history = createHistory(context);
   const reports = createReports(context);
   const walkAround = createWalkAround(context, fleet);
-  const uploads = createUploads(context, { fleet, history, reports, housekeeping });
+  const uploads = createUploads(context, { account, fleet, history, reports, housekeeping });
   const imageSources = createImageSources(context);
 
   async function followUp(problemCode: string): Promise<void> {
@@ -45,20 +44,22 @@ export function createServices(device: Device) {
     if (isOpen) return;
     const [token] = await Promise.all([device.keychain.readToken(), stores.load()]);
     // The app may have ended between saving a record and removing its draft.
-    const finished = stores.drafts.all().filter(({ id }) => stores.unsent.get(id));
-    await Promise.all(finished.map(({ id }) => stores.drafts.remove(id)));
-    // The iOS keychain outlives the app, so a token alone is a leftover.
-    stores.live.setState({ token: stores.session.getState().user ? token : null });
+    for (const { id } of stores.drafts.all()) {
+      if (stores.unsent.get(id) ?? stores.cached.get(id)) await stores.drafts.retire(id);
+    }
+    // A token alone outlived the app in the iOS keychain; a user alone is a sign-out cut short.
+    const { user } = stores.session.getState();
+    if (user && token) stores.live.setState({ token });
+    else if (user) await account.forget().catch(() => {});
     isOpen = true;
   });
 
   async function refresh() {
     await account.refresh().catch(() => {});
-    const session = stores.session.getState();
-    const drafts = stores.drafts.all().filter(({ locationId }) => isMemberOf(session, locationId));
+    const drafts = stores.drafts.all().filter(({ locationId }) => stores.hasAccessTo(locationId));
     await Promise.allSettled([
       ...drafts.map(walkAround.confirmPrevious),
-      ...session.locations.map(({ id }) => fleet.refresh(id)),
+      ...stores.session.getState().locations.map(({ id }) => fleet.refresh(id)),
     ]);
   }
 

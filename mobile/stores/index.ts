@@ -4,7 +4,7 @@ import { createStore } from "zustand/vanilla";
 import type { KeyValueStorage } from "@/device/types";
 import { draftSchema } from "./draft";
 import { createRecordStore, createValueStore } from "./persisted";
-import { sessionSchema, SIGNED_OUT } from "./session";
+import { isMemberOf, sessionSchema, SIGNED_OUT } from "./session";
 import { createShelf } from "./shelf";
 import { unsentSchema } from "./unsent";
 
@@ -56,14 +56,19 @@ export function createStores(storage: KeyValueStorage) {
     fleetSyncs: createRecordStore(shelf, "fleetSync", fleetSyncSchema),
   };
 
+  const live = createStore<LiveState>(() => ({
+    token: null,
+    isOnline: true,
+    sending: {},
+    backgroundFailure: null,
+  }));
+
   return {
     ...persisted,
-    live: createStore<LiveState>(() => ({
-      token: null,
-      isOnline: true,
-      sending: {},
-      backgroundFailure: null,
-    })),
+    live,
+    /** Whether someone on this location's team is signed in. */
+    hasAccessTo: (locationId: string) =>
+      live.getState().token !== null && isMemberOf(persisted.session.getState(), locationId),
     unreadableKeys: shelf.unreadableKeys,
     load: () => Promise.all(Object.values(persisted).map((store) => store.load())),
   };

@@ -9,8 +9,6 @@ import type { Send } from "./client";
 import { everyPage, noContent } from "./shapes";
 
 export const accountCalls = (send: Send) => ({
-  health: () => send(noContent, { url: "/health" }),
-
   requestCode: (email: string) =>
     send(noContent, { method: "post", url: "/auth/code", data: { email } }),
   verifyCode: (email: string, code: string) =>

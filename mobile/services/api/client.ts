@@ -7,6 +7,7 @@ import { ApiError, isWorthRepeating } from "./errors";
 
 const TIMEOUT_MS = 15_000;
 const FIRST_BACKOFF_MS = 200;
+const DEVICE_TIME = "X-Device-Time";
 
 /** For the uploads, which the server takes any number of times. Nothing else is repeated. */
 export const WITH_BACKOFF: IAxiosRetryConfig = {
@@ -16,7 +17,13 @@ export const WITH_BACKOFF: IAxiosRetryConfig = {
   shouldResetTimeout: true,
 };
 
-export type Send = <Reply>(reply: z.ZodType<Reply>, request: AxiosRequestConfig) => Promise<Reply>;
+/** Leaves the phone's time out of a request, so that the server corrects no time in it. */
+export const WITHOUT_DEVICE_TIME = { [DEVICE_TIME]: false } as const;
+
+export type ApiRequest = Omit<AxiosRequestConfig, "headers"> & {
+  headers?: Record<string, string | false>;
+};
+export type Send = <Reply>(reply: z.ZodType<Reply>, request: ApiRequest) => Promise<Reply>;
 
 export const authorization = (token: string | null): Record<string, string> =>
   token ? { Authorization: `Bearer ${token}` } : {};
@@ -30,7 +37,7 @@ export function createClient(
   const http = axios.create({ baseURL: apiUrl, timeout: TIMEOUT_MS, adapter: ["xhr", "http"] });
   axiosRetry(http, { retries: 0 });
   http.interceptors.request.use((request) => {
-    request.headers.set("X-Device-Time", toInstant(new Date()));
+    request.headers.set(DEVICE_TIME, toInstant(new Date()));
     return request;
   });
 
@@ -45,21 +52,24 @@ export function createClient(
   return async (reply, request) => {
     const { token } = live.getState();
     const isSameSession = () => live.getState().token === token;
+    const headers = { ...authorization(token), ...request.headers };
+    const sentAt = Date.now();
     try {
-      const response = await http.request({ ...request, headers: authorization(token) });
+      const response = await http.request({ ...request, headers });
       // A Wi-Fi portal answers 200 too, but not in our shapes.
-      const body = reply.parse(response.data);
+      const body = reply.parse(response.status === 204 ? undefined : response.data);
       if (!isSameSession()) throw new ApiError();
       live.setState({ isOnline: true });
-      // A file may come from the HTTP cache, with the time of an earlier day.
-      if (!request.responseType) followServerClock(response.headers["x-server-time"]);
+      // The time in a slow answer is long past, and a file may come from the HTTP cache.
+      const isFresh = Date.now() - sentAt < TIMEOUT_MS && !request.responseType;
+      if (isFresh) followServerClock(response.headers["x-server-time"]);
       return body;
     } catch (cause) {
+      // What the server told the last user means nothing for the next.
+      if (!isSameSession()) throw new ApiError();
       const error = new ApiError(isAxiosError(cause) ? cause.response : undefined);
-      if (isSameSession()) {
-        live.setState({ isOnline: error.status !== null });
-        if (error.problem) onProblem(error.problem.code);
-      }
+      live.setState({ isOnline: error.status !== null });
+      if (token && error.problem) onProblem(error.problem.code);
       throw error;
     }
   };

@@ -20,6 +20,8 @@ export class ApiError extends Error {
 export const problemCode = (error: unknown): string | undefined =>
   error instanceof ApiError ? error.problem?.code : undefined;
 
+export const isDeleted = (error: unknown): boolean => problemCode(error) === "inspection_deleted";
+
 export const isUnreachable = (error: unknown): boolean =>
   error instanceof ApiError && error.status === null;
 

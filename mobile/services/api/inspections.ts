@@ -4,12 +4,14 @@ import {
   LIMITS,
   pageOf,
   vehicleChangesSchema,
+  vehicleId,
   vehicleSchema,
   type FileUpload,
+  type Inspection,
   type InspectionQuery,
   type InspectionRecord,
 } from "@onceover/core";
-import { WITH_BACKOFF, type Send } from "./client";
+import { WITH_BACKOFF, WITHOUT_DEVICE_TIME, type Send } from "./client";
 import { FILE_TIMEOUT_MS, fileMarked, formOf, noContent } from "./shapes";
 
 export const fileUrl = (inspectionId: string, fileId: string) =>
@@ -51,6 +53,12 @@ export const inspectionCalls = (send: Send) => ({
 
   vehicle: (id: string, asOf?: string) =>
     send(vehicleSchema, { url: `/vehicles/${id}`, params: { asOf } }),
+  vehicleAfter: ({ locationId, mva, orderedAt }: Inspection) =>
+    send(vehicleSchema, {
+      url: `/vehicles/${vehicleId(locationId, mva)}`,
+      params: { asOf: orderedAt },
+      headers: WITHOUT_DEVICE_TIME,
+    }),
   vehicleChanges: (params: { locationId: string; since?: string; cursor?: string }) =>
     send(vehicleChangesSchema, {
       url: "/vehicles",

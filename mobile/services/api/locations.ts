@@ -7,11 +7,12 @@ import {
   type LocationChange,
   type StoreDetails,
 } from "@onceover/core";
-import type { Send } from "./client";
+import { authorization, type Send } from "./client";
 import { everyPage, FILE_TIMEOUT_MS, fileMarked, formOf } from "./shapes";
 
 export const locationCalls = (send: Send) => ({
-  ownLocations: () => everyPage(send, locationSchema, "/locations"),
+  ownLocations: (token: string) =>
+    everyPage(send, locationSchema, "/locations", authorization(token)),
   ownRequests: () => everyPage(send, locationRequestSchema, "/location-requests"),
   requestLocation: (fields: StoreDetails & { logo?: Blob; logoFromRequestId?: string }) =>
     send(locationRequestSchema, {

@@ -1,11 +1,11 @@
 import { LIMITS, pageOf } from "@onceover/core";
 import { z } from "zod";
-import type { Send } from "./client";
+import type { ApiRequest, Send } from "./client";
 
 /** Long enough for the largest file on one bar of signal. */
 export const FILE_TIMEOUT_MS = 300_000;
 
-export const noContent = z.literal("");
+export const noContent = z.undefined();
 
 /** A downloaded file, known by the text in its first bytes. */
 export const fileMarked = (mark: string) =>
@@ -27,12 +27,13 @@ export async function everyPage<Item>(
   send: Send,
   item: z.ZodType<Item>,
   url: string,
+  headers?: ApiRequest["headers"],
 ): Promise<Item[]> {
   const items: Item[] = [];
   let cursor: string | null = null;
   do {
     const params: object = { cursor, limit: LIMITS.largestPageSize };
-    const page = await send(pageOf(item), { url, params });
+    const page = await send(pageOf(item), { url, params, headers });
     items.push(...page.items);
     cursor = page.nextCursor;
   } while (cursor);

@@ -1,10 +1,15 @@
 import { unseenVehicle, vehicleSchema, type Vehicle } from "@onceover/core";
 import type { Stores } from "@/stores";
 
+export type Car = Pick<Vehicle, "locationId" | "mva">;
+
+/** About 2 MB, which leaves most of Android's 6 MB for unsent work. */
+export const MOST_CARS = 5500;
+
 // Spread over many keys, a change rewrites little and no value nears Android's 2 MB.
 const PARTS_PER_LOCATION = 61;
 
-function partKey(locationId: string, mva: string): string {
+function partKey({ locationId, mva }: Car): string {
   const part = [...mva].reduce(
     (hash, char) => (hash * 31 + char.charCodeAt(0)) % PARTS_PER_LOCATION,
     0,
@@ -12,23 +17,62 @@ function partKey(locationId: string, mva: string): string {
   return `${locationId}:${part}`;
 }
 
+const lastSeen = ({ lastInspection }: Partial<Vehicle>) =>
+  Date.parse(lastInspection?.orderedAt ?? "") || 0;
+
 /** The server's vehicles, as the phone last heard of them. */
-export const savedVehicles = ({ fleetParts, unreadableKeys }: Stores) => ({
-  find(locationId: string, mva: string): Vehicle {
-    const unseen = unseenVehicle(locationId, mva);
-    const saved = fleetParts.get(partKey(locationId, mva))?.[mva];
-    return vehicleSchema.safeParse({ ...unseen, ...saved }).data ?? unseen;
-  },
-
-  async save(vehicles: Vehicle[]) {
-    const parts = new Map<string, Record<string, Record<string, unknown>>>();
-    for (const { id, locationId, mva, ...state } of vehicles) {
-      const key = partKey(locationId, mva);
-      parts.set(key, { ...(parts.get(key) ?? fleetParts.get(key)), [mva]: state });
+export function savedVehicles({ fleetParts, fleetSyncs, hasAccessTo, unreadableKeys }: Stores) {
+  /** Saves each car's state, and drops a car that is given none. */
+  function rewrite(cars: { key: string; mva: string; state?: Partial<Vehicle> }[]) {
+    const parts = new Map<string, Record<string, Partial<Vehicle>>>();
+    for (const { key, mva, state } of cars) {
+      const { [mva]: replaced, ...others } = parts.get(key) ?? fleetParts.get(key) ?? {};
+      parts.set(key, state ? { ...others, [mva]: state } : others);
     }
-    await Promise.all([...parts].map(([key, part]) => fleetParts.put(key, part)));
-  },
+    return fleetParts.putAll(parts);
+  }
 
-  hasLostSome: (locationId: string) =>
-    unreadableKeys().some((key) => key.startsWith(`fleetPart:${locationId}`)),
-});
+  /** With some of its cars unreadable, a location has to be fetched whole again. */
+  async function noteLosses(locationId: string) {
+    const hasLostSome = unreadableKeys().some((key) => key.startsWith(`fleetPart:${locationId}`));
+    if (hasLostSome) await fleetSyncs.remove(locationId);
+  }
+
+  return {
+    find(car: Car): Vehicle {
+      const unseen = unseenVehicle(car.locationId, car.mva);
+      const saved = fleetParts.get(partKey(car))?.[car.mva];
+      return vehicleSchema.safeParse({ ...unseen, ...saved }).data ?? unseen;
+    },
+
+    async save(locationId: string, vehicles: Vehicle[]) {
+      await noteLosses(locationId);
+      if (!hasAccessTo(locationId)) return;
+      await rewrite(
+        vehicles.map(({ id, locationId, mva, ...state }) => ({
+          key: partKey({ locationId, mva }),
+          mva,
+          state,
+        })),
+      );
+    },
+
+    /** The point up to which the phone has the location's changes. */
+    async since(locationId: string) {
+      await noteLosses(locationId);
+      return fleetSyncs.get(locationId)?.since;
+    },
+
+    async dropOldest(sparedMva: string | undefined) {
+      const cars = Object.entries(fleetParts.getState()).flatMap(([key, part]) =>
+        Object.entries(part).map(([mva, state]) => ({ key, mva, state })),
+      );
+      if (cars.length <= MOST_CARS) return;
+      const oldest = cars
+        .map(({ key, mva, state }) => ({ key, mva, seenAt: lastSeen(state) }))
+        .sort((a, b) => b.seenAt - a.seenAt)
+        .slice(MOST_CARS);
+      await rewrite(oldest.filter(({ mva }) => mva !== sparedMva));
+    },
+  };
+}

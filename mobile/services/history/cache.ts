@@ -7,20 +7,29 @@ const BUDGET_CHARACTERS = 1_000_000;
 const NEWEST_KEPT_FIRST = 200;
 
 /** Saves the server's inspections for offline lists, and drops those that no longer fit. */
-export async function cacheInspections({ cached }: Stores, inspections: Inspection[]) {
+export async function cacheInspections({ cached, hasAccessTo }: Stores, inspections: Inspection[]) {
   const changed = inspections.flatMap((inspection) => {
+    const saved = cached.get(inspection.id)?.inspection;
     const text = JSON.stringify(inspection);
-    const isSaved = text === JSON.stringify(cached.get(inspection.id)?.inspection);
-    return isSaved ? [] : [{ inspection, savedAt: Date.now(), size: text.length }];
+    // A slow list can arrive after the upload that it knows nothing of.
+    const isOutdated = saved?.status === "uploaded" && inspection.status !== "uploaded";
+    if (isOutdated || text === JSON.stringify(saved) || !hasAccessTo(inspection.locationId))
+      return [];
+    return [[inspection.id, { inspection, savedAt: Date.now(), size: text.length }] as const];
   });
-  const byId = new Map([...cached.all(), ...changed].map((entry) => [entry.inspection.id, entry]));
-  const entries = [...byId.values()].sort((a, b) => newestFirst(a.inspection, b.inspection));
-  const older = entries.splice(NEWEST_KEPT_FIRST).sort((a, b) => b.savedAt - a.savedAt);
+  const newest = Object.values({ ...cached.getState(), ...Object.fromEntries(changed) }).sort(
+    (a, b) => newestFirst(a.inspection, b.inspection),
+  );
+  const older = newest.splice(NEWEST_KEPT_FIRST).sort((a, b) => b.savedAt - a.savedAt);
 
   let used = 0;
-  for (const entry of [...entries, ...older]) {
-    used += entry.size;
-    if (used > BUDGET_CHARACTERS) await cached.remove(entry.inspection.id);
-    else if (changed.includes(entry)) await cached.put(entry.inspection.id, entry);
+  const overBudget = new Set<string>();
+  for (const { inspection, size } of [...newest, ...older]) {
+    used += size;
+    if (used > BUDGET_CHARACTERS) overBudget.add(inspection.id);
   }
+  await Promise.all([
+    cached.removeWhere((id) => overBudget.has(id)),
+    cached.putAll(changed.filter(([id]) => !overBudget.has(id))),
+  ]);
 }

@@ -1,5 +1,5 @@
 import { newestFirst, toInstant, type Inspection } from "@onceover/core";
-import { problemCode } from "../api";
+import { isDeleted, problemCode } from "../api";
 import type { Context } from "../context";
 import { folderOf, type Owner } from "../paths";
 import { cacheInspections } from "./cache";
@@ -13,8 +13,7 @@ export interface PageStart {
   after: Inspection;
 }
 
-export const isGone = (error: unknown) =>
-  ["not_found", "inspection_deleted"].includes(problemCode(error) ?? "");
+export const isGone = (error: unknown) => isDeleted(error) || problemCode(error) === "not_found";
 
 export type History = ReturnType<typeof createHistory>;
 
@@ -28,6 +27,13 @@ export function createHistory({ device, stores, api }: Context) {
     await stores.cached.remove(deleted.id);
     await stores.unsent.remove(deleted.id);
     await device.files.remove(folderOf(deleted));
+  }
+
+  /** For one that the server no longer shows. Unsent work goes only when its upload is told so. */
+  async function dropCopy(id: string) {
+    const saved = stores.cached.get(id)?.inspection;
+    if (saved)
+      await (stores.unsent.get(id) ? stores.cached.remove(id) : forget(saved)).catch(() => {});
   }
 
   return {
@@ -44,11 +50,11 @@ export function createHistory({ device, stores, api }: Context) {
       const next: PageStart | null =
         nextCursor && last ? { cursor: nextCursor, after: last } : null;
 
-      const isDeleted = (saved: Inspection) =>
+      const isMissing = (saved: Inspection) =>
         (!start || newestFirst(saved, start.after) > 0) &&
         (!next || newestFirst(saved, next.after) < 0) &&
         !items.some(({ id }) => id === saved.id);
-      await Promise.all(expected.filter(isDeleted).map(({ id }) => stores.cached.remove(id)));
+      await Promise.all(expected.filter(isMissing).map(({ id }) => dropCopy(id)));
       await remember(items);
       await stores.listSavedAt.put(query.locationId, toInstant(new Date())).catch(() => {});
       return { items, next };
@@ -60,7 +66,7 @@ export function createHistory({ device, stores, api }: Context) {
         await remember([inspection]);
         return inspection;
       } catch (error) {
-        if (isGone(error)) await stores.cached.remove(id);
+        if (isGone(error)) await dropCopy(id);
         throw error;
       }
     },

@@ -1,10 +1,12 @@
 import { isMemberOf, type SessionState } from "@/stores/session";
 import type { Unsent } from "@/stores/unsent";
+import type { Account } from "../account";
 import type { Context } from "../context";
 import type { Housekeeping } from "../housekeeping";
 import { oneAtATime } from "../oneAtATime";
+import { createLanes } from "./lanes";
 import { partsOf } from "./parts";
-import { createSender, type Collaborators, type Round } from "./sender";
+import { createSender, type Collaborators } from "./sender";
 
 export { partsOf };
 
@@ -25,39 +27,28 @@ function isStuck({ record, confirmedFileIds, refusals }: Unsent): boolean {
 /** The queue is no list of its own: it is whatever in the unsent store lacks a confirmation. */
 export function createUploads(
   context: Context,
-  others: Collaborators & { housekeeping: Housekeeping },
+  others: Collaborators & { account: Account; housekeeping: Housekeeping },
 ) {
-  const { unsent, session, live } = context.stores;
-  const send = createSender(context, others);
-  let round: Round = { isCalledOff: false };
-
-  // What one user queued must not go out with the next user's token.
-  live.subscribe((now, before) => {
-    if (now.token !== before.token) round.isCalledOff = true;
-  });
+  const { unsent, hasAccessTo } = context.stores;
+  const lanes = createLanes(context.stores, others.account);
+  const send = createSender(context, others, lanes);
 
   const sendOnce = oneAtATime(async (id: string) => {
-    const record = unsent.get(id)?.record;
-    if (!record) return;
-    live.setState(({ sending }) => ({ sending: { ...sending, [id]: true } }));
-    try {
-      await send(record, round);
-    } finally {
-      live.setState(({ sending: { [id]: ended, ...sending } }) => ({ sending }));
-    }
+    const waiting = unsent.get(id);
+    if (waiting) await send(waiting);
   });
 
   /** Tries all that waits, oldest first. What fails stays for the next call. */
   async function flush() {
-    const waiting = unsent
+    const ids = unsent
       .all()
-      .filter((each) => isMemberOf(session.getState(), each.record.locationId) && !isStuck(each))
-      .sort((a, b) => Date.parse(a.orderedAt) - Date.parse(b.orderedAt));
-    if (waiting.length === 0 || !live.getState().token) return;
-    if (round.isCalledOff) round = { isCalledOff: false };
-    await Promise.allSettled(waiting.map(({ record }) => sendOnce(record.id)));
-    if (waiting.some(({ record }) => !unsent.get(record.id)))
-      await others.housekeeping.trimUploadedFiles();
+      .filter((each) => hasAccessTo(each.record.locationId) && !isStuck(each))
+      .sort((a, b) => Date.parse(a.orderedAt) - Date.parse(b.orderedAt))
+      .map(({ record }) => record.id);
+    lanes.reopen();
+    await Promise.allSettled(ids.map(sendOnce));
+    const hasUploadedSome = ids.some((id) => !unsent.get(id));
+    if (hasUploadedSome) await others.housekeeping.trimUploadedFiles().catch(() => {});
   }
 
   return {

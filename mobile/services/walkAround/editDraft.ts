@@ -19,5 +19,6 @@ export const createEditDraft =
       droppedFiles = dropped.flatMap((id) => Object.values(photoPaths(before, id)));
       return after;
     });
-    await Promise.all(droppedFiles.map(device.files.remove));
+    // The change is saved either way, and Finish clears away what is left.
+    await Promise.allSettled(droppedFiles.map(device.files.remove));
   };

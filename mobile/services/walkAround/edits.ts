@@ -26,19 +26,24 @@ export const withoutShot =
     return { shots: handedOn.filter(({ id }) => id !== shotId) };
   };
 
+/** A picture's id, and those of all the earlier takes that it is to replace. */
+function takesUpTo(pictureId: string, shots: Shot[]): string[] {
+  const replacesId = shots.find(({ id }) => id === pictureId)?.replacesId;
+  return replacesId ? [pictureId, ...takesUpTo(replacesId, shots)] : [pictureId];
+}
+
 /** Puts a stamped photo in its shot's place. Only now does a retake cost the old photo. */
 export const withPhoto =
   (photo: DraftPhoto): DraftEdit =>
-  (draft) => {
-    const shot = draft.shots.find(({ id }) => id === photo.id);
+  ({ shots, photos, damages }) => {
+    const shot = shots.find(({ id }) => id === photo.id);
     if (!shot) return {};
-    const isRetake = draft.photos.some(({ id }) => id === shot.replacesId);
+    const takes = takesUpTo(shot.id, shots);
+    const old = photos.find(({ id }) => takes.includes(id));
     return withoutOrphans({
-      shots: draft.shots.filter((each) => each !== shot),
-      photos: isRetake
-        ? draft.photos.map((each) => (each.id === shot.replacesId ? photo : each))
-        : [...draft.photos, photo],
-      damages: draft.damages.map((pin) =>
+      shots: shots.filter(({ id }) => !takes.includes(id)),
+      photos: old ? photos.map((each) => (each === old ? photo : each)) : [...photos, photo],
+      damages: damages.map((pin) =>
         pin.id === shot.damageId ? { ...pin, closeUpPhotoId: photo.id } : pin,
       ),
     });
@@ -47,8 +52,8 @@ export const withPhoto =
 export const withoutPicture =
   (pictureId: string): DraftEdit =>
   ({ shots, photos, damages }) => {
-    const replacedId = shots.find(({ id }) => id === pictureId)?.replacesId;
-    const isKept = ({ id }: { id: string }) => id !== pictureId && id !== replacedId;
+    const takes = takesUpTo(pictureId, shots);
+    const isKept = ({ id }: { id: string }) => !takes.includes(id);
     return withoutOrphans({ shots: shots.filter(isKept), photos: photos.filter(isKept), damages });
   };
 

@@ -13,7 +13,7 @@ import type { Context } from "../context";
 import { PlainFailure } from "../failures";
 import type { Fleet } from "../fleet";
 import { oneAtATime } from "../oneAtATime";
-import { frozenLogoPath, logoPathOnPhone } from "../paths";
+import { folderOf, frozenLogoPath, logoPathOnPhone, photoPaths } from "../paths";
 import type { Darkroom } from "../photos/darkroom";
 import { inWalkingOrder, needsMileageConfirmed, whatIsMissing } from "./progress";
 
@@ -64,12 +64,16 @@ export function createFinish(
       await files.write(frozenLogoPath(draft), await files.read(logo));
   }
 
-  return oneAtATime(async (draftId: string) => {
-    const seenMileage = stores.drafts.get(draftId)?.mileage;
-    await darkroom.developAll(draftId);
-    const draft = stores.drafts.get(draftId);
-    if (!draft) return;
+  /** A kill, or a retake during stamping, can leave files that belong to no photo. */
+  async function removeStrayFiles(draft: Draft) {
+    const needed = draft.photos
+      .map(({ id }) => photoPaths(draft, id))
+      .flatMap(({ stamped, small }) => [stamped, small]);
+    const present = files.list(folderOf(draft)).map(({ name }) => `${folderOf(draft)}/${name}`);
+    await Promise.allSettled(present.filter((path) => !needed.includes(path)).map(files.remove));
+  }
 
+  async function freeze(draft: Draft, seenMileage: Draft["mileage"] | undefined) {
     const { user, locations } = stores.session.getState();
     const location = locations.find(({ id }) => id === draft.locationId);
     if (!user || !location) throw new PlainFailure(t("failure.notAMember"));
@@ -78,18 +82,23 @@ export function createFinish(
     // Customers are billed on this number, so none is frozen that the inspector has not seen.
     if (draft.mileage !== seenMileage) throw new PlainFailure(t("missing.glance"));
     if (needsMileageConfirmed(draft)) throw new PlainFailure(t("missing.confirmation"));
+    if (draft.shots.length > 0) throw new Error("A picture arrived during Finish");
 
-    if (!stores.unsent.get(draftId)) {
-      await freezeLogo(draft, location);
-      await stores.unsent.put(draftId, {
-        record: recordOf(draft, user),
-        letterhead: letterheadOf(location),
-        orderedAt: estimateOrder(draft),
-        isRecordConfirmed: false,
-        confirmedFileIds: [],
-        refusals: [],
-      });
-    }
-    await stores.drafts.remove(draftId);
+    await removeStrayFiles(draft);
+    await freezeLogo(draft, location);
+    await stores.unsent.put(draft.id, {
+      record: recordOf(draft, user),
+      letterhead: letterheadOf(location),
+      orderedAt: estimateOrder(draft),
+      isRecordConfirmed: false,
+      confirmedFileIds: [],
+      refusals: [],
+    });
+  }
+
+  return oneAtATime(async (draftId: string) => {
+    const seenMileage = stores.drafts.get(draftId)?.mileage;
+    await darkroom.developAll(draftId);
+    await stores.drafts.retire(draftId, (draft) => freeze(draft, seenMileage));
   });
 }

@@ -46,11 +46,7 @@ export function createWalkAround(context: Context, fleet: Fleet) {
 
   /** Takes the server's word on the previous reading, if it comes before Finish. */
   async function confirmPrevious(draft: Draft) {
-    const own = fleet
-      .unknownToServer(draft)
-      .filter(({ record }) => draft.unsentAtStart.includes(record.id));
-    const answer = await fleet.askAsOf(draft, draft.startedAt, own);
-    await edit(draft.id, previousOf(answer));
+    await edit(draft.id, previousOf(await fleet.askAsOfStart(draft)));
   }
 
   return {
