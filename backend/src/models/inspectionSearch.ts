@@ -1,9 +1,15 @@
 import type { InspectionFilter, SearchedDay } from "@onceover/core";
-import { and, eq, gte, inArray, isNull, lte, sql } from "drizzle-orm";
+import { and, eq, gte, inArray, isNull, lte, max, sql, type SQL } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import type { Database } from "./database";
 import { newestFirstBy, type Slice } from "./slice";
-import { inspectionContents as contents, inspections, vehicles, type ContentRow } from "./tables";
+import {
+  inspectionContents as contents,
+  inspections,
+  isBackdated,
+  vehicles,
+  type ContentRow,
+} from "./tables";
 
 export interface StoredInspection {
   orderedAt: Date;
@@ -35,6 +41,16 @@ const isOnDay = ({ year, monthDay }: SearchedDay) =>
     ? eq(inspections.printedMonthDay, monthDay)
     : eq(inspections.printedDate, `${year}-${monthDay}`);
 
+/** Says what the range already implies, so that reading from the newest can skip the years since. */
+function isPlacedBy(db: Database, to: string, isInRange: SQL | undefined) {
+  const backdated = db
+    .select({ at: max(inspections.orderedAt) })
+    .from(inspections)
+    .where(and(isInRange, isBackdated));
+  const usualEnd = sql`to_timestamp(${Date.parse(to) / 1000}) + interval '48 hours'`;
+  return lte(inspections.orderedAt, sql`greatest(${usualEnd}, ${backdated})`);
+}
+
 /** The SQL twin of `matchesFilter`. */
 export const inspectionSearch =
   (db: Database) =>
@@ -44,12 +60,16 @@ export const inspectionSearch =
     slice: Slice,
   ): Promise<StoredInspection[]> => {
     const { mva, from, to, search } = filter;
-    const matches = and(
+    const isInRange = and(
       eq(inspections.locationId, locationId),
-      isNull(inspections.deletedAt),
-      mva ? eq(inspections.mva, mva) : undefined,
       from ? gte(inspections.printedDate, from) : undefined,
       to ? lte(inspections.printedDate, to) : undefined,
+    );
+    const matches = and(
+      isInRange,
+      isNull(inspections.deletedAt),
+      to ? isPlacedBy(db, to, isInRange) : undefined,
+      mva ? eq(inspections.mva, mva) : undefined,
       search?.day ? isOnDay(search.day) : undefined,
       search?.times.length ? inArray(inspections.printedTime, search.times) : undefined,
       search?.mvaPart ? await hasMvaPart(db, locationId, search.mvaPart) : undefined,

@@ -1,5 +1,6 @@
 import { newestFirst } from "@onceover/core";
 import { beforeAll, expect, test } from "vitest";
+import { clockOffBy } from "../car";
 import { allPages, idsOf, invalid, onBothStorages } from "../suite";
 import { buildRecord, ok, openStore } from "../support";
 
@@ -50,6 +51,7 @@ onBothStorages((server) => {
     [{ from: "2026-03-04", to: "2026-03-06" }, "thursday"],
     [{ from: "2026-03-05", to: "2026-03-08" }, "lateNight afternoon thursday"],
     [{ from: "2026-08-03" }, "august"],
+    [{ from: "2026-08-03", to: "9999-12-31" }, "august"],
     [{ to: "2026-03-07", q: "234" }, "thursday lastYear"],
   ])("%j finds [%s]", async (query, expected) => {
     const found = idsOf(await ok(search(query))).map((id) => names.get(id));
@@ -61,6 +63,16 @@ onBothStorages((server) => {
     expect(await search({ q: "25:61" })).toMatchObject(invalid("q"));
     expect(await search({ from: "2026-02-30" })).toMatchObject(invalid("from"));
     expect(await search({ from: "2026-03-08", to: "2026-03-05" })).toMatchObject(invalid("to"));
+  });
+
+  test("a range finds the date that a slow clock printed, wherever that inspection is placed", async () => {
+    const store = await openStore(server);
+    const { id } = await ok(
+      store.manager.post("/inspections", buildRecord(store, VISITS.thursday), clockOffBy(-500)),
+    );
+    expect(
+      idsOf(await ok(store.manager.get("/inspections?from=2026-03-05&to=2026-03-05"))),
+    ).toEqual([id]);
   });
 
   test("History is of one location: the one asked for, or else the current one", async () => {

@@ -15,6 +15,10 @@ import { users } from "./accounts";
 import { moment } from "./columns";
 import { locations } from "./locations";
 
+/** Placed further after its printed date than a time zone explains: its phone's clock was slow. */
+export const isBackdated = sql`(ordered_at at time zone 'UTC')::date > 1 + make_date(
+  substr(completed_at, 1, 4)::int, substr(completed_at, 6, 2)::int, substr(completed_at, 9, 2)::int)`;
+
 /** What finds and orders an inspection. It outlives a deletion, as the marker. */
 export const inspections = pgTable(
   "inspections",
@@ -46,6 +50,7 @@ export const inspections = pgTable(
       index("inspections_by_date").on(locationId, printedDate, orderedAt, id).where(undeleted),
       index("inspections_by_day").on(locationId, printedMonthDay, orderedAt, id).where(undeleted),
       index("inspections_by_time").on(locationId, printedTime, orderedAt, id).where(undeleted),
+      index("inspections_backdated").on(locationId, orderedAt, printedDate).where(isBackdated),
     ];
   },
 );

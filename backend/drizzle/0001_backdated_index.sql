@@ -1,0 +1,2 @@
+CREATE INDEX "inspections_backdated" ON "inspections" USING btree ("location_id","ordered_at","printed_date") WHERE (ordered_at at time zone 'UTC')::date > 1 + make_date(
+  substr(completed_at, 1, 4)::int, substr(completed_at, 6, 2)::int, substr(completed_at, 9, 2)::int);
