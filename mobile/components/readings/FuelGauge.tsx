@@ -2,6 +2,7 @@ import { FUEL_LEVELS, type FuelLevel } from "@onceover/core";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { useSharedValue } from "react-native-reanimated";
 import { clamp, useBoxSize } from "@/components/photos";
 import { attempt, layout, Text, Touchable } from "@/components/ui";
 import { BRAND_GRADIENT } from "@/constants/theme";
@@ -19,10 +20,20 @@ export function FuelGauge({ fuel, onChange }: FuelGaugeProps) {
   const { box, onLayout } = useBoxSize();
   const chosenIndex = fuel ? FUEL_LEVELS.indexOf(fuel) : -1;
 
+  // A browser follows a drag with a click on the level where it began.
+  const wasDragged = useSharedValue(false);
+
+  function tap(level: FuelLevel) {
+    if (!wasDragged.get()) return onChange(level);
+    wasDragged.set(false);
+  }
+
   const drag = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-8, 8])
     .withTestId("fuel-drag")
+    .onBegin(() => wasDragged.set(false))
+    .onStart(() => wasDragged.set(true))
     .onUpdate(({ x }) => {
       const level =
         box && FUEL_LEVELS[Math.floor(clamp(x / box.width, 0, 0.999) * FUEL_LEVELS.length)];
@@ -53,7 +64,7 @@ export function FuelGauge({ fuel, onChange }: FuelGaugeProps) {
               role="radio"
               aria-checked={level === fuel}
               label={t("readings.fuelLevel", { fuel: level })}
-              onPress={() => onChange(level)}
+              onPress={() => tap(level)}
               style={[layout.centered, styles.segment, { backgroundColor }]}
             >
               <Text variant="label" ink={ink} maxFontSizeMultiplier={1.1}>
