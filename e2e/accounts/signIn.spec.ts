@@ -1,0 +1,74 @@
+import { milliseconds } from "date-fns";
+import { expect, test } from "../support/fixtures";
+
+const otherThan = (code: string, by = 1) =>
+  String((Number(code) + by) % 1_000_000).padStart(6, "0");
+
+test("an address with capitals and a pasted code with a space sign in", async ({
+  openPhone,
+  store,
+}) => {
+  const phone = await openPhone();
+  await phone.field("Work e-mail").fill("sam at example");
+  await phone.tap("Send me a code");
+  await expect(phone.role("alert")).toContainText("Enter an e-mail address");
+  await expect(phone.field("Work e-mail")).toHaveValue("sam at example");
+
+  const code = await phone.askForCode(` ${store.manager.email.toUpperCase()} `);
+  await phone.field("Six-digit code").fill(`${code.slice(0, 3)} ${code.slice(3)}`);
+  await expect(phone.button("Scan MVA")).toBeVisible();
+});
+
+test("an expired code says so, and a new one works", async ({ openPhone, site, store }) => {
+  const phone = await openPhone();
+  const code = await phone.askForCode(store.manager.email);
+  site.clock.aheadMs = milliseconds({ minutes: 11 });
+  await phone.field("Six-digit code").fill(code);
+  await expect(phone.role("alert")).toContainText("That code has expired");
+
+  await phone.tap("Send a new code");
+  await expect(phone.field("Six-digit code")).toHaveValue("");
+  await phone.field("Six-digit code").fill(site.codeFor(store.manager.email));
+  await expect(phone.button("Scan MVA")).toBeVisible();
+});
+
+test("five wrong codes lock the address, even against the right one", async ({
+  openPhone,
+  store,
+}) => {
+  const phone = await openPhone();
+  const code = await phone.askForCode(store.manager.email);
+  for (let tries = 1; tries <= 5; tries++) {
+    await Promise.all([
+      phone.page.waitForResponse("**/auth/verify"),
+      phone.field("Six-digit code").fill(otherThan(code, tries)),
+    ]);
+    await expect(phone.button("Sign in")).toBeEnabled();
+    await expect(phone.role("alert")).toContainText("That code is not right");
+  }
+  await phone.field("Six-digit code").fill(code);
+  await expect(phone.role("alert")).toContainText("Too many wrong codes. Wait 5 minutes");
+});
+
+test("with the server out of reach it offers Try again", async ({ openPhone, store }) => {
+  const phone = await openPhone();
+  await phone.set({ isAirplaneMode: true });
+  await phone.field("Work e-mail").fill(store.manager.email);
+  await phone.tap("Send me a code");
+  await expect(phone.role("alert")).toContainText("The server cannot be reached");
+
+  await phone.set({ isAirplaneMode: false });
+  await phone.tap("Try again");
+  await expect(phone.heading("Check your e-mail")).toBeVisible();
+});
+
+test("the privacy and terms pages open from sign-in", async ({ openPhone }) => {
+  const phone = await openPhone();
+  for (const name of ["Privacy", "Terms"]) {
+    const [page] = await Promise.all([
+      phone.page.context().waitForEvent("page"),
+      phone.role("link", name).click(),
+    ]);
+    await expect(page.getByRole("heading", { level: 1 })).toContainText(name);
+  }
+});

@@ -1,0 +1,84 @@
+import { hire, ok, openStore } from "../backend/test/support";
+import { expect, test } from "./support/fixtures";
+import { inspectionsOnServer } from "./support/history";
+import type { Phone } from "./support/phone";
+
+async function inspectOffline(phone: Phone) {
+  await phone.button("Scan MVA").waitFor();
+  await phone.set({ isAirplaneMode: true });
+  await phone.page.reload();
+  await phone.reachReview();
+  await phone.finish();
+}
+
+test("from a cold start with no signal it opens, inspects, finishes and shares", async ({
+  phone,
+}) => {
+  await inspectOffline(phone);
+  expect((await phone.sharePdf()).pages[0]).toMatch(
+    /Bayline Rentals .* Harbor Street .* Sam Rivera/,
+  );
+  await phone.tap("Close");
+  await phone.tap("To upload 1");
+  await expect(phone.text("Waiting for signal")).toBeVisible();
+
+  await phone.set({ isAirplaneMode: false });
+  await expect(phone.heading("Everything is uploaded")).toBeVisible();
+});
+
+test("a refusal goes on the retry list with its reason", async ({ phone, site }) => {
+  await phone.reachReview();
+  site.state.fault = "conflict";
+  await phone.finish();
+  await phone.tap("Close");
+  await phone.tap(/^1 inspection could not be uploaded/);
+  await expect(phone.role("alert")).toContainText("The server is set to answer 409");
+
+  site.state.fault = "none";
+  await phone.tap("Retry");
+  await expect(phone.heading("Everything is uploaded")).toBeVisible();
+});
+
+test("unsent work outlives a sign-out: a stranger sees none of it, and a teammate sends it", async ({
+  phone,
+  site,
+  store,
+}) => {
+  await inspectOffline(phone);
+  await phone.tap("Close");
+  await phone.tap("Profile");
+  await phone.tap("Sign out");
+  await expect(phone.role("dialog")).toContainText("1 inspection is not uploaded yet");
+  await phone.tap("Sign out");
+  await phone.field("Work e-mail").waitFor();
+  await phone.set({ isAirplaneMode: false });
+
+  await phone.signIn((await openStore(site)).manager);
+  await expect(phone.heading("No inspections yet")).toBeVisible();
+  await expect(phone.button("To upload 0")).toBeVisible();
+  await phone.signOut();
+
+  const teammate = await hire(site, store);
+  await phone.signIn(teammate);
+  await expect(phone.rows("A12345")).toHaveAccessibleName(/Uploaded$/);
+  expect(await inspectionsOnServer(store)).toMatchObject([
+    { inspectorName: "Sam Rivera", sentBy: teammate.id },
+  ]);
+});
+
+test("a removed member loses the location, and can still share their own unsent report", async ({
+  openPhone,
+  site,
+  store,
+}) => {
+  const employee = await hire(site, store);
+  const phone = await openPhone(employee);
+  await inspectOffline(phone);
+  await ok(store.manager.delete(`/locations/${store.id}/members/${employee.id}`));
+  await phone.set({ isAirplaneMode: false });
+
+  await expect(phone.heading("Welcome to Onceover")).toBeVisible();
+  await phone.tap("1 of your inspections is still on this phone.");
+  await expect(phone.text("Waiting for a teammate")).toBeVisible();
+  expect((await phone.sharePdf()).text).toContain("Jo Okafor");
+});

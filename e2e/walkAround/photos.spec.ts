@@ -1,0 +1,88 @@
+import { DAMAGE_COLORS, STEPS } from "@onceover/core";
+import sharp from "sharp";
+import { expect, test } from "../support/fixtures";
+import { inspectionsOnServer } from "../support/history";
+import { drawn, plainJpeg, readText } from "../support/pictures";
+import { near, pixelsOf, placeIn } from "../support/pixels";
+
+const GROUND = "#1FA37A";
+const TOP_LEFT = "#FF00FF";
+
+/** How a camera stores an upright picture under each EXIF orientation: mirrored, then turned. */
+const STORED_AS = [
+  [false, 0],
+  [true, 0],
+  [false, 180],
+  [true, 180],
+  [true, 270],
+  [false, 270],
+  [true, 90],
+  [false, 90],
+] as const;
+
+for (const [index, [isMirrored, angle]] of STORED_AS.entries()) {
+  const orientation = index + 1;
+
+  test(`EXIF orientation ${orientation} comes out upright, with its pin on one spot in the app and the PDF`, async ({
+    phone,
+  }) => {
+    const shapes = `<rect width="900" height="600" fill="${GROUND}"/><rect x="90" y="60" width="180" height="120" fill="${TOP_LEFT}"/>`;
+    const mirrored = await drawn(900, 600, shapes).flop(isMirrored).toBuffer();
+    await phone.start();
+    await phone.aimAt(
+      await sharp(mirrored).rotate(angle).withMetadata({ orientation }).jpeg().toBuffer(),
+    );
+    await phone.walk(["Front driver corner"]);
+    await phone.enterReadings();
+    await phone.tap("Mark damage: Front driver corner");
+    await phone.dropPin("Front driver corner", 0.25, 0.75, "Dent");
+    await phone.tap("Done");
+    await phone.settle();
+    const inApp = await phone.page.screenshot();
+    await phone.tap("Done");
+    await phone.finish();
+    const inPdf = (await phone.sharePdf()).png(1);
+
+    for (const picture of [inApp, inPdf]) {
+      const { x: left, y: top, width, height } = (await pixelsOf(picture)).find(GROUND);
+      const photo = await pixelsOf(
+        await sharp(picture).extract({ left, top, width, height }).toBuffer(),
+      );
+      const whole = { x: 0, y: 0, width, height };
+      expect(width / height).toBeCloseTo(1.5, 1);
+      expect(placeIn(whole, photo.find(TOP_LEFT))).toEqual(near(0.2, 0.2));
+      expect(placeIn(whole, photo.find(DAMAGE_COLORS.dent.fill))).toEqual(near(0.25, 0.75));
+    }
+  });
+}
+
+test("photos are JPEG 80 within 2000 px, never enlarged, with a stamp that reads on snow and at night", async ({
+  phone,
+  store,
+}) => {
+  await phone.start();
+  await phone.aimAt(
+    await plainJpeg(4000, 3000, "white"),
+    await plainJpeg(2400, 3200, "black"),
+    await plainJpeg(1000, 750, "gray"),
+  );
+  await phone.walk(STEPS.slice(0, 3).map(({ name }) => name));
+  await phone.enterReadings();
+  await phone.finish();
+  await expect(phone.text(/^Uploaded$/)).toBeVisible();
+
+  const [{ photos }] = await inspectionsOnServer(store);
+  const sizes = [
+    [2000, 1500],
+    [1500, 2000],
+    [1000, 750],
+  ];
+  for (const [index, [width, height]] of sizes.entries()) {
+    const { bytes } = await store.manager.get(photos[index].remotePath);
+    expect(await sharp(bytes).metadata()).toMatchObject({ format: "jpeg", width, height });
+    expect(await readText(phone, bytes)).toBe(photos[index].stampText.replace(/[ ·]/g, ""));
+    // The standard brightness table starts 16, 11, 12, 14, and quality 80 takes two fifths of it.
+    const table = bytes.indexOf(Buffer.from([0xff, 0xdb])) + 5;
+    expect([...bytes.subarray(table, table + 4)]).toEqual([6, 4, 5, 6]);
+  }
+});
