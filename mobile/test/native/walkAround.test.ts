@@ -1,0 +1,106 @@
+import { expect, test } from "@jest/globals";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { finishCheckOut, showBarcode, signIn, walkRound } from "./support/journeys";
+import { signal } from "./support/networking";
+import { inspectionsOnServer } from "./support/server";
+import { control, drag, enter, heading, returnToApp, tap, tapPhoto } from "./support/user";
+
+async function atStep(title: string, action: string) {
+  await heading(title);
+  await tap(action);
+}
+
+test("an inspection goes from the barcode to a shared report and the server", async () => {
+  const { phone, team } = await signIn();
+  expect(screen.getByText("Trial: 14 days left")).toBeOnTheScreen();
+  await tap("Scan MVA");
+  await showBarcode("*A12345*", "org.iso.Code39");
+  await tap("Start check-out");
+
+  const shutter = await control("Take photo");
+  fireEvent.press(shutter);
+  fireEvent.press(shutter);
+  await heading("2/8 Front");
+  expect(phone.camera.takePictureAsync).toHaveBeenCalledTimes(1);
+  expect(screen.getAllByTestId("camera", { includeHiddenElements: true })).toHaveLength(1);
+
+  await atStep("2/8 Front", "Take photo");
+  await atStep("3/8 Passenger side", "Retake Front");
+  await atStep("2/8 Front", "Take photo");
+  await atStep("3/8 Passenger side", "Skip");
+  await atStep("4/8 Rear passenger corner", "Take photo");
+  await atStep("5/8 Back", "Take photo");
+  await atStep("6/8 Driver side", "Take photo");
+  await atStep("7/8 Interior", "Take photo");
+  await atStep("8/8 Trunk", "Take photo");
+  await atStep("Dashboard", "Take photo");
+
+  await screen.findByDisplayValue("48,213");
+  await drag("fuel-drag", [0.1, 0.5], [0.7, 0.5]);
+  await screen.findByRole("radio", { name: "Fuel 3/4", checked: true });
+  await tap("Low tire", "switch");
+  await tap("Continue");
+
+  await control("Passenger side skipped");
+  await tap("Mark damage: Back");
+  await screen.findByText("Tap the photo to mark damage");
+  await tapPhoto([0.5, 0.5]);
+  await tap("Dent", "radio");
+  await drag("pin-1", [0.5, 0.5], [0.25, 0.75]);
+  await enter("Note", "Coin size");
+  await tap("Close-up");
+  await control("Retake close-up");
+  await tap("Done");
+  await tap("Done");
+
+  await tap("Finish");
+  await tap("Share PDF");
+  await waitFor(() => expect(phone.sharePdf).toHaveBeenCalledTimes(1));
+  const [path] = phone.sharePdf.mock.calls[0];
+  expect(path).toMatch(/\/A12345_checkout_[\d-]+_\d{4}\.pdf$/);
+  expect(Buffer.from(await phone.files.read(path)).toString()).toContain("Coin size");
+
+  await screen.findByText("Uploaded");
+  const inspections = await inspectionsOnServer(team);
+  expect(inspections).toMatchObject([
+    {
+      mva: "A12345",
+      status: "uploaded",
+      mileage: 48213,
+      fuel: "3/4",
+      lowTire: true,
+      damages: [
+        { type: "dent", x: 0.25, y: 0.75, note: "Coin size", closeUpPhotoId: expect.any(String) },
+      ],
+    },
+  ]);
+  expect(inspections[0].photos).toHaveLength(10);
+  expect(inspections[0].photos.filter(({ skipped }) => skipped)).toMatchObject([{ index: 2 }]);
+});
+
+test("with no signal a check-in shows the difference, and uploads on coming back", async () => {
+  const { team } = await signIn();
+  signal.isOn = false;
+  await finishCheckOut();
+  await tap("Next car");
+  await showBarcode("A12345");
+  await tap("Start check-in");
+  await control("Last time");
+  await walkRound();
+  await enter("Mileage", "48500");
+  await screen.findByLabelText(/^Difference \+287/);
+  await tap("Fuel 1/2", "radio");
+  await tap("Continue");
+  await tap("Finish");
+  await heading("Check-in complete");
+  expect(await inspectionsOnServer(team)).toEqual([]);
+
+  signal.isOn = true;
+  await returnToApp();
+  await tap("Close");
+  await control("To upload 0");
+  expect(await inspectionsOnServer(team)).toMatchObject([
+    { status: "uploaded", mileage: 48500, previousMileage: 48213 },
+    { status: "uploaded", mileage: 48213 },
+  ]);
+});
