@@ -13,7 +13,8 @@ export const accountCalls = (send: Send) => ({
     send(noContent, { method: "post", url: "/auth/code", data: { email } }),
   verifyCode: (email: string, code: string) =>
     send(sessionSchema, { method: "post", url: "/auth/verify", data: { email, code } }),
-  signOut: () => send(noContent, { method: "post", url: "/auth/sign-out" }),
+  // The one request that the end of the session must not cancel.
+  signOut: () => send(noContent, { method: "post", url: "/auth/sign-out", signal: undefined }),
 
   me: () => send(userSchema, { url: "/me" }),
   changeProfile: (data: ProfileChange) => send(userSchema, { method: "patch", url: "/me", data }),

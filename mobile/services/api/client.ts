@@ -49,16 +49,23 @@ export function createClient(
     session.update({ clockCorrectionMs: clockCorrection(Date.now(), serverMs) }).catch(() => {});
   }
 
+  // Neither a request nor its retries outlive the session that made it.
+  const underWay = new Set<AbortController>();
+  live.subscribe((now, before) => {
+    if (now.token !== before.token) underWay.forEach((call) => call.abort());
+  });
+
   return async (reply, request) => {
     const { token } = live.getState();
-    const isSameSession = () => live.getState().token === token;
     const headers = { ...authorization(token), ...request.headers };
     const sentAt = Date.now();
+    const call = new AbortController();
+    underWay.add(call);
     try {
-      const response = await http.request({ ...request, headers });
+      const response = await http.request({ signal: call.signal, ...request, headers });
       // A Wi-Fi portal answers 200 too, but not in our shapes.
       const body = reply.parse(response.status === 204 ? undefined : response.data);
-      if (!isSameSession()) throw new ApiError();
+      if (call.signal.aborted) throw new ApiError();
       live.setState({ isOnline: true });
       // The time in a slow answer is long past, and a file may come from the HTTP cache.
       const isFresh = Date.now() - sentAt < TIMEOUT_MS && !request.responseType;
@@ -66,11 +73,13 @@ export function createClient(
       return body;
     } catch (cause) {
       // What the server told the last user means nothing for the next.
-      if (!isSameSession()) throw new ApiError();
+      if (call.signal.aborted) throw new ApiError();
       const error = new ApiError(isAxiosError(cause) ? cause.response : undefined);
       live.setState({ isOnline: error.status !== null });
       if (token && error.problem) onProblem(error.problem.code);
       throw error;
+    } finally {
+      underWay.delete(call);
     }
   };
 }

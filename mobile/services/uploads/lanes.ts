@@ -7,6 +7,9 @@ import type { Owner } from "../paths";
 // iOS opens four connections to a host; the fourth is for new records and the screen in hand.
 const FILES_AT_ONCE = 3;
 
+// Made once, since with no signal it is thrown for each of hundreds of inspections at every try.
+const NOT_SENT = new ApiError();
+
 export type Lane = <Result>(owner: Owner, work: () => Promise<Result>) => Promise<Result>;
 export type Lanes = ReturnType<typeof createLanes>;
 
@@ -19,7 +22,7 @@ export function createLanes({ hasAccessTo }: Stores, account: Account) {
   let isOutOfReach = false;
 
   function requireWayTo({ locationId }: Owner) {
-    if (isOutOfReach || !hasAccessTo(locationId)) throw new ApiError();
+    if (isOutOfReach || !hasAccessTo(locationId)) throw NOT_SENT;
   }
 
   function lane(width: number): Lane {
@@ -42,7 +45,7 @@ export function createLanes({ hasAccessTo }: Stores, account: Account) {
           if (isAboutTheRequest(error)) throw error;
           await account.check().catch(() => {
             isOutOfReach = true;
-            throw new ApiError();
+            throw NOT_SENT;
           });
           requireWayTo(owner);
           throw error;

@@ -92,7 +92,8 @@ type Pictures = Pick<Draft, "shots" | "photos" | "damages">;
 
 /** A pin goes with its photo, and a close-up with its pin. */
 function withoutOrphans({ shots, photos, damages }: Pictures): Pictures {
-  const pins = damages.filter(({ photoId }) => photos.some(({ id }) => id === photoId));
+  const markable = photos.filter(({ step }) => step !== "close_up");
+  const pins = damages.filter(({ photoId }) => markable.some(({ id }) => id === photoId));
   return {
     damages: pins,
     photos: photos.filter(
