@@ -1,0 +1,202 @@
+import { describe, expect, test } from "vitest";
+import { photoPaths } from "@/services/paths";
+import { ok } from "../../../backend/test/support";
+import { inspect, inspectAndUpload, isFile, isRecord, photograph, recall } from "../support";
+import {
+  createGate,
+  eventually,
+  filesOf,
+  historyRows,
+  onServer,
+  suiteWorld,
+  unsentIds,
+} from "./suite";
+
+const { newStore, teammatePhone } = await suiteWorld();
+
+const isFileOf = (photo) => (call) => isFile(call) && call.body.includes(photo.id);
+
+const refusalsOf = (phone, { id }) => phone.app.stores.unsent.get(id).refusals;
+
+test("an inspection made offline is completed, and uploaded once the signal is back", async () => {
+  const { store, phone } = await newStore();
+  phone.goOffline();
+  const record = await inspectAndUpload(phone, { photos: 9 });
+  expect(historyRows(phone)).toMatchObject([{ id: record.id, status: "completed" }]);
+  expect(phone.app.stores.live.getState()).toMatchObject({ isOnline: false });
+
+  phone.goOnline();
+  await phone.app.sync();
+  expect(historyRows(phone)).toMatchObject([{ id: record.id, status: "uploaded" }]);
+  expect(await onServer(store, record)).toMatchObject({ ...record, status: "uploaded" });
+  expect(phone.app.stores.live.getState().sending).toEqual({});
+});
+
+test("a record waits behind no file, so teammates get the mileage at once", async () => {
+  const { store, phone } = await newStore();
+  const teammate = await teammatePhone(store);
+  const slowFiles = createGate();
+  phone.interfere({ holdReply: slowFiles.pass }, isFile);
+  for (const mva of ["B1111", "B2222", "B3333", "B4444"]) await inspect(phone, { mva });
+  const flushes = [phone.app.uploads.flush()];
+  await slowFiles.reached;
+
+  await inspect(phone, { mileage: 48213 });
+  flushes.push(phone.app.uploads.flush());
+  await eventually(async () => {
+    await teammate.app.refresh();
+    expect(recall(teammate).reading.previousMileage).toBe(48213);
+  });
+
+  slowFiles.open();
+  await Promise.all(flushes);
+  expect(unsentIds(phone)).toEqual([]);
+});
+
+test("the screens and the background task together send each file once", async () => {
+  const { phone } = await newStore();
+  await inspect(phone, { photos: 3 });
+  await Promise.all([phone.app.uploads.flush(), phone.app.sync(), phone.app.uploads.flush()]);
+  expect(phone.calls.filter(isFile)).toHaveLength(4);
+});
+
+test("after a restart, a file that arrived unconfirmed is not sent again", async () => {
+  const { phone } = await newStore();
+  phone.interfere("lostReply", isFile);
+  await inspectAndUpload(phone);
+
+  await phone.restart();
+  phone.calls = [];
+  await phone.app.uploads.flush();
+  expect(phone.calls.filter(isFile)).toEqual([]);
+  expect(unsentIds(phone)).toEqual([]);
+});
+
+test("with no signal, one inspection is tried and the others are left alone", async () => {
+  const { phone } = await newStore();
+  const [oldest] = [await inspect(phone), await inspect(phone), await inspect(phone)];
+  phone.goOffline();
+  const shownAsSending = new Set();
+  phone.app.stores.live.subscribe(({ sending }) => {
+    for (const id of Object.keys(sending)) shownAsSending.add(id);
+  });
+  await phone.app.uploads.flush();
+
+  const tried = phone.calls.filter(isRecord).map(({ body }) => JSON.parse(body).id);
+  expect(new Set([...tried, ...shownAsSending])).toEqual(new Set([oldest.id]));
+});
+
+test.for(["lostRequest", "lostReply", 408, 429, 500, 503])(
+  "an upload that ends as %s is repeated by itself",
+  async (fate) => {
+    const { phone } = await newStore();
+    let [records, files] = [0, 0];
+    phone.interfere(
+      fate,
+      (call) => (isRecord(call) && ++records <= 2) || (isFile(call) && ++files <= 2),
+    );
+    await inspectAndUpload(phone);
+    expect(unsentIds(phone)).toEqual([]);
+  },
+);
+
+test("an inspection that the server keeps failing on holds up no other", async () => {
+  const { phone } = await newStore();
+  const [cursed] = [await inspect(phone), await inspect(phone)];
+  phone.interfere(500, ({ body }) => body.includes(cursed.id));
+  await phone.app.uploads.flush();
+
+  expect(unsentIds(phone)).toEqual([cursed.id]);
+  expect(refusalsOf(phone, cursed)).toEqual([]);
+});
+
+describe("a Wi-Fi portal", () => {
+  test.for([200, "emptyPage"])("confirms no file with %s", async (fate) => {
+    const { phone } = await newStore();
+    phone.interfere(fate, isFile);
+    const { id } = await inspectAndUpload(phone);
+    expect(phone.app.stores.unsent.get(id)).toMatchObject({ confirmedFileIds: [], refusals: [] });
+  });
+
+  test.for([200, 401, 403, 404, 410])("that answers all with %i only delays", async (status) => {
+    const { phone } = await newStore();
+    phone.interfere(status);
+    const { id } = await inspectAndUpload(phone);
+    expect(phone.app.stores.unsent.get(id)).toMatchObject({ isRecordConfirmed: false });
+
+    phone.goOnline();
+    await phone.app.uploads.flush();
+    expect(historyRows(phone)).toMatchObject([{ id, status: "uploaded" }]);
+  });
+});
+
+describe("the retry list", () => {
+  test("takes a refused file with its reason, and sends it again only when asked", async () => {
+    const { phone } = await newStore();
+    const [record] = [await inspect(phone, { photos: 2 }), await inspect(phone)];
+    const [photo] = record.photos;
+    phone.interfere(413, isFileOf(photo));
+    await phone.app.uploads.flush();
+
+    phone.goOnline();
+    await phone.restart();
+    await phone.app.uploads.flush();
+    expect(unsentIds(phone)).toEqual([record.id]);
+    expect(refusalsOf(phone, record)).toEqual([
+      { fileId: photo.id, reason: expect.stringContaining("413") },
+    ]);
+    expect(phone.calls.filter(isFileOf(photo))).toHaveLength(1);
+
+    await phone.app.uploads.retry([record.id]);
+    expect(unsentIds(phone)).toEqual([]);
+  });
+
+  test("takes a refused record, whose files then stay on the phone", async () => {
+    const { phone } = await newStore();
+    phone.interfere(400, isRecord);
+    const record = await inspectAndUpload(phone);
+
+    expect(refusalsOf(phone, record)).toMatchObject([{ fileId: null }]);
+    expect(phone.calls.filter(isFile)).toEqual([]);
+  });
+
+  test("says which file was damaged on the phone and which is missing", async () => {
+    const { phone } = await newStore();
+    const record = await inspect(phone, { photos: 2 });
+    const [damaged, missing] = record.photos;
+    await phone.disk.files.write(photoPaths(record, damaged.id).stamped, await photograph());
+    await phone.disk.files.remove(photoPaths(record, missing.id).stamped);
+    await phone.app.uploads.flush();
+
+    expect(refusalsOf(phone, record)).toEqual([
+      { fileId: missing.id, reason: "The file is no longer on this phone." },
+      { fileId: damaged.id, reason: "This is not the file that the inspection recorded." },
+    ]);
+  });
+});
+
+describe("an inspection that a manager deleted", () => {
+  test("is dropped by the phone that sends it again", async () => {
+    const { store, phone } = await newStore();
+    phone.interfere("lostReply", isRecord);
+    const record = await inspectAndUpload(phone);
+    await ok(store.manager.delete(`/inspections/${record.id}`));
+
+    phone.goOnline();
+    await phone.app.sync();
+    expect([historyRows(phone), filesOf(phone, record)]).toEqual([[], []]);
+    expect(recall(phone).reading.previousMileage).toBeNull();
+  });
+
+  test("is dropped while its files are on their way", async () => {
+    const { store, phone } = await newStore();
+    const record = await inspect(phone);
+    phone.fateOf = async (call) => {
+      if (isFile(call)) await store.manager.delete(`/inspections/${record.id}`);
+      return "delivered";
+    };
+
+    await phone.app.uploads.flush();
+    expect([historyRows(phone), filesOf(phone, record)]).toEqual([[], []]);
+  });
+});

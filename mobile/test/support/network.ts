@@ -1,0 +1,83 @@
+import { Agent, createServer, request, type IncomingMessage, type ServerResponse } from "node:http";
+import { buffer } from "node:stream/consumers";
+import { listenOnLoopback } from "../../../backend/test/support/loopback";
+
+export interface Call {
+  /** Such as "POST /inspections", with no query. */
+  route: string;
+  body: Buffer;
+}
+
+/** What becomes of one request. A number is the status of a proxy's or a Wi-Fi portal's page. */
+export type Fate =
+  | "delivered"
+  | "lostRequest"
+  | "lostReply"
+  | "lapsedSession"
+  | "emptyPage"
+  | number
+  | { holdReply: () => Promise<unknown> };
+
+/** One phone's way to the server. */
+export interface Link {
+  fateOf: (call: Call) => Fate | Promise<Fate>;
+  /** Both ways, headers included. */
+  bytesMoved: number;
+}
+
+export type Network = Awaited<ReturnType<typeof startNetwork>>;
+
+/** Stands between the phones and the server, and does to each request what its link says. */
+export async function startNetwork(serverUrl: string) {
+  const links: Link[] = [];
+  const agent = new Agent({ keepAlive: true });
+  const counted = new WeakMap<object, number>();
+
+  const forward = (path: string, options: object, body: Buffer) =>
+    new Promise<IncomingMessage>((resolve, reject) => {
+      request(serverUrl + path, { ...options, agent }, resolve)
+        .on("error", reject)
+        .end(body);
+    });
+
+  async function carry(incoming: IncomingMessage, outgoing: ServerResponse) {
+    const { method, headers, socket } = incoming;
+    const [, index, path] = /^\/(\d+)(.*)$/.exec(incoming.url);
+    const link = links[Number(index)];
+    const body = await buffer(incoming);
+    const fate = await link.fateOf({ route: `${method} ${path.split("?")[0]}`, body });
+
+    if (fate === "lostRequest") return outgoing.destroy();
+    if (fate === "emptyPage") return outgoing.end();
+    if (typeof fate === "number")
+      return outgoing.writeHead(fate, { "Content-Type": "text/html" }).end("<h1>Guest Wi-Fi</h1>");
+    if (fate === "lapsedSession") headers.authorization = "Bearer lapsed";
+
+    const reply = await forward(path, { method, headers }, body);
+    const replyBody = await buffer(reply);
+    if (fate === "lostReply") return outgoing.destroy();
+    if (typeof fate === "object") await fate.holdReply();
+    outgoing.writeHead(reply.statusCode, reply.headers).end(replyBody);
+
+    const total = socket.bytesRead + socket.bytesWritten;
+    link.bytesMoved += total - (counted.get(socket) ?? 0);
+    counted.set(socket, total);
+  }
+
+  const relay = createServer({ keepAliveTimeout: 600_000 }, (incoming, outgoing) => {
+    carry(incoming, outgoing).catch(() => outgoing.destroy());
+  });
+  const url = `http://127.0.0.1:${await listenOnLoopback(relay)}`;
+
+  return {
+    /** The API's address for a phone on this link. */
+    connect: (link: Link) => `${url}/${links.push(link) - 1}`,
+    close() {
+      relay.close().closeAllConnections();
+      agent.destroy();
+    },
+  };
+}
+
+export const isRecord = ({ route }: Call) => route === "POST /inspections";
+export const isFile = ({ route }: Call) => /^POST .*\/files$/.test(route);

@@ -1,0 +1,96 @@
+import { randomUUID } from "node:crypto";
+import type { Device } from "@/device/types";
+import { createServices, type Services } from "@/services";
+import { newPdf, sha256 } from "../../../backend/test/support";
+import { recognized } from "../../../core/test/support/recognized";
+import { createDisk, type Disk } from "./disk";
+import type { Call, Fate, Link, Network } from "./network";
+import { createImages, photograph, wordsOn } from "./pictures";
+
+function createHardware(disk: Disk, shared: { path: string; bytes: Buffer }[]) {
+  let token: string | null = null;
+  return {
+    storage: disk.storage,
+    files: disk.files,
+    images: createImages(disk),
+    keychain: {
+      readToken: async () => token,
+      saveToken: async (saved: string) => void (token = saved),
+      forgetToken: async () => void (token = null),
+    },
+    crypto: { randomId: () => randomUUID(), sha256: async (bytes: Buffer) => sha256(bytes) },
+    camera: { askPermission: async () => true },
+    picker: {
+      takePhoto: async () => disk.temporary(await photograph()),
+      recoverPhoto: async () => null,
+      chooseImage: async () => null,
+    },
+    recognizeText: async (uri: string) => recognized(wordsOn(disk.bytesAt(uri))),
+    readFont: async () => "",
+    // No two prints give the same bytes, as on a phone. The browser tests make real PDFs.
+    printToPdf: async (html: string) => disk.temporary(Buffer.from(`${newPdf()}${html}\n%%EOF\n`)),
+    sharePdf: async (path: string) =>
+      void shared.push({ path, bytes: await disk.files.read(path) }),
+  };
+}
+
+/** The same hardware for one run of the app. Once that is killed, no call ever comes back. */
+const whileAlive = (hardware: object, isAlive: () => boolean) =>
+  Object.fromEntries(
+    Object.entries(hardware).map(([name, part]) => [
+      name,
+      typeof part === "function"
+        ? (...args) => (isAlive() ? hardware[name](...args) : new Promise(() => {}))
+        : whileAlive(part, isAlive),
+    ]),
+  );
+
+export type Phone = Awaited<ReturnType<typeof createPhone>>;
+
+/** The app's real stores and services, on hardware that a test can tamper with. */
+export async function createPhone(network: Network, disk = createDisk()) {
+  const shared = [];
+  const hardware = createHardware(disk, shared);
+  let announceKill = () => {};
+
+  const phone = {
+    disk,
+    hardware,
+    shared,
+    app: null as Services,
+    link: null as Link,
+    /** Resolves when this run of the app is killed, as its own promises then never do. */
+    killed: null as Promise<void>,
+    /** Every request so far, delivered or not. */
+    calls: [] as Call[],
+    fateOf: ((_call) => "delivered") as Link["fateOf"],
+
+    /** From now on, the requests that match meet this fate and all others are delivered. */
+    interfere(fate: Fate, matches = (_call: Call) => true) {
+      phone.fateOf = (call) => (matches(call) ? fate : "delivered");
+    },
+    goOffline: () => phone.interfere("lostRequest"),
+    goOnline: () => phone.interfere("delivered"),
+
+    /** Kills the app wherever it is, and opens it again over the same disk. */
+    async restart() {
+      const isAlive = () => phone.link === link;
+      const link: Link = {
+        bytesMoved: 0,
+        fateOf(call) {
+          if (!isAlive()) return "lostRequest";
+          phone.calls.push(call);
+          return phone.fateOf(call);
+        },
+      };
+      phone.link = link;
+      announceKill();
+      phone.killed = new Promise((resolve) => (announceKill = resolve));
+      const device = { ...whileAlive(hardware, isAlive), apiUrl: network.connect(link) };
+      phone.app = createServices(device as Device);
+      await phone.app.open();
+    },
+  };
+  await phone.restart();
+  return phone;
+}

@@ -1,0 +1,17 @@
+import { defineProject } from "vitest/config";
+
+export default defineProject({
+  resolve: { alias: { "@": import.meta.dirname } },
+  test: {
+    name: "mobile",
+    include: ["test/services/**/*.test.ts"],
+    setupFiles: ["../core/test/seedProperties.ts"],
+    // Most of a test's time is the queue's real backoff, so the tests wait side by side.
+    sequence: { concurrent: true },
+    maxConcurrency: 10,
+    // Loading the server anew for each file would take longer than its tests.
+    isolate: false,
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+  },
+});
