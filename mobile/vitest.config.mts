@@ -6,8 +6,6 @@ export default defineProject({
     name: "mobile",
     include: ["test/services/**/*.test.ts"],
     setupFiles: ["../core/test/seedProperties.ts"],
-    // Most of a test's time is the queue's real backoff, so the tests wait side by side.
-    sequence: { concurrent: true },
     maxConcurrency: 10,
     // Loading the server anew for each file would take longer than its tests.
     isolate: false,

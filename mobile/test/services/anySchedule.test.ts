@@ -86,7 +86,7 @@ function watchForEarlyClaims({ hardware: { storage } }, records) {
 
 const schedulesOfOnePhone = fc.tuple(...Array(SCHEDULES_PER_PHONE).fill(schedule));
 
-test.for(fc.sample(fc.record({ schedules: schedulesOfOnePhone }), PHONES))(
+test.concurrent.for(fc.sample(fc.record({ schedules: schedulesOfOnePhone }), PHONES))(
   "every inspection arrives once, byte for byte, and none reads uploaded early: phone %#",
   { timeout: 400_000 },
   async ({ schedules }) => {

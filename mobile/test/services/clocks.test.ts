@@ -41,7 +41,7 @@ afterEach(() => {
 const changeStore = async (store, change) =>
   ok((await operatorOf(server)).patch(`/locations/${store.id}`, change));
 
-describe.for([-3, 3])("on a phone that is %i days off", { concurrent: false }, (days) => {
+describe.for([-3, 3])("on a phone that is %i days off", (days) => {
   const offMs = days * millisecondsInDay;
 
   test("a reading takes its true place, and its report keeps the phone's time", async () => {
@@ -131,7 +131,7 @@ describe.for([-3, 3])("on a phone that is %i days off", { concurrent: false }, (
   });
 });
 
-describe("on a phone whose clock is about right", { concurrent: false }, () => {
+describe("on a phone whose clock is about right", () => {
   test("a few seconds slow do not hide the reading that the scan showed", async () => {
     const { store, phone } = await newStore();
     await inspectAndUpload(phone, { mileage: 48213 });

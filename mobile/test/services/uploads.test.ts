@@ -12,27 +12,31 @@ import {
   unsentIds,
 } from "./suite";
 
+// Most of these wait out the real backoff, so they run side by side.
 const { newStore, teammatePhone } = await suiteWorld();
 
 const isFileOf = (photo) => (call) => isFile(call) && call.body.includes(photo.id);
 
 const refusalsOf = (phone, { id }) => phone.app.stores.unsent.get(id).refusals;
 
-test("an inspection made offline is completed, and uploaded once the signal is back", async () => {
-  const { store, phone } = await newStore();
-  phone.goOffline();
-  const record = await inspectAndUpload(phone, { photos: 9 });
-  expect(historyRows(phone)).toMatchObject([{ id: record.id, status: "completed" }]);
-  expect(phone.app.stores.live.getState()).toMatchObject({ isOnline: false });
+test.concurrent(
+  "an inspection made offline is completed, and uploaded once the signal is back",
+  async () => {
+    const { store, phone } = await newStore();
+    phone.goOffline();
+    const record = await inspectAndUpload(phone, { photos: 9 });
+    expect(historyRows(phone)).toMatchObject([{ id: record.id, status: "completed" }]);
+    expect(phone.app.stores.live.getState()).toMatchObject({ isOnline: false });
 
-  phone.goOnline();
-  await phone.app.sync();
-  expect(historyRows(phone)).toMatchObject([{ id: record.id, status: "uploaded" }]);
-  expect(await onServer(store, record)).toMatchObject({ ...record, status: "uploaded" });
-  expect(phone.app.stores.live.getState().sending).toEqual({});
-});
+    phone.goOnline();
+    await phone.app.sync();
+    expect(historyRows(phone)).toMatchObject([{ id: record.id, status: "uploaded" }]);
+    expect(await onServer(store, record)).toMatchObject({ ...record, status: "uploaded" });
+    expect(phone.app.stores.live.getState().sending).toEqual({});
+  },
+);
 
-test("a record waits behind no file, so teammates get the mileage at once", async () => {
+test.concurrent("a record waits behind no file, so teammates get the mileage at once", async () => {
   const { store, phone } = await newStore();
   const teammate = await teammatePhone(store);
   const slowFiles = createGate();
@@ -53,14 +57,14 @@ test("a record waits behind no file, so teammates get the mileage at once", asyn
   expect(unsentIds(phone)).toEqual([]);
 });
 
-test("the screens and the background task together send each file once", async () => {
+test.concurrent("the screens and the background task together send each file once", async () => {
   const { phone } = await newStore();
   await inspect(phone, { photos: 3 });
   await Promise.all([phone.app.uploads.flush(), phone.app.sync(), phone.app.uploads.flush()]);
   expect(phone.calls.filter(isFile)).toHaveLength(4);
 });
 
-test("after a restart, a file that arrived unconfirmed is not sent again", async () => {
+test.concurrent("after a restart, a file that arrived unconfirmed is not sent again", async () => {
   const { phone } = await newStore();
   phone.interfere("lostReply", isFile);
   await inspectAndUpload(phone);
@@ -72,21 +76,24 @@ test("after a restart, a file that arrived unconfirmed is not sent again", async
   expect(unsentIds(phone)).toEqual([]);
 });
 
-test("with no signal, one inspection is tried and the others are left alone", async () => {
-  const { phone } = await newStore();
-  const [oldest] = [await inspect(phone), await inspect(phone), await inspect(phone)];
-  phone.goOffline();
-  const shownAsSending = new Set();
-  phone.app.stores.live.subscribe(({ sending }) => {
-    for (const id of Object.keys(sending)) shownAsSending.add(id);
-  });
-  await phone.app.uploads.flush();
+test.concurrent(
+  "with no signal, one inspection is tried and the others are left alone",
+  async () => {
+    const { phone } = await newStore();
+    const [oldest] = [await inspect(phone), await inspect(phone), await inspect(phone)];
+    phone.goOffline();
+    const shownAsSending = new Set();
+    phone.app.stores.live.subscribe(({ sending }) => {
+      for (const id of Object.keys(sending)) shownAsSending.add(id);
+    });
+    await phone.app.uploads.flush();
 
-  const tried = phone.calls.filter(isRecord).map(({ body }) => JSON.parse(body).id);
-  expect(new Set([...tried, ...shownAsSending])).toEqual(new Set([oldest.id]));
-});
+    const tried = phone.calls.filter(isRecord).map(({ body }) => JSON.parse(body).id);
+    expect(new Set([...tried, ...shownAsSending])).toEqual(new Set([oldest.id]));
+  },
+);
 
-test.for(["lostRequest", "lostReply", 408, 429, 500, 503])(
+test.concurrent.for(["lostRequest", "lostReply", 408, 429, 500, 503])(
   "an upload that ends as %s is repeated by itself",
   async (fate) => {
     const { phone } = await newStore();
@@ -100,7 +107,7 @@ test.for(["lostRequest", "lostReply", 408, 429, 500, 503])(
   },
 );
 
-test("an inspection that the server keeps failing on holds up no other", async () => {
+test.concurrent("an inspection that the server keeps failing on holds up no other", async () => {
   const { phone } = await newStore();
   const [cursed] = [await inspect(phone), await inspect(phone)];
   phone.interfere(500, ({ body }) => body.includes(cursed.id));
@@ -110,7 +117,7 @@ test("an inspection that the server keeps failing on holds up no other", async (
   expect(refusalsOf(phone, cursed)).toEqual([]);
 });
 
-describe("a Wi-Fi portal", () => {
+describe.concurrent("a Wi-Fi portal", () => {
   test.for([200, "emptyPage"])("confirms no file with %s", async (fate) => {
     const { phone } = await newStore();
     phone.interfere(fate, isFile);
@@ -130,7 +137,7 @@ describe("a Wi-Fi portal", () => {
   });
 });
 
-describe("the retry list", () => {
+describe.concurrent("the retry list", () => {
   test("takes a refused file with its reason, and sends it again only when asked", async () => {
     const { phone } = await newStore();
     const [record] = [await inspect(phone, { photos: 2 }), await inspect(phone)];
@@ -175,7 +182,7 @@ describe("the retry list", () => {
   });
 });
 
-describe("an inspection that a manager deleted", () => {
+describe.concurrent("an inspection that a manager deleted", () => {
   test("is dropped by the phone that sends it again", async () => {
     const { store, phone } = await newStore();
     phone.interfere("lostReply", isRecord);
