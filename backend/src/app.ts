@@ -2,13 +2,13 @@ import { LIMITS } from "@onceover/core";
 import compression from "compression";
 import cors from "cors";
 import express, { type Express } from "express";
-import helmet from "helmet";
 import type { Context } from "./context";
 import { readQuery } from "./controllers/input";
 import { answerWithProblem, unknownRoute } from "./middlewares/errors";
 import { createGuards, RATE_LIMITS, type RateLimits } from "./middlewares/guards";
 import { requestContext } from "./middlewares/requestContext";
 import { requestLog } from "./middlewares/requestLog";
+import { basicHeaders } from "./middlewares/securityHeaders";
 import { createRouters } from "./routes";
 
 export type { Mail, Mailer } from "./config/mailer";
@@ -28,7 +28,7 @@ export function createApp({ trustProxy, rateLimits, ...context }: AppOptions): E
     .set("trust proxy", trustProxy ?? 0)
     .set("query parser", readQuery)
     .disable("etag")
-    .use(requestContext(context), requestLog, helmet(), compression())
+    .use(requestContext(context), requestLog, ...basicHeaders, compression())
     .use(cors({ exposedHeaders: ["X-Server-Time", "X-Request-Id", "Retry-After"] }))
     .use(guards.addressLimit, express.json({ limit: LIMITS.jsonBytes }))
     .use(createRouters(guards))

@@ -1,6 +1,6 @@
 import { millisecondsInMinute } from "date-fns/constants";
 import type { Request } from "express";
-import { rateLimit, type Options } from "express-rate-limit";
+import { rateLimit, type AugmentedRequest, type Options } from "express-rate-limit";
 import { problems } from "../problems";
 import { authenticate } from "./authenticate";
 
@@ -23,9 +23,12 @@ const perMinute = (limit: number, options?: Partial<Options>) =>
   rateLimit({
     limit,
     windowMs: millisecondsInMinute,
-    standardHeaders: true,
+    standardHeaders: false,
     legacyHeaders: false,
-    handler: (_req, res, next) => next(problems.rateLimited(Number(res.get("Retry-After")) * 1000)),
+    handler(req, _res, next) {
+      const resetTime = (req as AugmentedRequest).rateLimit?.resetTime;
+      next(problems.rateLimited(Number(resetTime) - Date.now()));
+    },
     ...options,
   });
 

@@ -3,6 +3,7 @@ import * as files from "../controllers/files";
 import * as inspections from "../controllers/inspections";
 import * as vehicles from "../controllers/vehicles";
 import type { Guards } from "../middlewares/guards";
+import { documentHeaders } from "../middlewares/securityHeaders";
 
 export const inspectionRoutes = ({ signedIn }: Guards) =>
   Router()
@@ -12,7 +13,7 @@ export const inspectionRoutes = ({ signedIn }: Guards) =>
     .delete("/inspections/:id", signedIn, inspections.remove)
 
     .post("/inspections/:id/files", signedIn, files.receive)
-    .get("/inspections/:id/files/:fileId", signedIn, files.show)
+    .get("/inspections/:id/files/:fileId", signedIn, documentHeaders, files.show)
 
     .get("/vehicles", signedIn, vehicles.listChanges)
     .get("/vehicles/:id", signedIn, vehicles.show);

@@ -5,12 +5,13 @@ import * as requests from "../controllers/locationRequests";
 import * as locations from "../controllers/locations";
 import * as members from "../controllers/members";
 import type { Guards } from "../middlewares/guards";
+import { documentHeaders } from "../middlewares/securityHeaders";
 
 export const locationRoutes = ({ signedIn, inviteLimit, storeFormLimit }: Guards) =>
   Router()
     .get("/location-requests", signedIn, requests.list)
     .post("/location-requests", signedIn, storeFormLimit, requests.submit)
-    .get("/location-requests/:id/logo", signedIn, requests.showLogo)
+    .get("/location-requests/:id/logo", signedIn, documentHeaders, requests.showLogo)
     .post("/operator/requests/:id/approve", signedIn, requests.approve)
     .post("/operator/requests/:id/reject", signedIn, requests.reject)
 
@@ -27,4 +28,4 @@ export const locationRoutes = ({ signedIn, inviteLimit, storeFormLimit }: Guards
     .post("/invites/redeem", signedIn, inviteLimit, invites.redeem)
 
     .patch("/companies/:id", signedIn, storeFormLimit, companies.change)
-    .get("/companies/:id/logo", signedIn, companies.showLogo);
+    .get("/companies/:id/logo", signedIn, documentHeaders, companies.showLogo);

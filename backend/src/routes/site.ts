@@ -1,5 +1,9 @@
 import { Router } from "express";
 import * as site from "../controllers/site";
+import { documentHeaders } from "../middlewares/securityHeaders";
 
 export const siteRoutes = () =>
-  Router().get("/health", site.health).get("/privacy", site.privacy).get("/terms", site.terms);
+  Router()
+    .get("/health", site.health)
+    .get("/privacy", documentHeaders, site.privacy)
+    .get("/terms", documentHeaders, site.terms);

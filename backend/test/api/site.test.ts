@@ -14,6 +14,7 @@ onBothStorages((server) => {
   ])("%s is a page", async (path, sentence) => {
     const { headers, bytes } = await stranger.get(path);
     expect(headers.get("Content-Type")).toBe("text/html; charset=utf-8");
+    expect(headers.get("Content-Security-Policy")).toContain("default-src 'self'");
     expect(bytes.toString()).toContain(sentence);
   });
 
