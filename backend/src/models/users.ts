@@ -10,11 +10,8 @@ export const contactColumns = { displayName: users.displayName, email: users.ema
 export const userModel = (db: Database) => ({
   /** The user who has this address: the one given here, unless there already is one. */
   async findOrAdd(user: UserRow): Promise<UserRow> {
-    const [row] = await db
-      .insert(users)
-      .values(user)
-      .onConflictDoUpdate({ target: users.email, set: { email: user.email } })
-      .returning();
+    await db.insert(users).values(user).onConflictDoNothing();
+    const [row] = await db.select().from(users).where(eq(users.email, user.email));
     assert(row);
     return row;
   },
