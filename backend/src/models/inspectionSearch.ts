@@ -52,32 +52,30 @@ function isPlacedBy(db: Database, to: string, isInRange: SQL | undefined) {
 }
 
 /** The SQL twin of `matchesFilter`. */
+async function matching(db: Database, locationId: string, filter: InspectionFilter) {
+  const { mva, from, to, search } = filter;
+  const isInRange = and(
+    eq(inspections.locationId, locationId),
+    from ? gte(inspections.printedDate, from) : undefined,
+    to ? lte(inspections.printedDate, to) : undefined,
+  );
+  return and(
+    isInRange,
+    isNull(inspections.deletedAt),
+    to ? isPlacedBy(db, to, isInRange) : undefined,
+    mva ? eq(inspections.mva, mva) : undefined,
+    search?.day ? isOnDay(search.day) : undefined,
+    search?.times.length ? inArray(inspections.printedTime, search.times) : undefined,
+    search?.mvaPart ? await hasMvaPart(db, locationId, search.mvaPart) : undefined,
+  );
+}
+
 export const inspectionSearch =
-  (db: Database) =>
-  async (
-    locationId: string,
-    filter: InspectionFilter,
-    slice: Slice,
-  ): Promise<StoredInspection[]> => {
-    const { mva, from, to, search } = filter;
-    const isInRange = and(
-      eq(inspections.locationId, locationId),
-      from ? gte(inspections.printedDate, from) : undefined,
-      to ? lte(inspections.printedDate, to) : undefined,
-    );
-    const matches = and(
-      isInRange,
-      isNull(inspections.deletedAt),
-      to ? isPlacedBy(db, to, isInRange) : undefined,
-      mva ? eq(inspections.mva, mva) : undefined,
-      search?.day ? isOnDay(search.day) : undefined,
-      search?.times.length ? inArray(inspections.printedTime, search.times) : undefined,
-      search?.mvaPart ? await hasMvaPart(db, locationId, search.mvaPart) : undefined,
-    );
+  (db: Database) => async (locationId: string, filter: InspectionFilter, slice: Slice) => {
     const page = db
       .select({ id: inspections.id, orderedAt: inspections.orderedAt })
       .from(inspections)
-      .where(and(matches, resume(slice)))
+      .where(and(await matching(db, locationId, filter), resume(slice)))
       .orderBy(...order)
       .limit(slice.limit)
       .as("page");

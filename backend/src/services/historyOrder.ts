@@ -8,24 +8,24 @@ interface Link {
   citers: Link[];
   /** The time by which it is known to have existed. */
   existedBy: number;
-  orderedAt?: string;
 }
 
 /**
- * Gives each of one car's inspections its place in time. The whole history is placed afresh, so
- * that it does not matter whether a reading arrived before or after the inspection that cites it.
+ * Works out the order of one car's inspections, and gives a function that puts each in its place.
+ * The whole history is ordered afresh, so it does not matter whether a reading arrived before or
+ * after the inspection that cites it.
  */
-export function orderHistory(history: InspectionRow[]): InspectionRow[] {
+export function orderHistory(history: InspectionRow[]): (row: InspectionRow) => InspectionRow {
   const links = citedFirst(linkCitations(history));
   for (const { cited, existedBy } of links.toReversed()) {
     if (cited) cited.existedBy = Math.min(cited.existedBy, existedBy - 1);
   }
-  return links.map((link) => {
-    const { row, cited, existedBy } = link;
-    const citedOrderedAt = cited?.orderedAt ?? unsentReadingTime(row);
-    link.orderedAt = placeInHistory({ ...row, citedOrderedAt, now: new Date(existedBy) });
-    return { ...row, orderedAt: new Date(link.orderedAt) };
-  });
+  const places = new Map<InspectionRow, string>();
+  for (const { row, cited, existedBy } of links) {
+    const citedOrderedAt = (cited && places.get(cited.row)) ?? unsentReadingTime(row);
+    places.set(row, placeInHistory({ ...row, citedOrderedAt, now: new Date(existedBy) }));
+  }
+  return (row) => ({ ...row, orderedAt: new Date(places.get(row) ?? row.orderedAt) });
 }
 
 const readingKey = (mileage: number | null, at: string) => `${mileage} at ${Date.parse(at)}`;

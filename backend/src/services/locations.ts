@@ -45,6 +45,7 @@ export async function createLocation(call: Call, details: NewLocation, logo?: Up
 
 export function changeLocation(call: Call, id: string, change: LocationChange): Promise<Location> {
   const { models, clock, caller } = call;
+  // An outsider gets a 404, and a member a 403.
   if (!caller.isOperator) requireMember(caller, id);
   requireOperator(caller);
 
@@ -58,8 +59,9 @@ export function changeLocation(call: Call, id: string, change: LocationChange): 
     if (status === "active" && !hadManager && !named) throw problems.noManager();
 
     // An earlier manager keeps their seat until the new one removes them.
-    if (named)
+    if (named) {
       await takeSeat(tx, { locationId: id, userId: named.id, role: "manager", joinedAt: clock() });
+    }
     await tx.locations.update(id, {
       ...(named && !hadManager && { status: "active" }),
       ...(status && { status }),

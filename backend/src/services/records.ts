@@ -1,4 +1,5 @@
 import { recordSchema, vehicleId, type Inspection, type InspectionRecord } from "@onceover/core";
+import { isEqual } from "date-fns";
 import type { Call } from "../context";
 import type { ContentRow, InspectionRow, Transaction } from "../models";
 import { problems } from "../problems";
@@ -36,7 +37,8 @@ export function receiveRecord(
     }
     const inspectorName = record.inspectorName || inspector.displayName;
     const content = { id, record, inspectorName, sentBy: caller.id, files: {} };
-    return presentInspection({ content, orderedAt: await addToHistory(tx, content, arrival) });
+    const orderedAt = await addToHistory(tx, rowOf(record, arrival), content);
+    return presentInspection({ content, orderedAt });
   });
 }
 
@@ -44,26 +46,26 @@ export function receiveRecord(
 const isSameRecord = (stored: InspectionRecord, sent: InspectionRecord) =>
   JSON.stringify(recordSchema.parse(stored)) === JSON.stringify(sent);
 
-/** Stores an inspection, moves any that its arrival puts elsewhere, and gives its own place. */
-async function addToHistory(tx: Transaction, content: ContentRow, arrival: Arrival) {
-  const { id, locationId, mva, completedAt, mileage, previousMileage, previousMileageAt } =
-    content.record;
+function rowOf(record: InspectionRecord, arrival: Arrival): InspectionRow {
+  const { id, locationId, mva, completedAt, mileage, previousMileage, previousMileageAt } = record;
   const readings = { completedAt, mileage, previousMileage, previousMileageAt };
-  let orderedAt = arrival.receivedAt;
-  const arrived = { id, locationId, mva, ...readings, ...arrival, orderedAt, deletedAt: null };
+  const place = { orderedAt: arrival.receivedAt, deletedAt: null };
+  return { id, locationId, mva, ...readings, ...arrival, ...place };
+}
 
+/** Stores an inspection, moves any that its arrival puts elsewhere, and gives its own place. */
+async function addToHistory(tx: Transaction, arrived: InspectionRow, content: ContentRow) {
+  const { locationId, mva, receivedAt } = arrived;
   await tx.lock(vehicleId(locationId, mva));
-  const before = await tx.inspections.historyOf(locationId, mva);
-  const placesBefore = new Map(before.map((row) => [row.id, row.orderedAt.getTime()]));
-  const history = orderHistory([...before, arrived]);
-  for (const row of history) {
-    if (row.id === id) {
-      orderedAt = row.orderedAt;
-      await tx.inspections.add(row, content);
-    } else if (row.orderedAt.getTime() !== placesBefore.get(row.id)) {
-      await tx.inspections.move(row.id, row.orderedAt);
-    }
+  const earlier = await tx.inspections.historyOf(locationId, mva);
+  const history = [...earlier, arrived];
+  const placed = orderHistory(history);
+
+  await tx.inspections.add(placed(arrived), content);
+  for (const row of earlier) {
+    const { orderedAt } = placed(row);
+    if (!isEqual(orderedAt, row.orderedAt)) await tx.inspections.move(row.id, orderedAt);
   }
-  await refreshVehicle(tx, { locationId, mva }, history, arrival.receivedAt);
-  return orderedAt;
+  await refreshVehicle(tx, arrived, history.map(placed), receivedAt);
+  return placed(arrived).orderedAt;
 }

@@ -100,6 +100,19 @@ onBothStorages((server) => {
     );
   });
 
+  test("a form that breaks off, or holds two files, is refused", async () => {
+    const { record, manager, report } = await awaitingFiles();
+    const path = `/inspections/${record.id}/files`;
+    const form = formOf(report);
+    const encoded = new Response(form);
+    const brokenOff = (await encoded.text()).replace(/%%EOF.*/s, "");
+    const headers = { "Content-Type": encoded.headers.get("Content-Type") };
+    expect(await manager.post(path, brokenOff, headers)).toMatchObject(invalid(""));
+
+    form.append("file", new Blob([newPdf()]));
+    expect(await manager.post(path, form)).toMatchObject(invalid(""));
+  });
+
   test("files are judged by their content", async () => {
     const notJpegs = [await picture().png().toBuffer(), Buffer.from([0xff, 0xd8, 0xff, 0, 1, 2])];
     const { photos, report, send } = await awaitingFiles(notJpegs);
