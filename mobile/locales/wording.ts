@@ -61,6 +61,14 @@ export const photographedText = (photos: Parameters<typeof stepsWithoutPhoto>[0]
     all: STEPS.length,
   });
 
+/** "Skipped: Trunk, Interior", or nothing. */
+export function skippedText(photos: Parameters<typeof stepsWithoutPhoto>[0]): string {
+  const steps = stepsWithoutPhoto(photos)
+    .map(({ id }) => stepName(id))
+    .join(", ");
+  return steps && t("report.skippedSteps", { steps });
+}
+
 /** Puts core's comparison into words. `caveat` says why there is no previous reading, or how sure it is. */
 export function mileageWording(
   comparison: MileageComparison,

@@ -26,11 +26,11 @@ export const walkAround = {
   },
   scanner: {
     title: "Scan MVA",
-    prompt: "Aim at the windshield's barcode",
+    prompt: "Aim at the MVA barcode",
     notAVehicle: "Not a vehicle barcode",
     type: "Type MVA",
     mva: "MVA",
-    mvaPlaceholder: "The number under the barcode",
+    mvaPlaceholder: "As printed on the label",
     invalidMva: "An MVA is 4 to 12 letters and digits",
     didYouMean: "Did you mean {{mva}}? That car is known here.",
     last: {
@@ -61,7 +61,7 @@ export const walkAround = {
     position: "Photo {{number}} of {{count}}",
   },
   marker: {
-    hint: "Tap the photo to mark damage",
+    hint: "Tap to mark damage",
     mark: "Mark {{number}}",
     type: "Type of damage",
     note: "Note",

@@ -1,4 +1,3 @@
-import { stepsWithoutPhoto } from "@onceover/core";
 import { useTranslation } from "react-i18next";
 import { DeleteInspection, PhotoBrowser, StatusBadge } from "@/components/history";
 import { MileageFigures, ReadingBadges } from "@/components/mileage";
@@ -6,7 +5,7 @@ import { Body, Card, EmptyState, Header, Notice, Row, Screen, Unfilled } from "@
 import { ShareButton, UploadStatus } from "@/components/uploads";
 import { useInspection } from "@/hooks/useInspections";
 import { useIsOnline, useUser } from "@/hooks/useSession";
-import { dayAndTimeText, joined, NO_VALUE, photographedText, stepName } from "@/locales/wording";
+import { dayAndTimeText, joined, NO_VALUE, photographedText, skippedText } from "@/locales/wording";
 import type { ScreenProps } from "@/navigation/routes";
 import { isGone } from "@/services/history";
 
@@ -37,9 +36,7 @@ export function InspectionDetailScreen({
   }
 
   const { mva, kind, completedAt, photos } = inspection;
-  const skipped = stepsWithoutPhoto(photos)
-    .map(({ id }) => stepName(id))
-    .join(", ");
+
   return (
     <Screen footer={<ShareButton record={inspection} />}>
       <Header
@@ -72,7 +69,7 @@ export function InspectionDetailScreen({
             icon="camera-outline"
             tone="secondary"
             title={photographedText(photos)}
-            detail={skipped && t("report.skippedSteps", { steps: skipped })}
+            detail={skippedText(photos)}
           />
           <Row
             icon="time-outline"

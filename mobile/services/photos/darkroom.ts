@@ -9,9 +9,11 @@ import { PlainFailure } from "../failures";
 import { photoPaths } from "../paths";
 import type { EditDraft } from "../walkAround/editDraft";
 import { withOdometer, withoutShot, withPhoto } from "../walkAround/edits";
-import { SMALL, STAMPED_QUALITY, UPRIGHT } from "./sizes";
+import { SMALL, SMALL_MOST_BYTES, SMALLER, STAMPED_QUALITY, UPRIGHT } from "./sizes";
 
 const RECOGNITION_TIMEOUT_MS = 60_000;
+
+class NotAnImage extends PlainFailure {}
 
 export type Darkroom = ReturnType<typeof createDarkroom>;
 
@@ -27,14 +29,20 @@ export function createDarkroom({ device, stores }: Context, edit: EditDraft) {
       () => ({ blocks: [] }),
     );
 
+  async function makeSmallCopy(paths: { stamped: string; small: string }) {
+    for (const size of [SMALL, SMALLER]) {
+      const copy = await images.resize(files.uri(paths.stamped), size);
+      if (!copy) throw new Error("The stamped photo could not be read back");
+      await files.adopt(copy.uri, paths.small);
+      if ((await files.read(paths.small)).length <= SMALL_MOST_BYTES) return;
+    }
+  }
+
   async function develop(draft: Draft, shot: Shot) {
     const { id, step, takenAt } = shot;
     const paths = photoPaths(draft, id);
     const upright = await images.resize(files.uri(paths.raw), UPRIGHT);
-    if (!upright) {
-      await edit(draft.id, withoutShot(id));
-      throw new PlainFailure(t("failure.notAnImage", { step: stepName(step) }));
-    }
+    if (!upright) throw new NotAnImage(t("failure.notAnImage", { step: stepName(step) }));
     await files.adopt(upright.uri, paths.upright);
 
     // Before the stamp, whose digits could pass for a mileage.
@@ -46,9 +54,7 @@ export function createDarkroom({ device, stores }: Context, edit: EditDraft) {
     const label = stampText(draft.mva, takenAt);
     const stamped = await images.stamp(await files.read(paths.upright), label, STAMPED_QUALITY);
     await files.write(paths.stamped, stamped);
-    const small = await images.resize(files.uri(paths.stamped), SMALL);
-    if (!small) throw new Error("The stamped photo could not be read back");
-    await files.adopt(small.uri, paths.small);
+    await makeSmallCopy(paths);
 
     const { width, height } = upright;
     const sha256 = await device.crypto.sha256(stamped);
@@ -62,13 +68,18 @@ export function createDarkroom({ device, stores }: Context, edit: EditDraft) {
       const failures = new Map<string, unknown>();
       for (;;) {
         const draft = stores.drafts.get(draftId);
-        // A draft that was discarded took its files along, so its failures mean nothing.
         if (!draft) return;
         const waiting = draft.shots.filter(({ id }) => !failures.has(id));
         // The inspector is waiting for the mileage, and for nothing else.
         const shot = waiting.find(({ step }) => step === ODOMETER_STEP) ?? waiting[0];
         if (!shot) break;
-        await develop(draft, shot).catch((error: unknown) => failures.set(shot.id, error));
+        await develop(draft, shot).catch(async (error: unknown) => {
+          // A picture that was deleted meanwhile took its files along, which is no failure.
+          if (!stores.drafts.get(draftId)?.shots.some(({ id }) => id === shot.id)) return;
+          failures.set(shot.id, error);
+          // Any other failure may pass, so that shot waits for the next try.
+          if (error instanceof NotAnImage) await edit(draftId, withoutShot(shot.id));
+        });
       }
       for (const failure of failures.values()) throw failure;
     });

@@ -1,3 +1,4 @@
+import { LIMITS, MOST_PHOTOS } from "@onceover/core";
 import type { ResizeOptions, Size } from "@/device/types";
 
 /** Sets only the long side, so that nothing is distorted, and never enlarges. */
@@ -15,6 +16,12 @@ export const UPRIGHT: ResizeOptions = { fit: atMost(2000), format: "jpeg", quali
 
 /** For thumbnails and the report, where it prints at about 270 dots an inch. */
 export const SMALL: ResizeOptions = { fit: atMost(1000), format: "jpeg", quality: 0.7 };
+
+/** With every small copy under this size, no report outgrows what the server takes. */
+export const SMALL_MOST_BYTES = (0.9 * LIMITS.pdfBytes) / MOST_PHOTOS;
+
+/** For the rare picture, all gravel or grain, whose small copy is larger than that. */
+export const SMALLER: ResizeOptions = { fit: atMost(700), format: "jpeg", quality: 0.6 };
 
 export const LOGO: ResizeOptions = { fit: atMost(800), format: "png", quality: 1 };
 

@@ -3,7 +3,7 @@ import { t } from "@/locales";
 import { photoName } from "@/locales/wording";
 import type { ReportContent } from "./content";
 import { html } from "./html";
-import { countLines, type Block } from "./layout";
+import { countLines, together, type Block } from "./layout";
 
 export const COLUMN_WIDTHS = { pin: 46, type: 116, where: 164, note: 274, closeUp: 120 };
 export const CLOSE_UP_HEIGHT = 90;
@@ -46,10 +46,8 @@ function rowBlock({ record, photos }: ReportContent, damage: Numbered<Damage>): 
 export function damageBlocks(content: ReportContent): Block[] {
   const { damages } = content.record;
   if (damages.length === 0) {
-    return [
-      headingBlock(),
-      { height: 44, markup: html`<p class="no-damage">${t("damage.none")}</p>` },
-    ];
+    const markup = html`<p class="no-damage">${t("damage.none")}</p>`;
+    return [together(headingBlock(), { height: 44, markup })];
   }
   const titles = COLUMNS.map((column) => html`<div>${t(`report.columns.${column}`)}</div>`);
   const head = { height: 31, markup: html`<div class="mark head quiet">${titles}</div>` };
@@ -57,5 +55,5 @@ export function damageBlocks(content: ReportContent): Block[] {
     ...rowBlock(content, damage),
     pageOpener: head,
   }));
-  return [headingBlock(), head, ...rows];
+  return [together(headingBlock(), head, ...rows.slice(0, 1)), ...rows.slice(1)];
 }

@@ -2,11 +2,13 @@ import { t } from "@/locales";
 import { inspectionTitle } from "@/locales/wording";
 import type { ReportContent } from "./content";
 import { damageBlocks } from "./damageTable";
+import { factsBlock } from "./facts";
 import { html } from "./html";
 import { PAGE, paginate } from "./layout";
+import { letterheadBlock } from "./letterhead";
 import { photoBlocks } from "./photoRows";
+import { readingsBlock } from "./readings";
 import { styles } from "./styles";
-import { factsBlock, letterheadBlock, readingsBlock } from "./summary";
 
 export function reportHtml(content: ReportContent): string {
   const { record } = content;

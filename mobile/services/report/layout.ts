@@ -1,4 +1,4 @@
-import type { Html } from "./html";
+import { html, type Html } from "./html";
 
 // The phones' print engines split photos and add blank pages, and Android's runs no script.
 // So every block states its height in CSS pixels, and the pages are filled here.
@@ -14,6 +14,12 @@ export interface Block {
   /** Repeated above this block when it opens a page, as a table's head is. */
   pageOpener?: Block;
 }
+
+/** Blocks that stay on one page. */
+export const together = (...blocks: Block[]): Block => ({
+  markup: html`${blocks.map(({ markup }) => markup)}`,
+  height: blocks.reduce((sum, { height }) => sum + height, 0),
+});
 
 export function paginate(blocks: Block[]): Block[][] {
   const pages: Block[][] = [];
@@ -36,11 +42,12 @@ const WIDTHS: [RegExp, number][] = [
   [/[mwMW@%]/, 1.04],
   [/[a-zß-ÿ]/, 0.63],
   [/[!-~À-ž]/, 0.78],
+  [/[α-χа-ез-лн-ух-чьэя]/, 0.7],
   [/\p{Extended_Pictographic}/u, 1.4],
 ];
 const OTHER_WIDTH = 1.05;
 
-const widthInEms = (text: string) =>
+export const widthInEms = (text: string) =>
   [...text].reduce(
     (sum, char) => sum + (WIDTHS.find(([chars]) => chars.test(char))?.[1] ?? OTHER_WIDTH),
     0,

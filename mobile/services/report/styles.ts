@@ -4,8 +4,8 @@ import type { ReportContent } from "./content";
 import { CELL_GAP, CLOSE_UP_HEIGHT, COLUMN_WIDTHS } from "./damageTable";
 import { Html } from "./html";
 import { PAGE } from "./layout";
+import { LOGO_WIDTH, TITLE_WIDTH } from "./letterhead";
 import { CAPTION_HEIGHT, PHOTO_BOX, PHOTO_GAP } from "./photoRows";
-import { LOGO_WIDTH, TITLE_WIDTH } from "./summary";
 
 const { text, quiet, border, inset, primary, warning, error, tints } = PALETTES.light;
 
@@ -36,11 +36,11 @@ header { display: flex; align-items: center; gap: 12px; min-height: 56px; }
 .logo { max-width: ${LOGO_WIDTH}px; max-height: 56px; }
 .company { flex: 1; }
 .title { width: ${TITLE_WIDTH}px; text-align: right; }
-h1 { font-size: 24px; line-height: 30px; letter-spacing: -0.4px; }
-h2 { font-size: 21px; line-height: 26px; letter-spacing: -0.3px; }
+h1 { white-space: nowrap; line-height: 30px; letter-spacing: -0.4px; }
+h2 { line-height: 1.25; letter-spacing: -0.3px; }
 .rule { height: 4px; margin: 16px 0; border-radius: 2px; background: linear-gradient(90deg, ${BRAND_GRADIENT.join(", ")}); }
 
-.facts { display: flex; justify-content: space-between; margin-bottom: 16px; }
+.facts { display: flex; justify-content: space-between; margin-bottom: 14px; }
 .fact { font-size: 15px; line-height: 21px; font-weight: 700; }
 .readings { margin-bottom: 14px; padding: 4px 16px; border-radius: 20px; background: ${inset}; }
 .figures { display: flex; padding: 11px 0; text-align: center; }
