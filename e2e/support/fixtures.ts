@@ -43,3 +43,9 @@ export const test = base.extend<Fixtures, { site: Site }>({
 
   phone: async ({ openPhone, store }, provide) => provide(await openPhone(store.manager)),
 });
+
+/** Matches fractions that are within a hundredth of these. */
+export const near = (x: number, y: number) => ({
+  x: expect.closeTo(x, 1.7),
+  y: expect.closeTo(y, 1.7),
+});

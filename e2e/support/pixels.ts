@@ -1,4 +1,3 @@
-import { expect } from "@playwright/test";
 import sharp from "sharp";
 
 const TOLERANCE = 14;
@@ -39,10 +38,4 @@ export async function pixelsOf(image: Buffer) {
 export const placeIn = (outer, inner) => ({
   x: (inner.x + inner.width / 2 - outer.x) / outer.width,
   y: (inner.y + inner.height / 2 - outer.y) / outer.height,
-});
-
-/** Matches fractions that are within a hundredth of these. */
-export const near = (x: number, y: number) => ({
-  x: expect.closeTo(x, 1.7),
-  y: expect.closeTo(y, 1.7),
 });

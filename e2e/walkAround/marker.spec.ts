@@ -1,7 +1,7 @@
-import { expect, test } from "../support/fixtures";
+import { expect, near, test } from "../support/fixtures";
 import { inspectionsOnServer } from "../support/history";
 import type { Phone } from "../support/phone";
-import { near, placeIn } from "../support/pixels";
+import { placeIn } from "../support/pixels";
 
 const SIDE = "Passenger side";
 

@@ -1,9 +1,9 @@
 import { DAMAGE_COLORS, STEPS } from "@onceover/core";
 import sharp from "sharp";
-import { expect, test } from "../support/fixtures";
+import { expect, near, test } from "../support/fixtures";
 import { inspectionsOnServer } from "../support/history";
 import { drawn, plainJpeg, readText } from "../support/pictures";
-import { near, pixelsOf, placeIn } from "../support/pixels";
+import { pixelsOf, placeIn } from "../support/pixels";
 
 const GROUND = "#1FA37A";
 const TOP_LEFT = "#FF00FF";
