@@ -26,6 +26,8 @@ export default defineConfig([
       "import/default": "off",
       "import/no-named-as-default": "off",
       "import/no-named-as-default-member": "off",
+      // Playwright reads a fixture's needs from this pattern, also when there are none.
+      "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }],
       "@typescript-eslint/no-unused-vars": [
         "error",
         { argsIgnorePattern: "^_", ignoreRestSiblings: true },
@@ -38,6 +40,8 @@ export default defineConfig([
     extends: [typescript.configs.recommendedTypeCheckedOnly],
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
+      // Services are closures, and none of them reads `this`.
+      "@typescript-eslint/unbound-method": "off",
       "import/no-restricted-paths": [
         "error",
         {
@@ -56,6 +60,13 @@ export default defineConfig([
           ],
         },
       ],
+    },
+  },
+  {
+    files: ["core/src/**", "mobile/**"],
+    ignores: TESTS,
+    rules: {
+      "no-restricted-properties": ["error", { property: "toSorted", message: "Hermes lacks it." }],
     },
   },
   {

@@ -6,13 +6,13 @@ export const STEPS = [
   {
     id: "front_driver_corner",
     name: "Front driver corner",
-    prompt: "Show the front and the driver side",
+    prompt: "Show the front and this side",
     stand: { x: -0.8, y: -0.7 },
   },
   {
     id: "front",
     name: "Front",
-    prompt: "Stand square to the front bumper",
+    prompt: "Stand square to the bumper",
     stand: { x: 0, y: -1 },
   },
   {
@@ -27,7 +27,7 @@ export const STEPS = [
     prompt: "Show the back and this side",
     stand: { x: 0.8, y: 0.7 },
   },
-  { id: "back", name: "Back", prompt: "Stand square to the rear bumper", stand: { x: 0, y: 1 } },
+  { id: "back", name: "Back", prompt: "Stand square to the bumper", stand: { x: 0, y: 1 } },
   {
     id: "driver_side",
     name: "Driver side",
@@ -38,7 +38,7 @@ export const STEPS = [
   {
     id: "trunk",
     name: "Trunk",
-    prompt: "Open the trunk and show its floor",
+    prompt: "Open it and show the floor",
     stand: { x: 0, y: 0.5 },
   },
   {

@@ -7,4 +7,4 @@ import { useSession } from "./useSession";
 export const useUnsent = () =>
   Object.values(useStore(useServices().stores.unsent))
     .filter(isVisibleTo(useSession()))
-    .sort((a, b) => Date.parse(b.orderedAt) - Date.parse(a.orderedAt));
+    .sort((a, b) => (a.orderedAt < b.orderedAt ? 1 : -1));

@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { StoredImage } from "@/components/photos";
-import { Card, Fact, Row } from "@/components/ui";
+import { Card, Fact, Inline, Row } from "@/components/ui";
 import { RADIUS, SIZE } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
+import { useIsCramped } from "@/hooks/useIsCramped";
 
 interface StoreCardProps {
   store: {
@@ -19,6 +20,7 @@ interface StoreCardProps {
 
 export function StoreCard({ store, badge, children }: StoreCardProps) {
   const { imageSources } = useServices();
+  const isCramped = useIsCramped();
   return (
     <Card role="group" aria-label={store.name}>
       <Row
@@ -31,8 +33,9 @@ export function StoreCard({ store, badge, children }: StoreCardProps) {
         }
         title={store.name}
         detail={store.companyName}
-        trailing={badge}
+        trailing={!isCramped && badge}
       />
+      {isCramped && badge && <Inline>{badge}</Inline>}
       <Fact icon="location-outline" text={store.address} />
       <Fact icon="call-outline" text={store.phone} />
       {children}

@@ -35,6 +35,7 @@ export function EmptyTile({ tone, ...props }: TouchableProps & { tone: "primary"
         variant={tone === "primary" ? "strong" : "label"}
         ink={tone}
         centered
+        numberOfLines={3}
         maxFontSizeMultiplier={1.2}
       >
         {props.label}

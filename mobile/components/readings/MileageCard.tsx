@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { Caveat, MileageConcern } from "@/components/mileage";
 import { Card, Chip, Field, Figures, Icon, Inline, Inset, layout, Text } from "@/components/ui";
 import { FONTS } from "@/constants/theme";
+import { useIsCramped } from "@/hooks/useIsCramped";
 import type { MileageEntry } from "@/hooks/useMileageEntry";
 import { dayAndTimeText, mileageWording } from "@/locales/wording";
 import { draftMileage } from "@/services/walkAround";
@@ -12,12 +13,16 @@ import { OdometerPhoto } from "./OdometerPhoto";
 
 export function MileageCard({ draft, entry }: { draft: Draft; entry: MileageEntry }) {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   const { odometer, mileage, mileageSource } = draft;
   const comparison = draftMileage(draft);
   const { previous, difference, caveat } = mileageWording(comparison, dayAndTimeText);
   const others = [odometer?.value ?? [], odometer?.alternatives ?? []]
     .flat()
     .filter((value) => value !== mileage);
+  const source = mileage !== null && mileageSource === "ocr" && (
+    <Caveat text={t("mileage.source.ocr")} />
+  );
 
   return (
     <Card style={styles.card}>
@@ -29,6 +34,7 @@ export function MileageCard({ draft, entry }: { draft: Draft; entry: MileageEntr
         inputMode="numeric"
         returnKeyType="done"
         selectTextOnFocus
+        maxFontSizeMultiplier={1.3}
         value={entry.text}
         error={entry.problem && t(`mileage.${entry.problem}`)}
         onChangeText={entry.type}
@@ -36,15 +42,12 @@ export function MileageCard({ draft, entry }: { draft: Draft; entry: MileageEntr
         style={styles.digits}
         trailing={
           <>
-            {mileage !== null && mileageSource === "ocr" && (
-              <Text variant="caption" ink="quiet" style={styles.source}>
-                {t("mileage.source.ocr")}
-              </Text>
-            )}
+            {!isCramped && source}
             <Icon name="pencil" ink="primary" size={18} />
           </>
         }
       />
+      {isCramped && source}
       {odometer?.value === null && entry.text === "" && <Caveat text={t("readings.notRead")} />}
       {others.length > 0 && (
         <Inline style={layout.wrap}>
@@ -78,5 +81,4 @@ export function MileageCard({ draft, entry }: { draft: Draft; entry: MileageEntr
 const styles = StyleSheet.create({
   card: { gap: 10 },
   digits: { paddingVertical: 10, fontFamily: FONTS.bold, fontSize: 26 },
-  source: { maxWidth: "44%", textAlign: "right" },
 });

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { IconButton, Row, Sheet, useConfirm } from "@/components/ui";
 import { KIND_LOOKS } from "@/constants/kinds";
 import { useServices } from "@/contexts/ServicesContext";
-import { inspectionTitle } from "@/locales/wording";
 import { useStack } from "@/navigation/routes";
 import type { Draft } from "@/stores/draft";
 
@@ -53,7 +52,7 @@ export function DraftMenu({ draft }: { draft: Draft }) {
       />
       {sheet ??
         (isOpen && (
-          <Sheet title={inspectionTitle(draft)} onClose={() => setIsOpen(false)}>
+          <Sheet title={draft.mva} onClose={() => setIsOpen(false)}>
             <Row
               {...KIND_LOOKS[otherKind]}
               title={t(`review.changeTo.${otherKind}`)}

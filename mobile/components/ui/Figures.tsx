@@ -1,12 +1,11 @@
 import { Fragment } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { Tone } from "@/constants/theme";
 import { usePalette } from "@/contexts/ThemeContext";
+import { useIsCramped } from "@/hooks/useIsCramped";
 import { joined } from "@/locales/wording";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
-
-const NARROW_PHONE = 360;
 
 interface Figure {
   label: string;
@@ -32,14 +31,14 @@ export function Figures({ figures }: { figures: Figure[] }) {
 }
 
 function FigureCell({ label, value, note, tone, onPress }: Figure) {
-  const isNarrow = useWindowDimensions().width < NARROW_PHONE;
+  const isCramped = useIsCramped();
   const spoken = joined(`${label} ${value}`, note);
   const content = (
     <>
       <Text variant="caption" ink="quiet" centered>
         {label}
       </Text>
-      <Text variant={isNarrow ? "heading" : "title"} ink={tone} centered>
+      <Text variant={isCramped ? "heading" : "title"} ink={tone} centered>
         {value}
       </Text>
       {note && (

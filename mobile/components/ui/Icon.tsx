@@ -27,7 +27,7 @@ export function IconTile({
   tone?: Tone;
   size?: number;
 }) {
-  const backgroundColor = usePalette().tints[tone];
+  const backgroundColor = `${usePalette()[tone]}21`;
   return (
     <View
       style={[

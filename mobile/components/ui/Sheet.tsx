@@ -19,17 +19,18 @@ import { layout } from "./layout";
 import { Text } from "./Text";
 
 /** The rounded panel at the foot of the screen. */
-export function Panel({ style, children }: ViewProps) {
+export function Panel({ style, footer, children }: ViewProps & { footer?: ReactNode }) {
   const paddingBottom = useSafeAreaInsets().bottom + 16;
   return (
     <View style={[styles.panel, { backgroundColor: usePalette().card }, style]}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
-        contentContainerStyle={[styles.content, { paddingBottom }]}
+        contentContainerStyle={[styles.content, { paddingBottom: footer ? 6 : paddingBottom }]}
       >
         {children}
       </ScrollView>
+      {footer && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
     </View>
   );
 }
@@ -67,7 +68,9 @@ export function Sheet({ title, hidesTitle, isBackdropClear, onClose, children }:
     >
       <GestureHandlerRootView style={layout.fill}>
         {!isBackdropClear && (
-          <BlurView intensity={30} tint="dark" style={[layout.overlay, styles.shade]} />
+          <BlurView intensity={30} tint="dark" style={layout.overlay}>
+            <View style={[layout.overlay, styles.shade]} />
+          </BlurView>
         )}
         <KeyboardAvoidingView behavior="padding" style={layout.fill}>
           <Pressable
@@ -93,14 +96,16 @@ export function Sheet({ title, hidesTitle, isBackdropClear, onClose, children }:
 }
 
 const styles = StyleSheet.create({
-  shade: { backgroundColor: "rgba(15, 23, 42, 0.35)" },
+  shade: { backgroundColor: "rgba(15, 23, 42, 0.3)" },
   outside: { flex: 1, outlineWidth: 0, outlineStyle: "solid" },
   riser: { flexShrink: 1 },
   panel: {
     flexShrink: 1,
     overflow: "hidden",
+    boxShadow: "0 -1px 0 rgba(255, 255, 255, 0.14)",
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
+  footer: { paddingHorizontal: 20, paddingTop: 6 },
   content: { gap: 12, padding: 20 },
 });

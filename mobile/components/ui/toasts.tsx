@@ -2,7 +2,7 @@ import { AccessibilityInfo, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfigParams } from "react-native-toast-message";
 import { RADIUS, SIZE } from "@/constants/theme";
-import { usePalette } from "@/contexts/ThemeContext";
+import { SchemeContext, usePalette, useScheme } from "@/contexts/ThemeContext";
 import { explain } from "@/services/failures";
 import { Icon } from "./Icon";
 import { Inline } from "./layout";
@@ -42,7 +42,12 @@ const renderToast = (toast: ToastConfigParams<unknown>) => <ToastCard {...toast}
 export function Toasts() {
   // Below the header, whose buttons stay in reach.
   const topOffset = useSafeAreaInsets().top + 80;
-  return <Toast config={{ success: renderToast, error: renderToast }} topOffset={topOffset} />;
+  // In the other theme's colors, to stand out from the cards below.
+  return (
+    <SchemeContext value={useScheme() === "dark" ? "light" : "dark"}>
+      <Toast config={{ success: renderToast, error: renderToast }} topOffset={topOffset} />
+    </SchemeContext>
+  );
 }
 
 const styles = StyleSheet.create({

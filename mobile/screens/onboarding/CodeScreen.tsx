@@ -51,6 +51,7 @@ export function CodeScreen({
           form={form}
           name="code"
           label={t("signIn.code")}
+          placeholder={t("signIn.codePlaceholder")}
           autoFocus
           inputMode="numeric"
           autoComplete="one-time-code"

@@ -28,6 +28,7 @@ export function JoinScreen() {
             form={form}
             name="code"
             label={t("join.code")}
+            placeholder={t("join.placeholder")}
             autoFocus
             autoCapitalize="characters"
             autoCorrect={false}

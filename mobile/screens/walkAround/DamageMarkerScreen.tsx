@@ -45,7 +45,15 @@ export function DamageMarkerScreen({ navigation, route: { params } }: ScreenProp
           <Spinner size="large" />
         </View>
       )}
-      <Panel style={styles.panel}>
+      <Panel
+        style={styles.panel}
+        footer={
+          <Button
+            label={t("action.done")}
+            onPress={() => (selected ? setSelectedId(null) : navigation.goBack())}
+          />
+        }
+      >
         {selected ? (
           <PinEditor key={selected.id} draft={draft} pin={selected} />
         ) : (
@@ -53,15 +61,11 @@ export function DamageMarkerScreen({ navigation, route: { params } }: ScreenProp
             {t("marker.hint")}
           </Pager>
         )}
-        <Button
-          label={t("action.done")}
-          onPress={() => (selected ? setSelectedId(null) : navigation.goBack())}
-        />
       </Panel>
     </Stage>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { maxHeight: "58%" },
+  panel: { maxHeight: "64%" },
 });
