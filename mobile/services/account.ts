@@ -36,15 +36,16 @@ export function createAccount(
       if (live.getState().token) await adopt(await api.me());
     });
 
-  async function refresh() {
-    await check();
-    await inTurn(async () => {
+  const refresh = () =>
+    inTurn(async () => {
       const { token } = live.getState();
-      if (!token || !session.getState().user?.locationIds.length) return;
+      if (!token) return;
+      const user = await api.me();
+      await adopt(user);
+      if (user.locationIds.length === 0) return;
       await session.update({ locations: await api.ownLocations(token) });
       await logos.refresh();
     });
-  }
 
   /** Ends the session on this phone. Drafts and unsent inspections stay. */
   const forget = oneAtATime(async () => {

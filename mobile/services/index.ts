@@ -47,6 +47,8 @@ export function createServices(device: Device) {
     for (const { id } of stores.drafts.all()) {
       if (stores.unsent.get(id) ?? stores.cached.get(id)) await stores.drafts.retire(id);
     }
+    // No tidying up may keep the app shut on a full disk.
+    await fleet.forgetBrokenSyncs().catch(() => {});
     // A token alone outlived the app in the iOS keychain; a user alone is a sign-out cut short.
     const { user } = stores.session.getState();
     if (user && token) stores.live.setState({ token });

@@ -91,7 +91,7 @@ export function createFleet({ stores, api }: Context) {
   const fetchChanges = (query: Parameters<typeof api.vehicleChanges>[0]) =>
     inTurn(async () => {
       const changes = await api.vehicleChanges(query);
-      await saved.save(query.locationId, changes.items);
+      await saved.save(changes.items);
       if (changes.items.length > 0) await saved.dropOldest(mvaOnScreen);
       return changes;
     });
@@ -99,13 +99,14 @@ export function createFleet({ stores, api }: Context) {
   return {
     recall,
     unknownToServer,
+    forgetBrokenSyncs: saved.forgetBrokenSyncs,
 
     /** Brings the phone's copy of one car up to date. */
     ask(car: Car) {
       mvaOnScreen = car.mva;
       return inTurn(async () => {
         const vehicle = await fetchVehicle(car);
-        await saved.save(car.locationId, [vehicle]);
+        await saved.save([vehicle]);
         return vehicle;
       });
     },
@@ -127,13 +128,11 @@ export function createFleet({ stores, api }: Context) {
 
     /** Counts a record that the server just took, in case the signal goes before a refresh. */
     count: (inspection: Inspection) =>
-      inTurn(() =>
-        saved.save(inspection.locationId, [counting(saved.find(inspection), inspection)]),
-      ),
+      inTurn(() => saved.save([counting(saved.find(inspection), inspection)])),
 
     refresh: oneAtATime(async (locationId: string) => {
       const syncedAt = toInstant(new Date());
-      const since = await saved.since(locationId);
+      const since = stores.fleetSyncs.get(locationId)?.since;
       const first = await fetchChanges({ locationId, since });
       // The newest come first, so the pages beyond what the phone keeps are never fetched.
       for (let page = first, cars = first.items.length; page.nextCursor && cars < MOST_CARS;) {

@@ -32,12 +32,6 @@ export function savedVehicles({ fleetParts, fleetSyncs, hasAccessTo, unreadableK
     return fleetParts.putAll(parts);
   }
 
-  /** With some of its cars unreadable, a location has to be fetched whole again. */
-  async function noteLosses(locationId: string) {
-    const hasLostSome = unreadableKeys().some((key) => key.startsWith(`fleetPart:${locationId}`));
-    if (hasLostSome) await fleetSyncs.remove(locationId);
-  }
-
   return {
     find(car: Car): Vehicle {
       const unseen = unseenVehicle(car.locationId, car.mva);
@@ -45,23 +39,18 @@ export function savedVehicles({ fleetParts, fleetSyncs, hasAccessTo, unreadableK
       return vehicleSchema.safeParse({ ...unseen, ...saved }).data ?? unseen;
     },
 
-    async save(locationId: string, vehicles: Vehicle[]) {
-      await noteLosses(locationId);
-      if (!hasAccessTo(locationId)) return;
-      await rewrite(
-        vehicles.map(({ id, locationId, mva, ...state }) => ({
-          key: partKey({ locationId, mva }),
-          mva,
-          state,
-        })),
-      );
-    },
+    save: (vehicles: Vehicle[]) =>
+      rewrite(
+        vehicles.flatMap(({ id, locationId, mva, ...state }) =>
+          hasAccessTo(locationId) ? { key: partKey({ locationId, mva }), mva, state } : [],
+        ),
+      ),
 
-    /** The point up to which the phone has the location's changes. */
-    async since(locationId: string) {
-      await noteLosses(locationId);
-      return fleetSyncs.get(locationId)?.since;
-    },
+    /** With some of its cars unreadable, a location has to be fetched whole again. */
+    forgetBrokenSyncs: () =>
+      fleetSyncs.removeWhere((locationId) =>
+        unreadableKeys().some((key) => key.startsWith(`fleetPart:${locationId}`)),
+      ),
 
     async dropOldest(sparedMva: string | undefined) {
       const cars = Object.entries(fleetParts.getState()).flatMap(([key, part]) =>

@@ -32,8 +32,7 @@ export function createHistory({ device, stores, api }: Context) {
   /** For one that the server no longer shows. Unsent work goes only when its upload is told so. */
   async function dropCopy(id: string) {
     const saved = stores.cached.get(id)?.inspection;
-    if (saved)
-      await (stores.unsent.get(id) ? stores.cached.remove(id) : forget(saved)).catch(() => {});
+    if (saved && !stores.unsent.get(id)) await forget(saved).catch(() => {});
   }
 
   return {

@@ -7,6 +7,7 @@ import {
   eventually,
   filesOf,
   historyRows,
+  never,
   onServer,
   suiteWorld,
   unsentIds,
@@ -106,6 +107,14 @@ test.concurrent.for(["lostRequest", "lostReply", 408, 429, 500, 503])(
     expect(unsentIds(phone)).toEqual([]);
   },
 );
+
+test.concurrent("an upload that is never answered times out and is repeated", async () => {
+  const { phone } = await newStore();
+  let records = 0;
+  phone.interfere({ holdReply: never }, (call) => isRecord(call) && ++records === 1);
+  await inspectAndUpload(phone);
+  expect(unsentIds(phone)).toEqual([]);
+});
 
 test.concurrent("an inspection that the server keeps failing on holds up no other", async () => {
   const { phone } = await newStore();
