@@ -43,7 +43,7 @@ test("an inspection goes from the barcode to a shared report and the server", as
 
   await control("Passenger side skipped");
   await tap("Mark damage: Back");
-  await screen.findByText("Tap the photo to mark damage");
+  await heading("Back");
   await tapPhoto([0.5, 0.5]);
   await tap("Dent", "radio");
   await drag("pin-1", [0.5, 0.5], [0.25, 0.75]);
