@@ -11,7 +11,14 @@ const EXPO = createRequire(import.meta.url).resolve("expo/bin/cli");
 export const runExpo = (...args: string[]) =>
   spawn(process.execPath, [EXPO, ...args], {
     cwd: path.join(import.meta.dirname, ".."),
-    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" },
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: "1",
+      EXPO_NO_TELEMETRY: "1",
+      EXPO_UNSTABLE_HEADLESS: "1",
+      // One bundle, so that the page opens at once when its address is printed.
+      EXPO_NO_METRO_LAZY: "1",
+    },
     stdio: ["ignore", "ignore", "inherit"],
   });
 

@@ -6,20 +6,19 @@ const FORMATS = { jpeg: SaveFormat.JPEG, png: SaveFormat.PNG };
 /** `release` frees a decoded picture, which at 12 megapixels holds 48 MB. */
 export const createResize =
   (release: (image: ImageRef) => void): Images["resize"] =>
-  async (uri, { fit, format, quality }) => {
+  async (uri, { knownSize, fit, format, quality }) => {
     const context = ImageManipulator.manipulate(uri);
-    let image = await context.renderAsync().catch(() => null);
+    const upright = knownSize ? null : await context.renderAsync().catch(() => null);
+    let result = upright;
     try {
-      if (!image) return null;
-      const side = fit(image);
-      if (side) {
-        const upright = image;
-        image = await context.resize(side).renderAsync();
-        release(upright);
-      }
-      return await image.saveAsync({ format: FORMATS[format], compress: quality });
+      const size = knownSize ?? upright;
+      if (!size) return null;
+      const side = fit(size);
+      if (side) result = await context.resize(side).renderAsync();
+      result ??= await context.renderAsync();
+      return await result.saveAsync({ format: FORMATS[format], compress: quality });
     } finally {
-      if (image) release(image);
+      for (const image of new Set([upright, result])) if (image) release(image);
       context.release();
     }
   };

@@ -90,6 +90,8 @@ export interface Picker {
 }
 
 export interface ResizeOptions {
+  /** The upright size, for a caller that already has it. */
+  knownSize?: Size;
   /** Given the upright picture's size, names the one side to set, or null to keep the size. */
   fit: (upright: Size) => Partial<Size> | null;
   format: "jpeg" | "png";

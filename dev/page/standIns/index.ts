@@ -3,7 +3,6 @@ import { Image } from "expo-image";
 import { crypto } from "@/device/crypto";
 import { fontUri } from "@/device/fonts";
 import { picker } from "@/device/picker";
-import { createResize } from "@/device/resize";
 import { createStamp } from "@/device/stamp";
 import type { Device } from "@/device/types";
 import { API_PATH } from "../../server/protocol";
@@ -14,6 +13,7 @@ import { base64Of, openBrowserFiles } from "./files";
 import { lens } from "./lens";
 import { download, printToPdf } from "./printer";
 import { recognizeText } from "./recognizeText";
+import { resize } from "./resize";
 
 const TOKEN_KEY = "keychain";
 
@@ -45,10 +45,7 @@ export async function createBrowserDevice(
         rig.getState().source === "webcam" ? picker.takePhoto() : lens.takeStill("close_up"),
     },
     images: {
-      // In a browser a decoded picture is held by its object URL.
-      resize: createResize((image) =>
-        URL.revokeObjectURL((image as typeof image & { uri: string }).uri),
-      ),
+      resize,
       stamp: createStamp(skia, () => Promise.resolve(bold)),
       clearCache: () => Image.clearMemoryCache(),
     },

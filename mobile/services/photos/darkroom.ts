@@ -1,6 +1,7 @@
 import { ODOMETER_STEP, pickMileage, stampText } from "@onceover/core";
 import pLimit from "p-limit";
 import pTimeout from "p-timeout";
+import type { Size } from "@/device/types";
 import { t } from "@/locales";
 import { stepName } from "@/locales/wording";
 import type { Draft, Shot } from "@/stores/draft";
@@ -11,6 +12,7 @@ import type { EditDraft } from "../walkAround/editDraft";
 import { withOdometer, withoutShot, withPhoto } from "../walkAround/edits";
 import { SMALL, SMALL_MOST_BYTES, SMALLER, STAMPED_QUALITY, UPRIGHT } from "./sizes";
 
+const NEXT_PROMPT_FIRST_MS = 100;
 const RECOGNITION_TIMEOUT_MS = 60_000;
 
 class NotAnImage extends PlainFailure {}
@@ -29,9 +31,9 @@ export function createDarkroom({ device, stores }: Context, edit: EditDraft) {
       () => ({ blocks: [] }),
     );
 
-  async function makeSmallCopy(paths: { stamped: string; small: string }) {
+  async function makeSmallCopy(paths: { stamped: string; small: string }, knownSize: Size) {
     for (const size of [SMALL, SMALLER]) {
-      const copy = await images.resize(files.uri(paths.stamped), size);
+      const copy = await images.resize(files.uri(paths.stamped), { ...size, knownSize });
       if (!copy) throw new Error("The stamped photo could not be read back");
       await files.adopt(copy.uri, paths.small);
       if ((await files.read(paths.small)).length <= SMALL_MOST_BYTES) return;
@@ -54,7 +56,7 @@ export function createDarkroom({ device, stores }: Context, edit: EditDraft) {
     const label = stampText(draft.mva, takenAt);
     const stamped = await images.stamp(await files.read(paths.upright), label, STAMPED_QUALITY);
     await files.write(paths.stamped, stamped);
-    await makeSmallCopy(paths);
+    await makeSmallCopy(paths, upright);
 
     const { width, height } = upright;
     const sha256 = await device.crypto.sha256(stamped);
@@ -86,6 +88,8 @@ export function createDarkroom({ device, stores }: Context, edit: EditDraft) {
 
   return {
     developAll,
-    developInBackground: (draftId: string) => void developAll(draftId).catch(report),
+    developInBackground(draftId: string) {
+      setTimeout(() => void developAll(draftId).catch(report), NEXT_PROMPT_FIRST_MS);
+    },
   };
 }
