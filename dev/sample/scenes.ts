@@ -47,8 +47,10 @@ const DENT = `<ellipse cx="240" cy="158" rx="13" ry="8" fill="url(#dent)"/>`;
 const text = (x: number, y: number, size: number, fill: string, words: string) =>
   `<text x="${x}" y="${y}" font-size="${size}" fill="${fill}" font-family="Helvetica, Arial, sans-serif" font-weight="bold" text-anchor="middle">${words}</text>`;
 
+const DRAWINGS: Partial<Record<StepId, { part: string; path: string }[]>> = outlines;
+
 const drawing = (step: StepId) =>
-  outlines[step]
+  (DRAWINGS[step] ?? [])
     .map(({ part, path }) => {
       const stroke =
         part === "mark"

@@ -8,8 +8,6 @@ import { startMailServer } from "./mailServer";
 import { OPERATOR_EMAIL } from "./people";
 import { createScratchStorage } from "./server";
 
-export type Deployment = Awaited<ReturnType<typeof createDeployment>>;
-
 /** A database, a media folder and a mail server, on which built servers run as real processes. */
 export async function createDeployment() {
   const { databaseUrl, mediaDirectory, remove } = await createScratchStorage();

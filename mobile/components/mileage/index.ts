@@ -1,3 +1,4 @@
 export * from "./MileageConcern";
 export * from "./MileageFigures";
 export * from "./ReadingBadges";
+export * from "./useMileageConfirmation";

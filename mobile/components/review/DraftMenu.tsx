@@ -1,30 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { IconButton, Row, Sheet, useConfirm } from "@/components/ui";
+import { IconButton, Row, Sheet } from "@/components/ui";
 import { KIND_LOOKS } from "@/constants/kinds";
 import { useServices } from "@/contexts/ServicesContext";
-import { useStack } from "@/navigation/routes";
 import type { Draft } from "@/stores/draft";
-
-export function useDiscard() {
-  const { t } = useTranslation();
-  const { walkAround } = useServices();
-  const stack = useStack();
-  const { ask, sheet } = useConfirm();
-
-  const discard = (draft: Draft) =>
-    ask({
-      title: t("draft.discardTitle", { mva: draft.mva }),
-      body: t("draft.discardBody"),
-      confirmLabel: t("draft.discardConfirm"),
-      onConfirm() {
-        stack.popTo("Home");
-        return walkAround.discard(draft);
-      },
-    });
-
-  return { discard, sheet };
-}
+import { useDiscard } from "./useDiscard";
 
 export function DraftMenu({ draft }: { draft: Draft }) {
   const { t } = useTranslation();

@@ -1,2 +1,3 @@
 export * from "./DraftMenu";
 export * from "./PhotoGrid";
+export * from "./useDiscard";

@@ -1,17 +1,16 @@
 import { toInstant } from "@onceover/core";
-import { StyleSheet } from "react-native";
-import { RADIUS, SIZE } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
 import { usePalette, useScheme } from "@/contexts/ThemeContext";
 import type { DateInputProps } from "@/device/types";
 import { dayText } from "@/locales/wording";
+import { FIELD_BOX } from "./Field";
 import { Inline, layout } from "./layout";
 import { Text } from "./Text";
 
 export function DateField(props: Omit<DateInputProps, "scheme" | "children">) {
   const { DateInput } = useServices().device;
   return (
-    <Inline style={[layout.spread, styles.box, { borderColor: usePalette().border }]}>
+    <Inline style={[layout.spread, FIELD_BOX, { borderColor: usePalette().border }]}>
       <Text variant="strong">{props.label}</Text>
       <DateInput {...props} scheme={useScheme()}>
         <Text variant="strong" ink="primary">
@@ -21,12 +20,3 @@ export function DateField(props: Omit<DateInputProps, "scheme" | "children">) {
     </Inline>
   );
 }
-
-const styles = StyleSheet.create({
-  box: {
-    minHeight: SIZE.control,
-    paddingHorizontal: 14,
-    borderWidth: 1.5,
-    borderRadius: RADIUS.control,
-  },
-});

@@ -7,6 +7,13 @@ import { Icon, type IconName } from "./Icon";
 import { Inline, Stack } from "./layout";
 import { Text } from "./Text";
 
+export const FIELD_BOX = {
+  minHeight: SIZE.control,
+  paddingHorizontal: 14,
+  borderWidth: 1.5,
+  borderRadius: RADIUS.control,
+};
+
 export interface FieldProps extends TextInputProps {
   label: string;
   /** For a field whose purpose shows from its place; screen readers still get the label. */
@@ -38,7 +45,7 @@ export function Field({
       {!hidesLabel && <Text variant="strong">{label}</Text>}
       <Inline
         style={[
-          styles.box,
+          FIELD_BOX,
           { backgroundColor: palette.card, borderColor: error ? palette.error : restingBorder },
         ]}
       >
@@ -71,12 +78,6 @@ export function Field({
 }
 
 const styles = StyleSheet.create({
-  box: {
-    minHeight: SIZE.control,
-    paddingHorizontal: 14,
-    borderWidth: 1.5,
-    borderRadius: RADIUS.control,
-  },
   input: {
     flex: 1,
     minWidth: 0,

@@ -61,7 +61,13 @@ export function Header({
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text variant="caption" ink="onBrand" centered numberOfLines={1}>
+            <Text
+              variant="caption"
+              ink="onBrand"
+              centered
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.4}
+            >
               {subtitle}
             </Text>
           )}

@@ -12,7 +12,8 @@ export function Text({ variant = "body", ink = "text", centered, style, ...props
   const color = usePalette()[ink];
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      // Titles are large already, and doubled they would break in mid-word.
+      maxFontSizeMultiplier={TYPE[variant].fontSize > TYPE.heading.fontSize ? 1.4 : 2}
       style={[
         TYPE[variant],
         { color, flexShrink: 1, maxWidth: "100%" },

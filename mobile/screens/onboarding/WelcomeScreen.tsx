@@ -57,14 +57,12 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
         </StoreCard>
         <UnsentNotice />
         {state === "rejected" && (
-          <>
-            <Button
-              label={t("request.resubmit")}
-              onPress={() => navigation.navigate("LocationRequest", { rejected: latest })}
-            />
-            <Button variant="plain" label={t("join.title")} onPress={join} />
-          </>
+          <Button
+            label={t("request.resubmit")}
+            onPress={() => navigation.navigate("LocationRequest", { rejected: latest })}
+          />
         )}
+        <Button variant="plain" label={t("join.title")} onPress={join} />
       </CalmScreen>
     );
   }

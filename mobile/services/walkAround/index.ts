@@ -36,8 +36,6 @@ const previousOf = ({ vehicle, reading }: KnownCar) => ({
   previousInspectionId: vehicle.lastInspection?.id ?? null,
 });
 
-export type WalkAround = ReturnType<typeof createWalkAround>;
-
 /** A draft's life, from Start to Finish or Discard. */
 export function createWalkAround(context: Context, fleet: Fleet) {
   const { device, stores } = context;

@@ -12,8 +12,6 @@ import { signInOn } from "./inspecting";
 import { startNetwork } from "./network";
 import { createPhone } from "./phone";
 
-export type World = Awaited<ReturnType<typeof startWorld>>;
-
 export const fleetMva = (index: number) => String(51_000_000 + index);
 
 /** The real server on a scratch database, and any number of stores and phones round it. */
