@@ -64,26 +64,34 @@ export function createDarkroom({ device, stores }: Context, edit: EditDraft) {
     await Promise.all([paths.raw, paths.upright].map(files.remove));
   }
 
-  /** Tries every waiting shot once, then fails with the first failure, if there was one. */
+  const waitingShots = (draftId: string) => stores.drafts.get(draftId)?.shots ?? [];
+
+  /** Tries each waiting shot once, and gives the failures by shot id. */
+  async function tryEach(draft: Draft) {
+    const failures = new Map<string, unknown>();
+    for (;;) {
+      const untried = waitingShots(draft.id).filter(({ id }) => !failures.has(id));
+      // The inspector is waiting for the mileage, and for nothing else.
+      const shot = untried.find(({ step }) => step === ODOMETER_STEP) ?? untried[0];
+      if (!shot) return failures;
+      await develop(draft, shot).catch((error: unknown) => failures.set(shot.id, error));
+    }
+  }
+
+  /** Fails if any shot does. One that is no image is dropped; any other waits for the next try. */
   const developAll = (draftId: string) =>
     inTurn(async () => {
-      const failures = new Map<string, unknown>();
-      for (;;) {
-        const draft = stores.drafts.get(draftId);
-        if (!draft) return;
-        const waiting = draft.shots.filter(({ id }) => !failures.has(id));
-        // The inspector is waiting for the mileage, and for nothing else.
-        const shot = waiting.find(({ step }) => step === ODOMETER_STEP) ?? waiting[0];
-        if (!shot) break;
-        await develop(draft, shot).catch(async (error: unknown) => {
-          // A picture that was deleted meanwhile took its files along, which is no failure.
-          if (!stores.drafts.get(draftId)?.shots.some(({ id }) => id === shot.id)) return;
-          failures.set(shot.id, error);
-          // Any other failure may pass, so that shot waits for the next try.
-          if (error instanceof NotAnImage) await edit(draftId, withoutShot(shot.id));
-        });
+      const draft = stores.drafts.get(draftId);
+      if (!draft) return;
+      const failures = await tryEach(draft);
+      // A shot that was deleted or retaken meanwhile no longer matters.
+      const failedIds = waitingShots(draftId)
+        .map(({ id }) => id)
+        .filter((id) => failures.has(id));
+      for (const id of failedIds) {
+        if (failures.get(id) instanceof NotAnImage) await edit(draftId, withoutShot(id));
       }
-      for (const failure of failures.values()) throw failure;
+      if (failedIds[0]) throw failures.get(failedIds[0]);
     });
 
   return {
