@@ -34,7 +34,7 @@ export function BarcodeFinder({ camera, state, onFound }: BarcodeFinderProps) {
     if (Date.now() < ignoresUntil.current) return;
     const verdict = judge(barcode);
     if (verdict === "keepLooking") return;
-    if (verdict === "notAVehicle") return showWarning(t("scanner.notAVehicle"));
+    if (typeof verdict === "string") return showWarning(t(`scanner.${verdict}`));
     void notificationAsync();
     onFound(verdict.mva);
   }

@@ -28,6 +28,7 @@ export const walkAround = {
     title: "Scan MVA",
     prompt: "Aim at the MVA barcode",
     notAVehicle: "Not a vehicle barcode",
+    severalInView: "More than one barcode is in view. Move closer to the MVA.",
     type: "Type MVA",
     mva: "MVA",
     mvaPlaceholder: "As printed on the label",

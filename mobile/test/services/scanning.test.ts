@@ -22,6 +22,12 @@ describe("reading a barcode", () => {
     expect(verdicts(["A12345", "A12845", "A12345"])).toEqual(Array(3).fill("keepLooking"));
   });
 
+  test("says once that two labels are in view, and takes the one that stays", () => {
+    const both = Array(4).fill(["B20981", "A12345"]).flat();
+    const told = verdicts([...both, "A12345"]).filter((verdict) => verdict !== "keepLooking");
+    expect(told).toEqual(["severalInView", FOUND]);
+  });
+
   test("does not join two reads that are far apart", () => {
     expect(verdicts(["A12345", "A12345"], { everyMs: 10_000 }).at(-1)).toBe("keepLooking");
   });
