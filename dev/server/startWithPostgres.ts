@@ -31,5 +31,7 @@ To try Onceover with no database: npm run dev:fake`),
 
 await start({
   models,
-  media: createDiskMedia(setting("MEDIA_DIR") ?? path.join(import.meta.dirname, "../.data", name)),
+  media: createDiskMedia(
+    setting("MEDIA_DIR") ?? path.join(import.meta.dirname, "../../.data", name),
+  ),
 });
