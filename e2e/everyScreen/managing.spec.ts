@@ -77,7 +77,9 @@ for (const { look, title } of LOOKS) {
     await phone.button("Revoke").scrollIntoViewIfNeeded();
     await inspect(phone, "invite");
     await phone.set({ isAirplaneMode: true });
-    await visit(phone, "New invite code", "toast");
+    await phone.tap("New invite code");
+    await phone.role("alert").waitFor();
+    await inspect(phone, "toast");
     await phone.tap("Back");
     await visit(phone, "Delete account", "delete account");
     await visit(phone, "Cancel", "profile's end");
