@@ -12,6 +12,9 @@ export const formatAsRecorded = (instant: Instant, pattern: string): string =>
 
 export const recordedDate = (instant: Instant): string => instant.slice(0, 10);
 
+/** "2026-03-08", in this device's own zone. */
+export const localDate = (date: Date): string => recordedDate(toInstant(date));
+
 export const recordedTime = (instant: Instant): string => instant.slice(11, 16);
 
 /** "2026-03-08 14:30", as stamps and reports print it. */

@@ -1,8 +1,10 @@
-/** Typed or pasted text without its wide digits, odd dashes, invisible marks and stray spaces. */
-export const tidyTyping = (typed: string): string =>
-  typed
+/** Text without the wide digits, invisible marks and stray spaces that pasting brings along. */
+export const tidyPasted = (text: string): string =>
+  text
     .normalize("NFKC")
     .replace(/\p{Cf}/gu, "")
-    .replace(/[\p{Pd}−]/gu, "-")
     .replace(/\s+/g, " ")
     .trim();
+
+/** The same, with every kind of dash as a hyphen. */
+export const tidyTyping = (typed: string): string => tidyPasted(typed).replace(/[\p{Pd}−]/gu, "-");

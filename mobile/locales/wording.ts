@@ -1,10 +1,10 @@
 import {
   formatAsRecorded,
+  localDate,
   recordedDate,
   stepCounter,
   STEPS,
   stepsWithoutPhoto,
-  toInstant,
   type InspectionKind,
   type Instant,
   type MileageComparison,
@@ -20,7 +20,7 @@ export const NO_VALUE = "—";
 export const joined = (...parts: (string | false | null | undefined)[]) =>
   parts.filter(Boolean).join(" · ");
 
-export const today = () => recordedDate(toInstant(new Date()));
+export const today = () => localDate(new Date());
 
 const isThisYear = (instant: Instant) => instant.startsWith(today().slice(0, 4));
 

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
 import { compactCode, isMva } from "../mva";
+import { tidyPasted } from "../typing";
 
 export const idSchema = z.guid("Not a valid id").toLowerCase();
 
@@ -31,14 +32,6 @@ export const lineSchema = (missing: string, maxLength: number) =>
     .string(missing)
     .overwrite((text) => text.normalize().replace(/\s+/g, " "))
     .pipe(textSchema(maxLength).min(1, missing));
-
-// Text pasted from a contact card or a mail client carries invisible direction marks.
-const tidyPasted = (text: string) =>
-  text
-    .normalize("NFKC")
-    .replace(/\p{Cf}/gu, "")
-    .replace(/\s+/g, " ")
-    .trim();
 
 export const emailSchema = z
   .string("Enter an e-mail address")

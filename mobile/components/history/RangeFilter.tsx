@@ -1,4 +1,4 @@
-import { recordedDate, toInstant } from "@onceover/core";
+import { localDate, toInstant } from "@onceover/core";
 import { max, min, subDays } from "date-fns";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,12 +12,10 @@ export interface DateRange {
 
 export type Period = "all" | "today" | DateRange;
 
-const dateOf = (day: Date) => recordedDate(toInstant(day));
-
 export function datesOf(period: Period): { from?: string; to?: string } {
   if (period === "all") return {};
   const { from, to } = period === "today" ? { from: new Date(), to: new Date() } : period;
-  return { from: dateOf(from), to: dateOf(to) };
+  return { from: localDate(from), to: localDate(to) };
 }
 
 const rangeText = ({ from, to }: DateRange) =>
