@@ -4,7 +4,7 @@ import cors from "cors";
 import express, { type Express } from "express";
 import type { Context } from "./context";
 import { readQuery } from "./controllers/input";
-import { answerWithProblem, unknownRoute } from "./middlewares/errors";
+import { errorHandler, unknownRoute } from "./middlewares/errors";
 import { createGuards, RATE_LIMITS, type RateLimits } from "./middlewares/guards";
 import { requestContext } from "./middlewares/requestContext";
 import { requestLog } from "./middlewares/requestLog";
@@ -32,5 +32,5 @@ export function createApp({ trustProxy, rateLimits, ...context }: AppOptions): E
     .use(cors({ exposedHeaders: ["X-Server-Time", "X-Request-Id", "Retry-After"] }))
     .use(guards.addressLimit, express.json({ limit: LIMITS.jsonBytes }))
     .use(createRouters(guards))
-    .use(unknownRoute, answerWithProblem);
+    .use(unknownRoute, errorHandler);
 }

@@ -20,6 +20,6 @@ export interface Caller extends UserRow {
 }
 
 /** The context of one signed-in request. */
-export interface Call extends Context {
+export interface AuthenticatedContext extends Context {
   caller: Caller;
 }

@@ -42,12 +42,12 @@ const listener = await orExit("HOST and PORT", () => listen(app, settings.HOST, 
 const stopSignal = new Promise((resolve) => process.on("SIGTERM", resolve).on("SIGINT", resolve));
 logger.info("Listening", { host: settings.HOST, port: listener.port });
 
-const tidy = () =>
+const runCleanUp = () =>
   cleanUp(context).catch((error: unknown) =>
     logger.warn("The clean-up failed", describeFailure(error)),
   );
-let tidying = tidy();
-const hourly = setInterval(() => void (tidying = tidy()), millisecondsInHour);
+let tidying = runCleanUp();
+const hourly = setInterval(() => void (tidying = runCleanUp()), millisecondsInHour);
 
 logger.info("Stopping", { signal: await stopSignal });
 clearInterval(hourly);

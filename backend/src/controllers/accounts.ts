@@ -21,13 +21,13 @@ export const signOut: RequestHandler = async (req, res) => {
   res.sendStatus(204);
 };
 
-export const show: RequestHandler = (req, res) => res.json(presentUser(req.call.caller));
+export const show: RequestHandler = (req, res) => res.json(presentUser(req.authenticated.caller));
 
 export const change: RequestHandler = async (req, res) => {
-  res.json(await changeProfile(req.call, parse(profileChangeSchema, req.body)));
+  res.json(await changeProfile(req.authenticated, parse(profileChangeSchema, req.body)));
 };
 
 export const remove: RequestHandler = async (req, res) => {
-  await deleteAccount(req.call);
+  await deleteAccount(req.authenticated);
   res.sendStatus(204);
 };

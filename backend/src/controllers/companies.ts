@@ -7,11 +7,11 @@ import { sendFile } from "./sendFile";
 
 export const change: RequestHandler = async (req, res) => {
   const company = await withUpload(req, res, LOGO_FIELD, (logo) =>
-    changeCompany(req.call, pathId(req), parse(companyChangeSchema, req.body), logo),
+    changeCompany(req.authenticated, pathId(req), parse(companyChangeSchema, req.body), logo),
   );
   res.json(company);
 };
 
 export const showLogo: RequestHandler = async (req, res) => {
-  await sendFile(res, await openCompanyLogo(req.call, pathId(req)));
+  await sendFile(res, await openCompanyLogo(req.authenticated, pathId(req)));
 };

@@ -8,16 +8,16 @@ import { FILE_FIELD, withUpload } from "./multipart";
 import { sendFile } from "./sendFile";
 
 export const receive: RequestHandler = async (req, res) => {
-  const { content } = await findInspection(req.call, pathId(req));
+  const { content } = await findInspection(req.authenticated, pathId(req));
   const receipt = await withUpload(req, res, FILE_FIELD, (upload) => {
     if (!upload) throw problems.invalidInput({ path: "file", message: "Attach the file" });
-    return receiveFile(req.call, content, parse(fileUploadSchema, req.body), upload);
+    return receiveFile(req.authenticated, content, parse(fileUploadSchema, req.body), upload);
   });
   res.json(receipt);
 };
 
 export const show: RequestHandler = async (req, res) => {
-  const { content } = await findInspection(req.call, pathId(req));
+  const { content } = await findInspection(req.authenticated, pathId(req));
   const { size } = parse(fileQuerySchema, req.query);
-  await sendFile(res, await openFile(req.call, content, pathId(req, "fileId"), size));
+  await sendFile(res, await openFile(req.authenticated, content, pathId(req, "fileId"), size));
 };

@@ -3,7 +3,7 @@ import type { Request } from "express";
 import { z } from "zod";
 import { problems } from "../problems";
 
-const MOST_ERRORS = 20;
+const MAX_ERRORS = 20;
 
 /** Reads a query string, in which a parameter left empty counts as absent. */
 export const readQuery = (text: string | null) =>
@@ -14,7 +14,7 @@ export function parse<Schema extends z.ZodType>(schema: Schema, input: unknown):
   const result = schema.safeParse(input ?? {});
   if (result.success) return result.data;
   const errors = result.error.issues
-    .slice(0, MOST_ERRORS)
+    .slice(0, MAX_ERRORS)
     .map(({ path, message }) => ({ path: path.join("."), message }));
   throw problems.invalidInput(...errors);
 }

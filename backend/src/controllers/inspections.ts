@@ -6,18 +6,20 @@ import { receiveRecord } from "../services/records";
 import { clockCorrectionOf, parse, pathId } from "./input";
 
 export const receive: RequestHandler = async (req, res) => {
-  res.json(await receiveRecord(req.call, parse(recordSchema, req.body), clockCorrectionOf(req)));
+  res.json(
+    await receiveRecord(req.authenticated, parse(recordSchema, req.body), clockCorrectionOf(req)),
+  );
 };
 
 export const list: RequestHandler = async (req, res) => {
-  res.json(await listInspections(req.call, parse(inspectionQuerySchema, req.query)));
+  res.json(await listInspections(req.authenticated, parse(inspectionQuerySchema, req.query)));
 };
 
 export const show: RequestHandler = async (req, res) => {
-  res.json(presentInspection(await findInspection(req.call, pathId(req))));
+  res.json(presentInspection(await findInspection(req.authenticated, pathId(req))));
 };
 
 export const remove: RequestHandler = async (req, res) => {
-  await deleteInspection(req.call, pathId(req));
+  await deleteInspection(req.authenticated, pathId(req));
   res.sendStatus(204);
 };

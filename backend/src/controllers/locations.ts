@@ -5,16 +5,18 @@ import { parse, pathId } from "./input";
 import { LOGO_FIELD, withUpload } from "./multipart";
 
 export const list: RequestHandler = async (req, res) => {
-  res.json(await listLocations(req.call, parse(pageQuerySchema, req.query)));
+  res.json(await listLocations(req.authenticated, parse(pageQuerySchema, req.query)));
 };
 
 export const create: RequestHandler = async (req, res) => {
   const location = await withUpload(req, res, LOGO_FIELD, (logo) =>
-    createLocation(req.call, parse(newLocationSchema, req.body), logo),
+    createLocation(req.authenticated, parse(newLocationSchema, req.body), logo),
   );
   res.json(location);
 };
 
 export const change: RequestHandler = async (req, res) => {
-  res.json(await changeLocation(req.call, pathId(req), parse(locationChangeSchema, req.body)));
+  res.json(
+    await changeLocation(req.authenticated, pathId(req), parse(locationChangeSchema, req.body)),
+  );
 };

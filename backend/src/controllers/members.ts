@@ -4,10 +4,10 @@ import { listMembers, removeMember } from "../services/team";
 import { parse, pathId } from "./input";
 
 export const list: RequestHandler = async (req, res) => {
-  res.json(await listMembers(req.call, pathId(req), parse(pageQuerySchema, req.query)));
+  res.json(await listMembers(req.authenticated, pathId(req), parse(pageQuerySchema, req.query)));
 };
 
 export const remove: RequestHandler = async (req, res) => {
-  await removeMember(req.call, pathId(req), pathId(req, "userId"));
+  await removeMember(req.authenticated, pathId(req), pathId(req, "userId"));
   res.sendStatus(204);
 };

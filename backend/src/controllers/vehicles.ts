@@ -7,9 +7,11 @@ export const show: RequestHandler = async (req, res) => {
   const [locationId, mva] = pathPart(req, "id", vehicleIdSchema);
   const { asOf } = parse(vehicleQuerySchema, req.query);
   const onServerClock = asOf ? new Date(Date.parse(asOf) + clockCorrectionOf(req)) : undefined;
-  res.json(await readVehicle(req.call, { locationId, mva }, onServerClock));
+  res.json(await readVehicle(req.authenticated, { locationId, mva }, onServerClock));
 };
 
 export const listChanges: RequestHandler = async (req, res) => {
-  res.json(await listVehicleChanges(req.call, parse(vehicleChangesQuerySchema, req.query)));
+  res.json(
+    await listVehicleChanges(req.authenticated, parse(vehicleChangesQuerySchema, req.query)),
+  );
 };

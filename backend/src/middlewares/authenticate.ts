@@ -1,12 +1,12 @@
 import type { Request, RequestHandler } from "express";
-import type { Call } from "../context";
+import type { AuthenticatedContext } from "../context";
 import { problems } from "../problems";
 import { resumeSession } from "../services/sessions";
 
 declare module "express-serve-static-core" {
   interface Request {
     /** Present once `authenticate` has passed. */
-    call: Call;
+    authenticated: AuthenticatedContext;
   }
 }
 
@@ -17,6 +17,9 @@ export function bearerToken(req: Request): string {
 }
 
 export const authenticate: RequestHandler = async (req, _res, next) => {
-  req.call = { ...req.context, caller: await resumeSession(req.context, bearerToken(req)) };
+  req.authenticated = {
+    ...req.context,
+    caller: await resumeSession(req.context, bearerToken(req)),
+  };
   next();
 };

@@ -12,7 +12,7 @@ export const unknownRoute: RequestHandler = () => {
   throw problems.notFound("address");
 };
 
-export const answerWithProblem: ErrorRequestHandler = async (error, req, res, _next) => {
+export const errorHandler: ErrorRequestHandler = async (error, req, res, _next) => {
   const { status, code, message, details } = asProblem(error);
   if (status >= 500) req.context.logger.error("A request failed", describeFailure(error));
   if (details.retryAfterSeconds) res.set("Retry-After", String(details.retryAfterSeconds));

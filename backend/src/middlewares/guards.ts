@@ -32,7 +32,7 @@ const perMinute = (limit: number, options?: Partial<Options>) =>
     ...options,
   });
 
-const byUser = { keyGenerator: (req: Request) => req.call.caller.id };
+const byUser = { keyGenerator: (req: Request) => req.authenticated.caller.id };
 
 /** What stands before the routes. */
 export const createGuards = (limits: RateLimits) => ({

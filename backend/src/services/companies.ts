@@ -1,5 +1,5 @@
 import type { Company, CompanyChange } from "@onceover/core";
-import type { Call } from "../context";
+import type { AuthenticatedContext } from "../context";
 import type { CompanyRow } from "../models";
 import { problems } from "../problems";
 import { requireManager, requireMember } from "./access";
@@ -12,28 +12,33 @@ export const presentCompany = ({ logoId, createdAt, ...company }: CompanyRow): C
 });
 
 /** A company is reached through any of its locations where the caller has a seat. */
-const ownLocationIn = ({ caller }: Call, companyId: string) =>
+const ownLocationIn = ({ caller }: AuthenticatedContext, companyId: string) =>
   caller.seats.find((seat) => seat.companyId === companyId)?.locationId ?? null;
 
-async function findCompany({ models }: Call, id: string) {
+async function findCompany({ models }: AuthenticatedContext, id: string) {
   const [company] = await models.companies.findAll([id]);
   if (!company) throw problems.notFound("company");
   return company;
 }
 
-export async function changeCompany(call: Call, id: string, change: CompanyChange, logo?: Upload) {
-  requireManager(call.caller, ownLocationIn(call, id), "company");
+export async function changeCompany(
+  context: AuthenticatedContext,
+  id: string,
+  change: CompanyChange,
+  logo?: Upload,
+) {
+  requireManager(context.caller, ownLocationIn(context, id), "company");
   const { name, companyName = name, removeLogo, ...contact } = change;
-  await call.models.companies.update(id, {
+  await context.models.companies.update(id, {
     ...contact,
     ...(companyName && { name: companyName }),
     ...(removeLogo && { logoId: null }),
-    ...(logo && { logoId: await storeLogo(call, logo) }),
+    ...(logo && { logoId: await storeLogo(context, logo) }),
   });
-  return presentCompany(await findCompany(call, id));
+  return presentCompany(await findCompany(context, id));
 }
 
-export async function openCompanyLogo(call: Call, id: string) {
-  requireMember(call.caller, ownLocationIn(call, id), "company");
-  return openLogo(call, (await findCompany(call, id)).logoId);
+export async function openCompanyLogo(context: AuthenticatedContext, id: string) {
+  requireMember(context.caller, ownLocationIn(context, id), "company");
+  return openLogo(context, (await findCompany(context, id)).logoId);
 }

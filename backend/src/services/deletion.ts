@@ -1,12 +1,12 @@
 import { vehicleId } from "@onceover/core";
-import type { Call } from "../context";
+import type { AuthenticatedContext } from "../context";
 import { requireManager } from "./access";
 import { inspectionFolder, removeFiles } from "./files";
 import { refreshVehicle } from "./vehicles";
 
 /** Removes an inspection's record and files, and leaves a marker for phones that still hold it. */
-export async function deleteInspection(call: Call, id: string): Promise<void> {
-  const { models, clock, caller } = call;
+export async function deleteInspection(context: AuthenticatedContext, id: string): Promise<void> {
+  const { models, clock, caller } = context;
   const found = await models.inspections.find(id);
   requireManager(caller, found?.locationId ?? null, "inspection");
   if (!found?.content) return;
@@ -19,5 +19,5 @@ export async function deleteInspection(call: Call, id: string): Promise<void> {
     await tx.discards.add({ folder: inspectionFolder(record), createdAt: clock() });
     await refreshVehicle(tx, record, await tx.inspections.historyOf(locationId, mva), clock());
   });
-  await removeFiles(call, record);
+  await removeFiles(context, record);
 }

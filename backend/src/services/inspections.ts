@@ -5,7 +5,7 @@ import {
   type InspectionQuery,
   type Page,
 } from "@onceover/core";
-import type { Call } from "../context";
+import type { AuthenticatedContext } from "../context";
 import type { ContentRow, StoredInspection } from "../models";
 import { problems } from "../problems";
 import { listedLocation, requireMember } from "./access";
@@ -34,7 +34,7 @@ export function presentInspection({ content, orderedAt }: StoredInspection): Ins
 }
 
 export async function findInspection(
-  { models, caller }: Call,
+  { models, caller }: AuthenticatedContext,
   id: string,
 ): Promise<StoredInspection> {
   const found = await models.inspections.find(id);
@@ -46,7 +46,7 @@ export async function findInspection(
 }
 
 export function listInspections(
-  { models, caller }: Call,
+  { models, caller }: AuthenticatedContext,
   query: InspectionQuery,
 ): Promise<Page<Inspection>> {
   const locationId = listedLocation(caller, query.locationId);

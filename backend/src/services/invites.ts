@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { Invite, Page, PageQuery, User } from "@onceover/core";
 import { addHours } from "date-fns";
-import type { Call } from "../context";
+import type { AuthenticatedContext } from "../context";
 import type { InviteRow } from "../models";
 import { problems } from "../problems";
 import { requireManager } from "./access";
@@ -21,7 +21,10 @@ const presentInvite = ({ code, locationId, expiresAt, usedBy }: InviteRow): Invi
 });
 
 /** A full location may make one too: a seat can be free by the time that it is redeemed. */
-export async function createInvite({ models, clock, caller }: Call, locationId: string) {
+export async function createInvite(
+  { models, clock, caller }: AuthenticatedContext,
+  locationId: string,
+) {
   requireManager(caller, locationId);
   const expiresAt = addHours(clock(), INVITE_DAYS * 24);
   const invite = { id: randomUUID(), code: newInviteCode(), locationId, expiresAt, usedBy: null };
@@ -30,7 +33,7 @@ export async function createInvite({ models, clock, caller }: Call, locationId: 
 }
 
 export function listInvites(
-  { models, clock, caller }: Call,
+  { models, clock, caller }: AuthenticatedContext,
   locationId: string,
   query: PageQuery,
 ): Promise<Page<Invite>> {
@@ -42,12 +45,19 @@ export function listInvites(
   });
 }
 
-export function revokeInvite({ models, caller }: Call, locationId: string, code: string) {
+export function revokeInvite(
+  { models, caller }: AuthenticatedContext,
+  locationId: string,
+  code: string,
+) {
   requireManager(caller, locationId);
   return models.invites.remove(locationId, code);
 }
 
-export function redeemInvite({ models, clock, caller }: Call, code: string): Promise<User> {
+export function redeemInvite(
+  { models, clock, caller }: AuthenticatedContext,
+  code: string,
+): Promise<User> {
   if (caller.isOperator) throw problems.notForOperators();
   const userId = caller.id;
   return models.transaction(async (tx) => {

@@ -5,7 +5,7 @@ import type {
   NewLocationRequest,
   Page,
 } from "@onceover/core";
-import type { Call } from "../context";
+import type { AuthenticatedContext } from "../context";
 import type { LocationRequestRow, RequestWithRequester } from "../models";
 import { problems } from "../problems";
 import { isManager } from "./access";
@@ -20,24 +20,28 @@ export function presentRequest(row: RequestWithRequester): LocationRequest {
 }
 
 /** A request is seen by whoever made it, and by operators. */
-export async function findRequest({ models, caller }: Call, id: string) {
+export async function findRequest({ models, caller }: AuthenticatedContext, id: string) {
   const request = await models.locationRequests.find(id);
   if (request && (caller.isOperator || request.requesterId === caller.id)) return request;
   throw problems.notFound("request");
 }
 
-export async function submitRequest(call: Call, form: NewLocationRequest, logo?: Upload) {
-  const { models, clock, caller } = call;
+export async function submitRequest(
+  context: AuthenticatedContext,
+  form: NewLocationRequest,
+  logo?: Upload,
+) {
+  const { models, clock, caller } = context;
   if (caller.isOperator) throw problems.notForOperators();
   if (!caller.seats.every(isManager)) throw problems.managersOnly();
 
   const { logoFromRequestId, ...store } = form;
-  const earlier = logoFromRequestId ? await findRequest(call, logoFromRequestId) : null;
+  const earlier = logoFromRequestId ? await findRequest(context, logoFromRequestId) : null;
   const request: LocationRequestRow = {
     ...store,
     id: randomUUID(),
     requesterId: caller.id,
-    logoId: logo ? await storeLogo(call, logo) : (earlier?.logoId ?? null),
+    logoId: logo ? await storeLogo(context, logo) : (earlier?.logoId ?? null),
     status: "pending",
     reason: null,
     locationId: null,
@@ -49,7 +53,7 @@ export async function submitRequest(call: Call, form: NewLocationRequest, logo?:
 }
 
 export function listRequests(
-  { models, caller }: Call,
+  { models, caller }: AuthenticatedContext,
   query: LocationRequestQuery,
 ): Promise<Page<LocationRequest>> {
   const filter = { status: query.status, requesterId: caller.isOperator ? undefined : caller.id };
@@ -60,5 +64,5 @@ export function listRequests(
   });
 }
 
-export const openRequestLogo = async (call: Call, id: string) =>
-  openLogo(call, (await findRequest(call, id)).logoId);
+export const openRequestLogo = async (context: AuthenticatedContext, id: string) =>
+  openLogo(context, (await findRequest(context, id)).logoId);

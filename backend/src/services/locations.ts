@@ -1,10 +1,10 @@
 import type { Location, LocationChange, NewLocation, Page, PageQuery } from "@onceover/core";
-import type { Call } from "../context";
+import type { AuthenticatedContext } from "../context";
 import type { LocationOverview, Queries } from "../models";
 import { problems } from "../problems";
 import { locationIdsOf, requireMember, requireOperator } from "./access";
 import { presentCompany } from "./companies";
-import { foundLocation, requireFitToManage } from "./founding";
+import { createLocationWithManager, requireCanManage } from "./locationSetup";
 import { storeLogo } from "./logos";
 import { readPage } from "./paging";
 import { takeSeat } from "./team";
@@ -23,7 +23,10 @@ export async function readLocation({ locations }: Queries, id: string): Promise<
   return presentLocation(location);
 }
 
-export function listLocations({ models, caller }: Call, query: PageQuery): Promise<Page<Location>> {
+export function listLocations(
+  { models, caller }: AuthenticatedContext,
+  query: PageQuery,
+): Promise<Page<Location>> {
   const filter = caller.isOperator ? {} : { ids: locationIdsOf(caller) };
   return readPage(query, {
     read: (slice) => models.locations.list(filter, slice),
@@ -32,19 +35,32 @@ export function listLocations({ models, caller }: Call, query: PageQuery): Promi
   });
 }
 
-export async function createLocation(call: Call, details: NewLocation, logo?: Upload) {
-  requireOperator(call.caller);
+export async function createLocation(
+  context: AuthenticatedContext,
+  details: NewLocation,
+  logo?: Upload,
+) {
+  requireOperator(context.caller);
   const { managerEmail, trialEndsAt, ...store } = details;
-  const logoId = logo ? await storeLogo(call, logo) : null;
-  return call.models.transaction(async (tx) => {
-    const manager = await userWithEmail(tx, managerEmail, call.clock());
-    const id = await foundLocation(call, tx, { manager, store, trialEndsAt, logoId });
+  const logoId = logo ? await storeLogo(context, logo) : null;
+  return context.models.transaction(async (tx) => {
+    const manager = await userWithEmail(tx, managerEmail, context.clock());
+    const id = await createLocationWithManager(context, tx, {
+      manager,
+      store,
+      trialEndsAt,
+      logoId,
+    });
     return readLocation(tx, id);
   });
 }
 
-export function changeLocation(call: Call, id: string, change: LocationChange): Promise<Location> {
-  const { models, clock, caller } = call;
+export function changeLocation(
+  context: AuthenticatedContext,
+  id: string,
+  change: LocationChange,
+): Promise<Location> {
+  const { models, clock, caller } = context;
   // An outsider gets a 404, and a member a 403.
   if (!caller.isOperator) requireMember(caller, id);
   requireOperator(caller);
@@ -52,7 +68,7 @@ export function changeLocation(call: Call, id: string, change: LocationChange): 
   const { managerEmail, status, trialEndsAt } = change;
   return models.transaction(async (tx) => {
     const named = managerEmail ? await userWithEmail(tx, managerEmail, clock()) : null;
-    if (named) await requireFitToManage(call, tx, named, id);
+    if (named) await requireCanManage(context, tx, named, id);
 
     await tx.lock(id);
     const hadManager = (await readLocation(tx, id)).manager !== null;

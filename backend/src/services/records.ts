@@ -1,6 +1,6 @@
 import { recordSchema, vehicleId, type Inspection, type InspectionRecord } from "@onceover/core";
 import { isEqual } from "date-fns";
-import type { Call } from "../context";
+import type { AuthenticatedContext } from "../context";
 import type { ContentRow, InspectionRow, Transaction } from "../models";
 import { problems } from "../problems";
 import { requireMember } from "./access";
@@ -12,7 +12,7 @@ type Arrival = Pick<InspectionRow, "receivedAt" | "clockCorrectionMs">;
 
 /** Takes a finished inspection, once. An ended trial or a suspension never refuses one. */
 export function receiveRecord(
-  { models, clock, caller }: Call,
+  { models, clock, caller }: AuthenticatedContext,
   record: InspectionRecord,
   clockCorrectionMs: number,
 ): Promise<Inspection> {

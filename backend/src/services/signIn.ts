@@ -9,8 +9,8 @@ import { openSession } from "./sessions";
 
 const CODE_MINUTES = 10;
 const LOCK_MINUTES = 5;
-const MOST_WRONG_TRIES = 5;
-const MOST_CODES_A_DAY = 20;
+const MAX_WRONG_TRIES = 5;
+const MAX_CODES_A_DAY = 20;
 
 /** Answers alike for every address: it never looks at the accounts. */
 export async function sendCode(context: Context, email: string): Promise<void> {
@@ -19,7 +19,7 @@ export async function sendCode(context: Context, email: string): Promise<void> {
 
   await withSignIn(context, email, async (tx, signIn) => {
     const today = signIn.codesSentAt.filter((sentAt) => addHours(sentAt, 24) > now);
-    const oldest = today.at(-MOST_CODES_A_DAY);
+    const oldest = today.at(-MAX_CODES_A_DAY);
     if (oldest) throw problems.tooManyCodes(differenceInMilliseconds(addHours(oldest, 24), now));
     await tx.signIns.save({
       ...signIn,
@@ -62,7 +62,7 @@ export async function verifyCode(context: Context, email: string, code: string):
 
 function afterWrongTry(signIn: SignInRow, now: Date): SignInRow {
   const wrongTries = signIn.wrongTries + 1;
-  return wrongTries < MOST_WRONG_TRIES
+  return wrongTries < MAX_WRONG_TRIES
     ? { ...signIn, wrongTries }
     : { ...signIn, wrongTries: 0, codeHash: null, lockedUntil: addMinutes(now, LOCK_MINUTES) };
 }

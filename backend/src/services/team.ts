@@ -1,5 +1,5 @@
 import { LIMITS, type Member, type Page, type PageQuery } from "@onceover/core";
-import type { Call } from "../context";
+import type { AuthenticatedContext } from "../context";
 import type { MembershipRow, Transaction } from "../models";
 import { problems } from "../problems";
 import { isManager, requireManager } from "./access";
@@ -19,7 +19,7 @@ export async function takeSeat(tx: Transaction, membership: Omit<MembershipRow, 
 }
 
 export function listMembers(
-  { models, caller }: Call,
+  { models, caller }: AuthenticatedContext,
   locationId: string,
   query: PageQuery,
 ): Promise<Page<Member>> {
@@ -31,7 +31,11 @@ export function listMembers(
   });
 }
 
-export function removeMember({ models, clock, caller }: Call, locationId: string, userId: string) {
+export function removeMember(
+  { models, clock, caller }: AuthenticatedContext,
+  locationId: string,
+  userId: string,
+) {
   requireManager(caller, locationId);
   return models.transaction(async (tx) => {
     const others = (await lockTeam(tx, locationId)).filter(({ id }) => id !== userId);

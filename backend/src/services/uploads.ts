@@ -49,7 +49,7 @@ sharp.cache(false);
 export const wrongFormat = ({ field }: Upload, { name, formats }: FileKind) =>
   problems.invalidInput({ path: field, message: `The ${name} must be a whole ${formats} file` });
 
-/** Judges a file by its content, whatever name and type it was sent with. */
+/** Checks a file by its content, whatever name and type it was sent with. */
 export async function checkUpload(upload: Upload, kind: FileKind): Promise<void> {
   if (upload.size > kind.mostBytes) throw problems.tooManyBytes(kind.name, kind.mostBytes);
   if (!kind.signatures.some((start) => start.test(upload.head))) throw wrongFormat(upload, kind);

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { ProfileChange, User } from "@onceover/core";
-import type { Call, Caller } from "../context";
+import type { AuthenticatedContext, Caller } from "../context";
 import type { Queries } from "../models";
 import { currentLocationOf, isManager, locationIdsOf, requireMember } from "./access";
 import { lockTeam } from "./team";
@@ -29,7 +29,7 @@ export const userWithEmail = ({ users }: Queries, email: string, now: Date) =>
   });
 
 export async function changeProfile(
-  { models, caller }: Call,
+  { models, caller }: AuthenticatedContext,
   change: ProfileChange,
 ): Promise<User> {
   if (change.currentLocationId) requireMember(caller, change.currentLocationId);
@@ -37,7 +37,11 @@ export async function changeProfile(
   return presentUser({ ...caller, ...change });
 }
 
-export function deleteAccount({ models, clock, caller: { id } }: Call): Promise<void> {
+export function deleteAccount({
+  models,
+  clock,
+  caller: { id },
+}: AuthenticatedContext): Promise<void> {
   return models.transaction(async (tx) => {
     await tx.lock(id);
     const seats = await tx.memberships.seatsOf(id);

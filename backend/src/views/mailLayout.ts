@@ -3,7 +3,7 @@ import type { Mail } from "../config/mailer";
 import { DARK, FONTS, GRADIENT, htmlDocument, LIGHT, MOTTO } from "./brand";
 
 /** Plain text throughout; the layout escapes it. */
-interface Letter {
+interface MailContent {
   subject: string;
   heading: string;
   blocks: { text: string; as?: keyof typeof BLOCKS }[];
@@ -27,7 +27,7 @@ const DARK_STYLE = `@media (prefers-color-scheme: dark) {
 }`;
 
 /** One letter as an e-mail, in text and in HTML. */
-export function layOutMail(to: string, { subject, heading, blocks }: Letter): Mail {
+export function layOutMail(to: string, { subject, heading, blocks }: MailContent): Mail {
   const paragraphs = blocks.map(
     ({ text, as = "paragraph" }) =>
       `<p class="${as}" style="margin:16px 0 0;${BLOCKS[as]}">${escapeHtml(text)}</p>`,

@@ -45,11 +45,11 @@ test("two servers start together on an empty database, and take one phone's turn
   const servers = await Promise.all([startServer(), startServer()]);
   const store = await openStore(servers[0]);
   let turn = 0;
-  const inTurn =
+  const serially =
     (verb) =>
     (...args) =>
       servers[turn++ % 2].as(store.manager)[verb](...args);
-  const phone = { get: inTurn("get"), post: inTurn("post") };
+  const phone = { get: serially("get"), post: serially("post") };
 
   const inspection = await buildInspection(store);
   await sendInspection(phone, inspection);

@@ -1,23 +1,27 @@
 import type { Location, LocationRequest } from "@onceover/core";
 import { describeFailure } from "../config/logger";
 import type { Mail } from "../config/mailer";
-import type { Call } from "../context";
+import type { AuthenticatedContext } from "../context";
 import type { RequestWithRequester, Transaction } from "../models";
 import { problems } from "../problems";
 import { approvalMail, rejectionMail } from "../views/mails";
 import { requireOperator } from "./access";
-import { foundLocation } from "./founding";
+import { createLocationWithManager } from "./locationSetup";
 import { findRequest, presentRequest } from "./locationRequests";
 import { readLocation } from "./locations";
 
-export const approveRequest = (call: Call, id: string, trialEndsAt: string): Promise<Location> =>
-  decide(call, id, async (tx, request) => {
+export const approveRequest = (
+  context: AuthenticatedContext,
+  id: string,
+  trialEndsAt: string,
+): Promise<Location> =>
+  decide(context, id, async (tx, request) => {
     if (request.status === "rejected") throw problems.alreadyDecided(request.status);
     if (request.locationId) return { answer: await readLocation(tx, request.locationId) };
 
     const { requesterId, requester, logoId } = request;
     const manager = { id: requesterId, email: requester.email };
-    const locationId = await foundLocation(call, tx, {
+    const locationId = await createLocationWithManager(context, tx, {
       manager,
       store: request,
       logoId,
@@ -25,11 +29,15 @@ export const approveRequest = (call: Call, id: string, trialEndsAt: string): Pro
     });
     await tx.locationRequests.update(id, { status: "approved", locationId });
     const location = await readLocation(tx, locationId);
-    return { answer: location, mail: approvalMail(requester.email, location, call.clock()) };
+    return { answer: location, mail: approvalMail(requester.email, location, context.clock()) };
   });
 
-export const rejectRequest = (call: Call, id: string, reason: string): Promise<LocationRequest> =>
-  decide(call, id, async (tx, request) => {
+export const rejectRequest = (
+  context: AuthenticatedContext,
+  id: string,
+  reason: string,
+): Promise<LocationRequest> =>
+  decide(context, id, async (tx, request) => {
     if (request.status === "approved") throw problems.alreadyDecided(request.status);
     if (request.status === "rejected") return { answer: presentRequest(request) };
 
@@ -47,10 +55,14 @@ type Decision<Answer> = (
 ) => Promise<{ answer: Answer; mail?: Mail }>;
 
 /** Decisions on one person's requests take turns, so a second tap finds the first one's result. */
-async function decide<Answer>(call: Call, id: string, decision: Decision<Answer>) {
-  const { models, mailer, logger, caller } = call;
+async function decide<Answer>(
+  context: AuthenticatedContext,
+  id: string,
+  decision: Decision<Answer>,
+) {
+  const { models, mailer, logger, caller } = context;
   requireOperator(caller);
-  const { requesterId } = await findRequest(call, id);
+  const { requesterId } = await findRequest(context, id);
   const { answer, mail } = await models.transaction(async (tx) => {
     await tx.lock(requesterId);
     const request = await tx.locationRequests.find(id);

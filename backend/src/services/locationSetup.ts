@@ -8,7 +8,7 @@ import { takeSeat } from "./team";
 
 type Person = Pick<UserRow, "id" | "email">;
 
-interface Founding {
+interface LocationSetup {
   manager: Person;
   store: StoreDetails;
   logoId: string | null;
@@ -16,7 +16,7 @@ interface Founding {
 }
 
 /** Nobody is a manager in one place and an employee in another, so that each user has one role. */
-export async function requireFitToManage(
+export async function requireCanManage(
   { operatorEmails }: Context,
   tx: Transaction,
   person: Person,
@@ -30,17 +30,21 @@ export async function requireFitToManage(
 }
 
 /** Creates a location with its manager in the first seat, and gives its id. */
-export async function foundLocation(context: Context, tx: Transaction, founding: Founding) {
+export async function createLocationWithManager(
+  context: Context,
+  tx: Transaction,
+  founding: LocationSetup,
+) {
   const { manager, store, trialEndsAt } = founding;
   const id: string = randomUUID();
   const now = context.clock();
-  await requireFitToManage(context, tx, manager, id);
+  await requireCanManage(context, tx, manager, id);
   await tx.locations.add({
     id,
     name: store.name,
     address: store.address,
     phone: store.phone,
-    companyId: await joinOrFoundCompany(tx, founding, now),
+    companyId: await findOrCreateCompany(tx, founding, now),
     status: "active",
     trialEndsAt: new Date(trialEndsAt),
     createdBy: manager.id,
@@ -53,7 +57,7 @@ export async function foundLocation(context: Context, tx: Transaction, founding:
 // "O’Neil Rentals, Inc." and "o'neil rentals inc" are one company.
 const names = new Intl.Collator("en", { sensitivity: "base", ignorePunctuation: true });
 
-async function joinOrFoundCompany(tx: Transaction, founding: Founding, createdAt: Date) {
+async function findOrCreateCompany(tx: Transaction, founding: LocationSetup, createdAt: Date) {
   const { manager, store, logoId } = founding;
   const { companyName: name, address, phone } = store;
   const seats = await tx.memberships.seatsOf(manager.id);
