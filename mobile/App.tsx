@@ -13,7 +13,7 @@ import { servicesFor } from "@/services";
 
 export function App({ device }: { device: Device }) {
   const services = servicesFor(device);
-  const token = useStore(services.stores.live, (live) => live.token);
+  const token = useStore(services.stores.runtime, (runtime) => runtime.token);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -15,8 +15,8 @@ test("each type of damage has a colour of its own", () => {
 });
 
 test.each(DAMAGE_TYPES)("the number on a pin for %s is readable", (type) => {
-  const { fill, ink } = DAMAGE_COLORS[type];
-  const [darker, lighter] = [luminance(fill), luminance(ink)].sort((a, b) => a - b);
+  const { fill, text } = DAMAGE_COLORS[type];
+  const [darker, lighter] = [luminance(fill), luminance(text)].sort((a, b) => a - b);
   expect((lighter + 0.05) / (darker + 0.05)).toBeGreaterThanOrEqual(4.5);
 });
 

@@ -4,7 +4,7 @@ import { SAMPLE_CAR, type SampleCar } from "../sample/scenes";
 import { AIRPLANE_COOKIE } from "../server/protocol";
 
 /** The world round the pretend phone, which the panel and the browser tests control. */
-export interface Rig extends SampleCar {
+export interface DevControls extends SampleCar {
   source: "sample" | "webcam" | "files";
   files: File[];
   fileIndex: number;
@@ -14,11 +14,11 @@ export interface Rig extends SampleCar {
 
 declare global {
   interface Window {
-    sharedRig?: StoreApi<Rig>;
+    sharedDevControls?: StoreApi<DevControls>;
   }
 }
 
-const AT_FIRST: Rig = {
+const INITIAL_STATE: DevControls = {
   ...SAMPLE_CAR,
   source: "sample",
   files: [],
@@ -27,15 +27,15 @@ const AT_FIRST: Rig = {
   isAirplaneMode: false,
 };
 
-function createRig(): StoreApi<Rig> {
-  const store = createStore<Rig>()(
-    persist(() => AT_FIRST, {
-      name: "rig",
+function createDevControls(): StoreApi<DevControls> {
+  const store = createStore<DevControls>()(
+    persist(() => INITIAL_STATE, {
+      name: "devControls",
       partialize: ({ source, files, fileIndex, ...lasting }) => lasting,
     }),
   );
   // The server cuts every API request with this cookie, so that images go dark too.
-  const setCookie = ({ isAirplaneMode }: Rig) => {
+  const setCookie = ({ isAirplaneMode }: DevControls) => {
     document.cookie = `${AIRPLANE_COOKIE}; path=/; samesite=strict${isAirplaneMode ? "" : "; max-age=0"}`;
   };
   setCookie(store.getState());
@@ -44,4 +44,4 @@ function createRig(): StoreApi<Rig> {
 }
 
 /** The panel and the framed phone share one. */
-export const rig = (window.parent.sharedRig ??= createRig());
+export const devControls = (window.parent.sharedDevControls ??= createDevControls());

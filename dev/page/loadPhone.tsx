@@ -2,14 +2,18 @@ import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/module/web";
 import { prepareZXingModule } from "barcode-detector/ponyfill";
 import { App } from "@/App";
 import { servicesFor, type Services } from "@/services";
-import { rig } from "./rig";
+import { devControls } from "./devControls";
 import { createBrowserDevice } from "./standIns";
-import { lens } from "./standIns/lens";
+import { fakeCamera } from "./standIns/fakeCamera";
 
 declare global {
   interface Window {
     /** For the browser tests, the benchmarks and the console. */
-    onceover: { rig: typeof rig; lens: typeof lens; services: Services };
+    onceover: {
+      devControls: typeof devControls;
+      fakeCamera: typeof fakeCamera;
+      services: Services;
+    };
   }
 }
 
@@ -21,7 +25,7 @@ export async function loadPhone() {
   prepareZXingModule({ overrides: { locateFile } });
   await LoadSkiaWeb({ locateFile });
   const device = await createBrowserDevice(await import("@shopify/react-native-skia"));
-  window.onceover = { rig, lens, services: servicesFor(device) };
+  window.onceover = { devControls, fakeCamera, services: servicesFor(device) };
   return function Phone() {
     return <App device={device} />;
   };

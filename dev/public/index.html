@@ -5,7 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Onceover</title>
     <link rel="icon" href="data:," />
-    <link rel="stylesheet" href="/workbench.css" />
+    <link rel="stylesheet" href="/panel.css" />
   </head>
   <body>
     <div id="root"></div>

@@ -11,7 +11,7 @@ body {
   display: flex;
 }
 
-.workbench {
+.panel {
   display: flex;
   flex: 1;
   align-items: center;
@@ -23,55 +23,55 @@ body {
     14px/1.4 system-ui,
     sans-serif;
 }
-.workbench iframe {
+.panel iframe {
   width: 390px;
   height: min(844px, 100vh - 40px);
   border: 8px solid #0f172a;
   border-radius: 36px;
   background: #0f172a;
 }
-.workbench aside {
+.panel aside {
   display: grid;
   gap: 10px;
   width: 340px;
   max-height: calc(100vh - 24px);
   overflow-y: auto;
 }
-.workbench section {
+.panel section {
   display: grid;
   gap: 8px;
   padding: 14px 16px;
   border-radius: 18px;
   background: white;
 }
-.workbench h2,
-.workbench p {
+.panel h2,
+.panel p {
   margin: 0;
 }
-.workbench h2 {
+.panel h2 {
   font-size: 15px;
 }
-.workbench p {
+.panel p {
   color: #5b6472;
 }
-.workbench label,
-.workbench .login {
+.panel label,
+.panel .login {
   display: flex;
   align-items: center;
   justify-content: space-between;
   gap: 12px;
 }
-.workbench .login > * {
+.panel .login > * {
   overflow-wrap: anywhere;
   user-select: all;
 }
-.workbench code {
+.panel code {
   color: #2563eb;
   font-size: 16px;
   font-weight: 700;
 }
-.workbench select,
-.workbench input:not([type="checkbox"]) {
+.panel select,
+.panel input:not([type="checkbox"]) {
   box-sizing: border-box;
   width: 190px;
   padding: 6px 8px;

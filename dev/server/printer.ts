@@ -5,7 +5,7 @@ import { findChromium } from "./chromium";
 /** Prints HTML with the local Chromium, in place of the phone's web view. */
 export function createPrinter() {
   const executablePath = findChromium();
-  const inTurn = pLimit(1);
+  const serially = pLimit(1);
   let page: Page | undefined;
 
   async function openPage() {
@@ -20,11 +20,11 @@ export function createPrinter() {
 
   return {
     print: (html: string) =>
-      inTurn(async () => {
+      serially(async () => {
         page ??= await openPage();
         await page.setContent(html);
         return page.pdf({ format: "Letter" });
       }),
-    close: () => inTurn(() => page?.context().browser()?.close()),
+    close: () => serially(() => page?.context().browser()?.close()),
   };
 }

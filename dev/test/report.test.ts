@@ -1,4 +1,4 @@
-import { DAMAGE_COLORS, DAMAGE_TYPES, LIMITS, MOST_PHOTOS, STEP_IDS } from "@onceover/core";
+import { DAMAGE_COLORS, DAMAGE_TYPES, LIMITS, MAX_PHOTOS, STEP_IDS } from "@onceover/core";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { LANDSCAPE, PORTRAIT, printReport } from "./support/reports";
@@ -85,7 +85,7 @@ test("the most that the limits allow is all there, as typed", async () => {
   expect(squeezed(pdf.text).split(squeezed(note))).toHaveLength(LIMITS.pins + 1);
   expect(pdf.pages[2]).toMatch(/^Pin Type Where Note Close-up/);
   // The logo, every photo, and each close-up once more in its row.
-  expect(pdf.images).toHaveLength(1 + MOST_PHOTOS + LIMITS.pins);
+  expect(pdf.images).toHaveLength(1 + MAX_PHOTOS + LIMITS.pins);
 });
 
 test("no mix of photos and text splits a photo or overruns a page", async () => {

@@ -38,7 +38,7 @@ export const test = base.extend<Fixtures, { site: Site }>({
     await Promise.all(phones.map(({ page }) => page.context().close()));
     site.state.fault = "none";
     site.clock.aheadMs = 0;
-    expect(phones.flatMap(({ complaints }) => complaints)).toEqual([]);
+    expect(phones.flatMap(({ errors }) => errors)).toEqual([]);
   },
 
   phone: async ({ openPhone, store }, provide) => provide(await openPhone(store.manager)),

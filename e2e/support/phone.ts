@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { STEPS } from "@onceover/core";
 import type { Browser, BrowserContextOptions, Page } from "@playwright/test";
-import type { Rig } from "../../dev/page/rig";
+import type { DevControls } from "../../dev/page/devControls";
 import { Pdf } from "./pdf";
 import { TIME_ZONE, type Site } from "./site";
 
@@ -10,22 +10,22 @@ type Name = string | RegExp;
 /** One phone with the app on it, used as a person would: by what is on the screen. */
 export class Phone {
   /** Console errors, and requests to any other host. */
-  readonly complaints: string[] = [];
+  readonly errors: string[] = [];
 
   private constructor(
     readonly page: Page,
     private readonly site: Site,
   ) {
-    page.on("pageerror", (error) => this.complaints.push(String(error.stack)));
+    page.on("pageerror", (error) => this.errors.push(String(error.stack)));
     page.on("console", (message) => {
       // Chromium itself logs every 404 and every request that airplane mode cuts.
       const isOurs =
         message.type() === "error" && !message.text().startsWith("Failed to load resource");
-      if (isOurs) this.complaints.push(message.text());
+      if (isOurs) this.errors.push(message.text());
     });
     page.on("request", (request) => {
       const isOutside = request.url().startsWith("http") && !request.url().startsWith(site.origin);
-      if (isOutside) this.complaints.push(`Asked ${request.url()}`);
+      if (isOutside) this.errors.push(`Asked ${request.url()}`);
     });
   }
 
@@ -56,8 +56,8 @@ export class Phone {
   choose = (name: Name) => this.role("radio", name).click();
 
   /** Changes the phone's surroundings, as the dev page's panel does. */
-  set = (change: Partial<Rig>) =>
-    this.page.evaluate((state) => window.onceover.rig.setState(state), change);
+  set = (change: Partial<DevControls>) =>
+    this.page.evaluate((state) => window.onceover.devControls.setState(state), change);
 
   /** Gives the camera these files, one for each scan or shot. */
   async aimAt(...pictures: Buffer[]) {
@@ -67,7 +67,7 @@ export class Phone {
           encoded.map(async (data) => (await fetch(`data:image/jpeg;base64,${data}`)).blob()),
         );
         const files = blobs.map((blob) => new File([blob], "picture.jpg"));
-        window.onceover.rig.setState({ source: "files", files, fileIndex: 0 });
+        window.onceover.devControls.setState({ source: "files", files, fileIndex: 0 });
       },
       pictures.map((picture) => picture.toString("base64")),
     );

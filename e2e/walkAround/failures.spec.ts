@@ -5,8 +5,8 @@ import type { Phone } from "../support/phone";
 const sabotage = (phone: Phone, ability: "takeStill" | "printToPdf", how: "fails" | "hangs") =>
   phone.page.evaluate(
     ([name, way]) => {
-      const { lens, services } = window.onceover;
-      const owner = name === "takeStill" ? lens : services.device;
+      const { fakeCamera, services } = window.onceover;
+      const owner = name === "takeStill" ? fakeCamera : services.device;
       const working = owner[name];
       owner[name] = () => {
         owner[name] = working;

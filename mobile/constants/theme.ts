@@ -54,10 +54,10 @@ export type Scheme = keyof typeof PALETTES;
 /** A color that has a tint. */
 export type Tone = keyof Palette["tints"];
 /** A color for text and icons. */
-export type Ink = Tone | "text" | "onBrand";
+export type ColorName = Tone | "text" | "onBrand";
 
 /** The camera and the photo viewers are dark in both themes. */
-export const STAGE = {
+export const CAMERA_COLORS = {
   background: "#05070D",
   control: "rgba(255, 255, 255, 0.2)",
   plate: "rgba(15, 18, 24, 0.82)",

@@ -21,7 +21,7 @@ function writeTemporary(bytes: Bytes): File {
   }
 }
 
-async function moveIn(source: File, path: string) {
+async function moveFile(source: File, path: string) {
   const destination = fileAt(path);
   destination.parentDirectory.create({ intermediates: true, idempotent: true });
   await source.move(destination, { overwrite: true });
@@ -32,12 +32,12 @@ export const files: Files = {
   exists: (path) => fileAt(path).exists,
   read: (path) => fileAt(path).bytes(),
   readBase64: (path) => fileAt(path).base64(),
-  write: async (path, bytes) => moveIn(writeTemporary(bytes), path),
+  write: async (path, bytes) => moveFile(writeTemporary(bytes), path),
 
-  async adopt(uri, path) {
+  async moveIn(uri, path) {
     // Android's image encoder hides a full disk too, and hands over a picture that is cut short.
     writeTemporary(PROBE).delete();
-    await moveIn(new File(uri), path);
+    await moveFile(new File(uri), path);
   },
 
   list(path) {

@@ -9,5 +9,5 @@ const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE
 export const keychain: Keychain = {
   readToken: () => SecureStore.getItemAsync(TOKEN_KEY, OPTIONS),
   saveToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, OPTIONS),
-  forgetToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS),
+  deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS),
 };

@@ -56,7 +56,7 @@ export interface Files {
   /** The file appears whole or not at all. */
   write: (path: string, bytes: Bytes) => Promise<void>;
   /** Moves in a temporary file that the camera or another library made. */
-  adopt: (uri: string, path: string) => Promise<void>;
+  moveIn: (uri: string, path: string) => Promise<void>;
   /** Removes a file or a whole folder, if it is there. */
   remove: (path: string) => Promise<void>;
   formPart: (path: string, type: string) => Blob;
@@ -65,7 +65,7 @@ export interface Files {
 export interface Keychain {
   readToken: () => Promise<string | null>;
   saveToken: (token: string) => Promise<void>;
-  forgetToken: () => Promise<void>;
+  deleteToken: () => Promise<void>;
 }
 
 export interface Shutter {

@@ -3,8 +3,8 @@ import { useEffect, useRef, useState } from "react";
 import { useServices } from "@/contexts/ServicesContext";
 import type { Shutter } from "@/device/types";
 import { t } from "@/locales";
-import { isDiskFull, PlainFailure } from "@/services/failures";
-import type { Exposure } from "@/services/walkAround";
+import { isDiskFull, UserFacingError } from "@/services/errors";
+import type { CameraCapture } from "@/services/walkAround";
 import { useOnForeground } from "./useOnForeground";
 
 const CAMERA_TIMEOUT_MS = 8000;
@@ -13,14 +13,14 @@ const PICTURE_OPTIONS = { quality: 0.92, imageType: "jpg" } as const;
 
 export type CameraControl = ReturnType<typeof useCamera>;
 
-/** The permission, state, torch and shutter of one screen's camera. */
+/** The permission, state, flashlight and shutter of one screen's camera. */
 export function useCamera() {
   const { camera } = useServices().device;
   const shutterRef = useRef<Shutter>(null);
   const [isAllowed, setIsAllowed] = useState<boolean | null>(null);
   const [state, setState] = useState<"off" | "starting" | "ready" | "failed">("off");
   const [mounts, setMounts] = useState(0);
-  const [isTorchOn, setIsTorchOn] = useState(false);
+  const [isFlashlightOn, setIsTorchOn] = useState(false);
 
   useEffect(() => {
     camera.askPermission().then(setIsAllowed, () => setIsAllowed(false));
@@ -36,7 +36,7 @@ export function useCamera() {
 
   const restart = () => setMounts((count) => count + 1);
 
-  async function takePicture(): Promise<Exposure> {
+  async function takePicture(): Promise<CameraCapture> {
     const takenAt = new Date();
     try {
       if (!shutterRef.current) throw new Error("The camera is closed");
@@ -46,19 +46,19 @@ export function useCamera() {
     } catch (cause) {
       // A capture that never ends blocks all later ones until the preview is mounted anew.
       restart();
-      throw isDiskFull(cause) ? cause : new PlainFailure(t("camera.shotFailed"), { cause });
+      throw isDiskFull(cause) ? cause : new UserFacingError(t("camera.shotFailed"), { cause });
     }
   }
 
-  const toggleTorch = () => setIsTorchOn(!isTorchOn);
+  const toggleFlashlight = () => setIsTorchOn(!isFlashlightOn);
   return {
     isAllowed,
     state,
     setState,
     mounts,
     restart,
-    isTorchOn,
-    toggleTorch,
+    isFlashlightOn,
+    toggleFlashlight,
     shutterRef,
     takePicture,
   };

@@ -6,11 +6,11 @@ import { useShallow } from "zustand/react/shallow";
 import { useServices } from "@/contexts/ServicesContext";
 import {
   isGone,
-  mergeRows,
-  unsentRow,
+  mergeListItems,
+  unsentListItem,
   type ListQuery,
   type PageStart,
-  type Row,
+  type InspectionListItem,
 } from "@/services/history";
 import { useLocation } from "./useSession";
 
@@ -32,21 +32,21 @@ export function useInspections(filter: Omit<ListQuery, "locationId"> = {}) {
   const cached = Object.values(useStore(stores.cached)).map(({ inspection }) => inspection);
   const savedAt = useStore(stores.listSavedAt, (times) => times[query.locationId]);
 
-  const rows = mergeRows(query, {
+  const rows = mergeListItems(query, {
     fetched: request.data?.pages.flatMap(({ items }) => items) ?? [],
     hasMore: request.hasNextPage && !request.isError,
-    onPhone: [...cached, ...stores.unsent.all().map(unsentRow)],
+    onPhone: [...cached, ...stores.unsent.all().map(unsentListItem)],
   });
   return { rows, request, savedAt };
 }
 
 export type InspectionList = ReturnType<typeof useInspections>;
 
-export function useInspectionOnPhone(id: string): Row | undefined {
+export function useInspectionOnPhone(id: string): InspectionListItem | undefined {
   const { stores } = useServices();
   const unsent = useStore(stores.unsent, (all) => all[id]);
   const cached = useStore(stores.cached, (all) => all[id]?.inspection);
-  return useMemo(() => (unsent ? unsentRow(unsent) : cached), [unsent, cached]);
+  return useMemo(() => (unsent ? unsentListItem(unsent) : cached), [unsent, cached]);
 }
 
 /** One inspection: the phone's copy at once, then the server's. */

@@ -3,14 +3,14 @@ import { useState } from "react";
 import { useForm, type DefaultValues, type FieldPath, type FieldValues } from "react-hook-form";
 import type { z } from "zod";
 import { ApiError } from "@/services/api";
-import { explain } from "@/services/failures";
-import { useOnePress } from "./useOnePress";
+import { errorMessage } from "@/services/errors";
+import { useSinglePress } from "./useSinglePress";
 
 export interface Submission {
   submit: () => void;
   isSubmitting: boolean;
-  /** `isPassing` when the same input may well work in a moment. */
-  failure: { message: string; isPassing: boolean } | null;
+  /** `isTransient` when the same input may well work in a moment. */
+  failure: { message: string; isTransient: boolean } | null;
 }
 
 interface ServerForm<Values extends FieldValues> {
@@ -19,7 +19,7 @@ interface ServerForm<Values extends FieldValues> {
   initial: DefaultValues<Values>;
   send: (values: Values) => Promise<unknown>;
   /** Words for a refusal that is about the form's first field. */
-  blame?: (error: ApiError) => string | undefined;
+  fieldErrorFor?: (error: ApiError) => string | undefined;
 }
 
 /** A form that shows each error beside its field, and keeps what was typed. */
@@ -27,7 +27,7 @@ export function useServerForm<Values extends FieldValues>({
   schema,
   initial,
   send,
-  blame,
+  fieldErrorFor,
 }: ServerForm<Values>) {
   const form = useForm<Values>({ resolver: zodResolver(schema), defaultValues: initial });
   const [failure, setFailure] = useState<Submission["failure"]>(null);
@@ -36,19 +36,19 @@ export function useServerForm<Values extends FieldValues>({
   function showRefusal(error: unknown) {
     const apiError = error instanceof ApiError ? error : undefined;
     const named = [
-      { path: fields[0], message: apiError && blame?.(apiError) },
+      { path: fields[0], message: apiError && fieldErrorFor?.(apiError) },
       ...(apiError?.problem?.errors ?? []),
     ];
     for (const field of fields) {
       const message = named.find((each) => each.path === field && each.message)?.message;
       if (message) return form.setError(field, { message }, { shouldFocus: true });
     }
-    const isPassing =
+    const isTransient =
       apiError !== undefined && (apiError.status === null || apiError.status >= 500);
-    setFailure({ message: explain(error), isPassing });
+    setFailure({ message: errorMessage(error), isTransient });
   }
 
-  const { press, isRunning } = useOnePress(() => {
+  const { press, isRunning } = useSinglePress(() => {
     setFailure(null);
     return form.handleSubmit((values) => send(values).catch(showRefusal))();
   });

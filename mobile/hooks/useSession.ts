@@ -16,4 +16,4 @@ export const useServerNow = () => serverNow(useSession());
 
 export const useStartBlock = () => startBlock(useLocation(), useServerNow());
 
-export const useIsOnline = () => useStore(useServices().stores.live, ({ isOnline }) => isOnline);
+export const useIsOnline = () => useStore(useServices().stores.runtime, ({ isOnline }) => isOnline);

@@ -20,7 +20,7 @@ export function useSync() {
   const onNetworkChange = useEffectEvent((isConnected: boolean) => {
     // The report can be wrong, so it changes the banner and never forbids a request.
     if (isConnected) catchUp();
-    else stores.live.setState({ isOnline: false });
+    else stores.runtime.setState({ isOnline: false });
   });
 
   useEffect(() => {

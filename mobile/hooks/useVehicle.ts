@@ -3,16 +3,16 @@ import { useServices } from "@/contexts/ServicesContext";
 import { useLocation } from "./useSession";
 
 /** What the phone knows of a car at once, then what the server says. */
-export function useKnownCar(mva: string) {
+export function useVehicle(mva: string) {
   const { fleet } = useServices();
   const car = { locationId: useLocation().id, mva };
   const { isSuccess, isFetching } = useQuery({
     queryKey: ["vehicle", car],
-    queryFn: () => fleet.ask(car),
+    queryFn: () => fleet.fetch(car),
     gcTime: 0,
   });
   return {
-    known: fleet.recall(car, { isOffline: !isSuccess || isFetching }),
+    known: fleet.getCached(car, { isOffline: !isSuccess || isFetching }),
     isAsking: isFetching,
   };
 }

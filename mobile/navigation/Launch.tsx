@@ -7,7 +7,7 @@ import { hide } from "expo-splash-screen";
 import { useCallback, useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { attempt, Button, EmptyState, layout, showFailure } from "@/components/ui";
+import { showIfFails, Button, EmptyState, layout, showFailure } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
 import { usePalette } from "@/contexts/ThemeContext";
 
@@ -34,8 +34,8 @@ export function Launch({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     if (state !== "open") return;
-    attempt(walkAround.resumeShots());
-    return stores.live.subscribe(({ backgroundFailure }, before) => {
+    showIfFails(walkAround.resumePending());
+    return stores.runtime.subscribe(({ backgroundFailure }, before) => {
       if (backgroundFailure !== before.backgroundFailure) showFailure(backgroundFailure?.error);
     });
   }, [state, stores, walkAround]);

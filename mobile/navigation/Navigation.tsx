@@ -13,7 +13,7 @@ import { isStale } from "@/services/walkAround";
 import type { Stores } from "@/stores";
 import { RootStack } from "./RootStack";
 import { routesForDraft } from "./routes";
-import { standingOf } from "./standing";
+import { accessStateOf } from "./accessState";
 
 /** If the app was killed in the middle of a walk-around, it opens there again. */
 function interruptedStack({ drafts, preferences, session }: Stores) {
@@ -31,7 +31,7 @@ function openDraftIn(state: NavigationState | undefined): string | null {
 
 export function Navigation({ token }: { token: string | null }) {
   const { stores } = useServices();
-  const standing = useStore(stores.session, (session) => standingOf(session, token));
+  const accessState = useStore(stores.session, (session) => accessStateOf(session, token));
   const [initialState] = useState(() => interruptedStack(stores));
   useSync();
 
@@ -45,7 +45,7 @@ export function Navigation({ token }: { token: string | null }) {
         void stores.preferences.update({ openDraftId: openDraftIn(state) }).catch(() => {})
       }
     >
-      <RootStack standing={standing} />
+      <RootStack accessState={accessState} />
     </NavigationContainer>
   );
 }

@@ -32,10 +32,10 @@ import {
   ReadingsScreen,
   ReviewScreen,
   ScannerScreen,
-  SingleShotScreen,
+  SinglePhotoScreen,
 } from "@/screens/walkAround";
 import type { Routes } from "./routes";
-import type { Standing } from "./standing";
+import type { AccessState } from "./accessState";
 
 const { Navigator, Group, Screen } = createStackNavigator<Routes>();
 
@@ -48,7 +48,7 @@ const EVERY_SCREEN: StackNavigationOptions = {
 // On these a sideways swipe belongs to the screen, and must never drop out of it.
 const NO_BACK_SWIPE: StackNavigationOptions = { gestureEnabled: false };
 
-const SCREENS: Record<Standing, React.ReactNode> = {
+const SCREENS: Record<AccessState, React.ReactNode> = {
   signedOut: (
     <>
       <Screen name="SignIn" component={SignInScreen} />
@@ -69,7 +69,7 @@ const SCREENS: Record<Standing, React.ReactNode> = {
       <Group screenOptions={NO_BACK_SWIPE}>
         <Screen name="Scanner" component={ScannerScreen} />
         <Screen name="Capture" component={CaptureScreen} />
-        <Screen name="SingleShot" component={SingleShotScreen} />
+        <Screen name="SinglePhoto" component={SinglePhotoScreen} />
         <Screen name="Readings" component={ReadingsScreen} />
         <Screen name="DamageMarker" component={DamageMarkerScreen} />
       </Group>
@@ -85,12 +85,12 @@ const SCREENS: Record<Standing, React.ReactNode> = {
   ),
 };
 
-export function RootStack({ standing }: { standing: Standing }) {
+export function RootStack({ accessState }: { accessState: AccessState }) {
   return (
     <Navigator screenOptions={EVERY_SCREEN}>
-      {SCREENS[standing]}
-      {standing !== "signedOut" && (
-        <Group navigationKey={standing}>
+      {SCREENS[accessState]}
+      {accessState !== "signedOut" && (
+        <Group navigationKey={accessState}>
           <Screen name="Profile" component={ProfileScreen} />
           <Screen name="Uploads" component={UploadsScreen} />
           <Screen name="LocationRequest" component={LocationRequestScreen} />

@@ -1,9 +1,12 @@
 import type { SessionState } from "@/stores/session";
 
 /** Which part of the app a user's state opens. */
-export type Standing = "signedOut" | "operator" | "nameless" | "newcomer" | "member";
+export type AccessState = "signedOut" | "operator" | "nameless" | "newcomer" | "member";
 
-export function standingOf({ user, locations }: SessionState, token: string | null): Standing {
+export function accessStateOf(
+  { user, locations }: SessionState,
+  token: string | null,
+): AccessState {
   if (!user || !token) return "signedOut";
   if (user.role === "operator") return "operator";
   if (user.displayName === "") return "nameless";

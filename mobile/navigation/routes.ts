@@ -15,7 +15,7 @@ export type Routes = {
   Home: undefined;
   Scanner: undefined;
   Capture: { draftId: string };
-  SingleShot: { draftId: string; step: PhotoStep; replacesId?: string };
+  SinglePhoto: { draftId: string; step: PhotoStep; replacesId?: string };
   Readings: { draftId: string };
   Review: { draftId: string };
   DamageMarker: { draftId: string; pictureId: string };
@@ -40,7 +40,7 @@ export const useStack = () => useNavigation<StackNavigationProp<Routes>>();
 type Route = { [Name in keyof Routes]: { name: Name; params: Routes[Name] } }[keyof Routes];
 
 /** Replaces every screen above Home, so that going back never leads into finished business. */
-export function useOverHome() {
+export function useResetAboveHome() {
   const stack = useStack();
   return (routes: Route[]) =>
     stack.reset({ routes: [{ name: "Home", key: stack.getState().routes[0]?.key }, ...routes] });

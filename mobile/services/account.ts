@@ -2,29 +2,29 @@ import type { User } from "@onceover/core";
 import pLimit from "p-limit";
 import { SIGNED_OUT } from "@/stores/session";
 import type { Context } from "./context";
-import type { Housekeeping } from "./housekeeping";
+import type { StorageCleanup } from "./storageCleanup";
 import type { Logos } from "./logos";
-import { oneAtATime } from "./oneAtATime";
+import { singleFlight } from "./singleFlight";
 
 export type Account = ReturnType<typeof createAccount>;
 
 /** Who is signed in on this phone, and where they work. */
 export function createAccount(
   { device, stores, api }: Context,
-  { housekeeping, logos }: { housekeeping: Housekeeping; logos: Logos },
+  { storageCleanup, logos }: { storageCleanup: StorageCleanup; logos: Logos },
 ) {
-  const { session, live } = stores;
+  const { session, runtime } = stores;
   // A slow refresh must not undo a newer change.
-  const inTurn = pLimit(1);
+  const serially = pLimit(1);
 
-  // Here and in `forget` the wipe comes before the last write, so one that is cut short is redone.
-  async function adopt(user: User) {
+  // Here and in `clearSession` the wipe comes before the last write, so one that is cut short is redone.
+  async function applyUser(user: User) {
     await session.update({ user });
     const { locations } = session.getState();
     const stillOwn = locations.filter(({ id }) => user.locationIds.includes(id));
     if (stillOwn.length === locations.length) return;
     try {
-      await housekeeping.wipeOtherLocations();
+      await storageCleanup.wipeOtherLocations();
     } finally {
       await session.update({ locations: stillOwn });
     }
@@ -32,26 +32,26 @@ export function createAccount(
 
   /** Asks the server whether the session stands, and for which locations. */
   const check = () =>
-    inTurn(async () => {
-      if (live.getState().token) await adopt(await api.me());
+    serially(async () => {
+      if (runtime.getState().token) await applyUser(await api.me());
     });
 
   const refresh = () =>
-    inTurn(async () => {
-      const { token } = live.getState();
+    serially(async () => {
+      const { token } = runtime.getState();
       if (!token) return;
       const user = await api.me();
-      await adopt(user);
+      await applyUser(user);
       if (user.locationIds.length === 0) return;
       await session.update({ locations: await api.ownLocations(token) });
       await logos.refresh();
     });
 
   /** Ends the session on this phone. Drafts and unsent inspections stay. */
-  const forget = oneAtATime(async () => {
-    live.setState({ token: null });
+  const clearSession = singleFlight(async () => {
+    runtime.setState({ token: null });
     try {
-      await Promise.all([device.keychain.forgetToken(), housekeeping.wipeOtherLocations()]);
+      await Promise.all([device.keychain.deleteToken(), storageCleanup.wipeOtherLocations()]);
     } finally {
       await session.update(SIGNED_OUT);
     }
@@ -60,34 +60,34 @@ export function createAccount(
   return {
     check,
     refresh,
-    forget,
+    clearSession,
 
     async signIn(email: string, code: string) {
       const { token, user } = await api.verifyCode(email, code);
       // The code is spent, so neither of these may fail the sign-in; both are tried again later.
-      await forget().catch(() => {});
+      await clearSession().catch(() => {});
       const isMember = user.locationIds.length > 0;
       const locations = isMember ? await api.ownLocations(token).catch(() => []) : [];
       await session.update({ user, locations, chosenLocationId: user.currentLocationId });
       await device.keychain.saveToken(token);
-      live.setState({ token });
+      runtime.setState({ token });
     },
 
     async signOut() {
       // With no signal the server's session is left to lapse; the phone forgets it either way.
       api.signOut().catch(() => {});
-      await forget();
+      await clearSession();
     },
 
     async deleteAccount() {
       await api.deleteAccount();
-      await forget();
+      await clearSession();
     },
 
     rename: (displayName: string) =>
-      inTurn(async () => adopt(await api.changeProfile({ displayName }))),
+      serially(async () => applyUser(await api.changeProfile({ displayName }))),
 
-    join: (code: string) => inTurn(async () => adopt(await api.redeemInvite(code))),
+    join: (code: string) => serially(async () => applyUser(await api.redeemInvite(code))),
 
     async switchLocation(locationId: string) {
       await session.update({ chosenLocationId: locationId });

@@ -1,15 +1,15 @@
 import { t } from "@/locales";
-import { ApiError, isWorthRepeating } from "./api";
+import { ApiError, isRetryable } from "./api";
 
 /** A failure whose message is already fit to show. */
-export class PlainFailure extends Error {}
+export class UserFacingError extends Error {}
 
 // The words of iOS, Android, SQLite and browsers, which share no error code.
 const DISK_FULL = /ENOSPC|no space|out of space|enough space|SQLITE_FULL|disk is full|quota/i;
 
 export const isDiskFull = (error: unknown): boolean => DISK_FULL.test(String(error));
 
-export function explainSignInRefusal({ problem, retryAfterSeconds }: ApiError): string | undefined {
+export function signInErrorMessage({ problem, retryAfterSeconds }: ApiError): string | undefined {
   if (problem?.code === "wrong_code") return t("signIn.wrong");
   if (problem?.code === "code_expired") return t("signIn.expired");
   if (problem?.code === "locked")
@@ -17,13 +17,13 @@ export function explainSignInRefusal({ problem, retryAfterSeconds }: ApiError): 
 }
 
 /** Says what went wrong, and what to do next, in the user's words. */
-export function explain(error: unknown): string {
-  if (error instanceof PlainFailure) return error.message;
+export function errorMessage(error: unknown): string {
+  if (error instanceof UserFacingError) return error.message;
   if (!(error instanceof ApiError))
     return t(isDiskFull(error) ? "failure.diskFull" : "failure.unexpected");
   if (error.status === null) return t("failure.offline");
   if (error.problem) return error.problem.errors?.[0]?.message ?? error.problem.message;
-  return isWorthRepeating(error.status)
+  return isRetryable(error.status)
     ? t("failure.server")
     : t("failure.refused", { status: error.status });
 }

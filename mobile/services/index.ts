@@ -4,9 +4,9 @@ import { createAccount } from "./account";
 import { createApi, createClient } from "./api";
 import { createFleet } from "./fleet";
 import { createHistory } from "./history";
-import { createHousekeeping } from "./housekeeping";
+import { createStorageCleanup } from "./storageCleanup";
 import { createLogos } from "./logos";
-import { oneAtATime } from "./oneAtATime";
+import { singleFlight } from "./singleFlight";
 import { createImageSources } from "./photos/sources";
 import { createReports } from "./report";
 import { createUploads } from "./uploads";
@@ -22,17 +22,17 @@ export function createServices(device: Device) {
   const context = { device, stores, api };
 
   const logos = createLogos(context);
-  const housekeeping = createHousekeeping(context, logos);
-  const account = createAccount(context, { housekeeping, logos });
+  const storageCleanup = createStorageCleanup(context, logos);
+  const account = createAccount(context, { storageCleanup, logos });
   const fleet = createFleet(context);
   const history = createHistory(context);
   const reports = createReports(context);
   const walkAround = createWalkAround(context, fleet);
-  const uploads = createUploads(context, { account, fleet, history, reports, housekeeping });
+  const uploads = createUploads(context, { account, fleet, history, reports, storageCleanup });
   const imageSources = createImageSources(context);
 
   async function followUp(problemCode: string): Promise<void> {
-    if (problemCode === "unauthenticated") await account.forget();
+    if (problemCode === "unauthenticated") await account.clearSession();
     // This is how a phone first hears that its user was removed from a team.
     if (problemCode === "not_found" || problemCode === "forbidden") await account.refresh();
   }
@@ -40,19 +40,19 @@ export function createServices(device: Device) {
   let isOpen = false;
 
   /** Reads what the phone has stored. Nothing may be written until this has succeeded. */
-  const open = oneAtATime(async () => {
+  const open = singleFlight(async () => {
     if (isOpen) return;
     const [token] = await Promise.all([device.keychain.readToken(), stores.load()]);
     // The app may have ended between saving a record and removing its draft.
     for (const { id } of stores.drafts.all()) {
-      if (stores.unsent.get(id) ?? stores.cached.get(id)) await stores.drafts.retire(id);
+      if (stores.unsent.get(id) ?? stores.cached.get(id)) await stores.drafts.removeAfter(id);
     }
     // No tidying up may keep the app shut on a full disk.
-    await fleet.forgetBrokenSyncs().catch(() => {});
+    await fleet.resetBrokenSyncs().catch(() => {});
     // A token alone outlived the app in the iOS keychain; a user alone is a sign-out cut short.
     const { user } = stores.session.getState();
-    if (user && token) stores.live.setState({ token });
-    else if (user) await account.forget().catch(() => {});
+    if (user && token) stores.runtime.setState({ token });
+    else if (user) await account.clearSession().catch(() => {});
     isOpen = true;
   });
 
@@ -68,7 +68,7 @@ export function createServices(device: Device) {
   /** Sends what waits and fetches what changed. Whatever fails is left for the next sync. */
   async function sync() {
     await open();
-    if (stores.live.getState().token) await Promise.all([uploads.flush(), refresh()]);
+    if (stores.runtime.getState().token) await Promise.all([uploads.flush(), refresh()]);
   }
 
   return {

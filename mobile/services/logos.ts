@@ -1,6 +1,6 @@
 import { t } from "@/locales";
 import type { Context } from "./context";
-import { PlainFailure } from "./failures";
+import { UserFacingError } from "./errors";
 import { CHOSEN_LOGO_FOLDER, logoPathOnPhone, LOGOS_FOLDER } from "./paths";
 import { LOGO } from "./photos/sizes";
 
@@ -34,11 +34,11 @@ export function createLogos({ device, stores, api }: Context) {
       const uri = await device.picker.chooseImage();
       if (!uri) return null;
       const logo = await device.images.resize(uri, LOGO);
-      if (!logo) throw new PlainFailure(t("failure.logoNotAnImage"));
+      if (!logo) throw new UserFacingError(t("failure.logoNotAnImage"));
       // A new name each time, because image views cache by address.
       const path = `${CHOSEN_LOGO_FOLDER}/${device.crypto.randomId()}.png`;
       await files.remove(CHOSEN_LOGO_FOLDER);
-      await files.adopt(logo.uri, path);
+      await files.moveIn(logo.uri, path);
       return path;
     },
   };

@@ -1,7 +1,7 @@
 import { reportFileName, type InspectionRecord } from "@onceover/core";
 
 /** A draft or an inspection; the folder stays the same from Start on. */
-export interface Owner {
+export interface InspectionRef {
   id: string;
   locationId: string;
 }
@@ -10,11 +10,12 @@ export const INSPECTIONS_FOLDER = "inspections";
 export const LOGOS_FOLDER = "logos";
 export const CHOSEN_LOGO_FOLDER = "chosenLogo";
 
-export const folderOf = ({ locationId, id }: Owner) => `${INSPECTIONS_FOLDER}/${locationId}/${id}`;
+export const folderOf = ({ locationId, id }: InspectionRef) =>
+  `${INSPECTIONS_FOLDER}/${locationId}/${id}`;
 
 /** The files that one picture passes through, in order. */
-export function photoPaths(owner: Owner, photoId: string) {
-  const stem = `${folderOf(owner)}/${photoId}`;
+export function photoPaths(inspection: InspectionRef, photoId: string) {
+  const stem = `${folderOf(inspection)}/${photoId}`;
   return {
     raw: `${stem}.raw.jpg`,
     upright: `${stem}.upright.jpg`,
@@ -27,7 +28,7 @@ export const reportPath = (record: InspectionRecord) =>
   `${folderOf(record)}/${reportFileName(record)}`;
 
 /** The logo as it was at Finish. */
-export const frozenLogoPath = (owner: Owner) => `${folderOf(owner)}/logo.png`;
+export const frozenLogoPath = (inspection: InspectionRef) => `${folderOf(inspection)}/logo.png`;
 
 export const logoPathOnPhone = (apiPath: string) =>
   `${LOGOS_FOLDER}/${apiPath.replace(/\W/g, "")}.png`;

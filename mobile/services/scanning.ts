@@ -7,15 +7,15 @@ const SECOND_READ_WITHIN_MS = 2500;
 const CHANGES_THAT_MEAN_SEVERAL = 4;
 const NO_READ = { mva: "", at: -Infinity };
 
-export type Verdict = { mva: string } | "notAVehicle" | "severalInView" | "keepLooking";
+export type ScanResult = { mva: string } | "notAVehicle" | "severalInView" | "keepLooking";
 
-/** Judges each read of one scan. A misread is rare, so two equal reads in a row are trusted. */
-export function createScanJudge() {
+/** Takes each read of one scan. A misread is rare, so two equal reads in a row are trusted. */
+export function createScanReader() {
   let last = NO_READ;
   let changes = 0;
   const turnedDown = new Set<string>();
 
-  return ({ type, data }: { type: string; data: string }, now = Date.now()): Verdict => {
+  return ({ type, data }: { type: string; data: string }, now = Date.now()): ScanResult => {
     if (!VEHICLE_BARCODES.includes(type)) return "keepLooking";
     const mva = mvaFromScan(data);
     if (mva === null) {

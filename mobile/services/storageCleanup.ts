@@ -1,14 +1,14 @@
 import type { Context } from "./context";
 import type { Logos } from "./logos";
-import { oneAtATime } from "./oneAtATime";
+import { singleFlight } from "./singleFlight";
 import { CHOSEN_LOGO_FOLDER, folderOf, INSPECTIONS_FOLDER } from "./paths";
 
 export const UPLOADED_FILES_BUDGET_BYTES = 500 * 1024 * 1024;
 
-export type Housekeeping = ReturnType<typeof createHousekeeping>;
+export type StorageCleanup = ReturnType<typeof createStorageCleanup>;
 
 /** Removes from the phone what the server also has, and never anything else. */
-export function createHousekeeping({ device, stores }: Context, logos: Logos) {
+export function createStorageCleanup({ device, stores }: Context, logos: Logos) {
   const { files } = device;
 
   const isOnlyOnPhone = (id: string) =>
@@ -39,7 +39,7 @@ export function createHousekeeping({ device, stores }: Context, logos: Logos) {
       await device.images.clearCache();
     },
 
-    trimUploadedFiles: oneAtATime(async () => {
+    trimUploadedFiles: singleFlight(async () => {
       let keptBytes = 0;
       for (const folder of uploadedFolders().sort((a, b) => b.modifiedAt - a.modifiedAt)) {
         keptBytes += folder.bytes;

@@ -14,7 +14,7 @@ import {
 } from "@onceover/core";
 import { z } from "zod";
 
-const shotSchema = z.object({
+const pendingPhotoSchema = z.object({
   id: idSchema,
   step: photoStepSchema,
   takenAt: instantSchema,
@@ -47,7 +47,7 @@ export const draftSchema = z.object({
   unsentAtStart: z.array(idSchema),
 
   /** Pictures that are safe on disk and wait to be resized and stamped. */
-  shots: z.array(shotSchema),
+  shots: z.array(pendingPhotoSchema),
   photos: z.array(draftPhotoSchema),
   skippedSteps: z.array(z.enum(STEP_IDS)),
   damages: z.array(damageSchema),
@@ -65,5 +65,5 @@ export const draftSchema = z.object({
 });
 
 export type Draft = z.infer<typeof draftSchema>;
-export type Shot = z.infer<typeof shotSchema>;
+export type PendingPhoto = z.infer<typeof pendingPhotoSchema>;
 export type DraftPhoto = z.infer<typeof draftPhotoSchema>;

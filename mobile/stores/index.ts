@@ -5,7 +5,7 @@ import type { KeyValueStorage } from "@/device/types";
 import { draftSchema } from "./draft";
 import { createRecordStore, createValueStore } from "./persisted";
 import { isMemberOf, sessionSchema, SIGNED_OUT } from "./session";
-import { createShelf } from "./shelf";
+import { createVersionedStorage } from "./versionedStorage";
 import { unsentSchema } from "./unsent";
 
 export const THEME_CHOICES = ["system", "light", "dark"] as const;
@@ -28,7 +28,7 @@ const fleetPartSchema = z.record(z.string(), z.looseObject({}));
 const fleetSyncSchema = z.object({ since: instantSchema, syncedAt: instantSchema });
 
 /** What lasts only as long as the app runs. */
-interface LiveState {
+interface RuntimeState {
   token: string | null;
   isOnline: boolean;
   /** By inspection id. */
@@ -40,23 +40,23 @@ interface LiveState {
 export type Stores = ReturnType<typeof createStores>;
 
 export function createStores(storage: KeyValueStorage) {
-  const shelf = createShelf(storage);
+  const versionedStorage = createVersionedStorage(storage);
   const persisted = {
-    session: createValueStore(shelf, "session", sessionSchema, SIGNED_OUT),
-    preferences: createValueStore(shelf, "preferences", preferencesSchema, {
+    session: createValueStore(versionedStorage, "session", sessionSchema, SIGNED_OUT),
+    preferences: createValueStore(versionedStorage, "preferences", preferencesSchema, {
       theme: "system",
       openDraftId: null,
     }),
-    drafts: createRecordStore(shelf, "draft", draftSchema),
-    unsent: createRecordStore(shelf, "unsent", unsentSchema),
-    cached: createRecordStore(shelf, "cached", cachedSchema),
+    drafts: createRecordStore(versionedStorage, "draft", draftSchema),
+    unsent: createRecordStore(versionedStorage, "unsent", unsentSchema),
+    cached: createRecordStore(versionedStorage, "cached", cachedSchema),
     // These three have keys that start with a location's id.
-    listSavedAt: createRecordStore(shelf, "listSavedAt", instantSchema),
-    fleetParts: createRecordStore(shelf, "fleetPart", fleetPartSchema),
-    fleetSyncs: createRecordStore(shelf, "fleetSync", fleetSyncSchema),
+    listSavedAt: createRecordStore(versionedStorage, "listSavedAt", instantSchema),
+    fleetParts: createRecordStore(versionedStorage, "fleetPart", fleetPartSchema),
+    fleetSyncs: createRecordStore(versionedStorage, "fleetSync", fleetSyncSchema),
   };
 
-  const live = createStore<LiveState>(() => ({
+  const runtime = createStore<RuntimeState>(() => ({
     token: null,
     isOnline: true,
     sending: {},
@@ -65,11 +65,11 @@ export function createStores(storage: KeyValueStorage) {
 
   return {
     ...persisted,
-    live,
+    runtime,
     /** Whether someone on this location's team is signed in. */
     hasAccessTo: (locationId: string) =>
-      live.getState().token !== null && isMemberOf(persisted.session.getState(), locationId),
-    unreadableKeys: shelf.unreadableKeys,
+      runtime.getState().token !== null && isMemberOf(persisted.session.getState(), locationId),
+    unreadableKeys: versionedStorage.unreadableKeys,
     load: () => Promise.all(Object.values(persisted).map((store) => store.load())),
   };
 }

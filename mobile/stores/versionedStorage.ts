@@ -4,21 +4,21 @@ import type { KeyValueStorage } from "@/device/types";
 /** Raise it, with a migration and a test, whenever a stored shape changes. */
 export const FORMAT_VERSION = 1;
 
-const SET_ASIDE = "unreadable:";
+const UNREADABLE_PREFIX = "unreadable:";
 
-export type Shelf = ReturnType<typeof createShelf>;
+export type VersionedStorage = ReturnType<typeof createVersionedStorage>;
 
 /** The phone's storage, with a version on every value. What cannot be read is never lost. */
-export function createShelf(storage: KeyValueStorage) {
+export function createVersionedStorage(storage: KeyValueStorage) {
   const unreadable = new Map<string, string>();
-  const setAside = new Set<string>();
+  const backupKeys = new Set<string>();
 
-  async function makeRoomAt(key: string) {
+  async function backUpIfUnreadable(key: string) {
     const text = unreadable.get(key);
     if (text === undefined) return;
-    const newKey = `${SET_ASIDE}${Date.now()}:${key}`;
+    const newKey = `${UNREADABLE_PREFIX}${Date.now()}:${key}`;
     await storage.setItem(newKey, text);
-    setAside.add(newKey);
+    backupKeys.add(newKey);
     unreadable.delete(key);
   }
 
@@ -27,7 +27,7 @@ export function createShelf(storage: KeyValueStorage) {
     async read<Value>(prefix: string, schema: z.ZodType<Value>): Promise<Record<string, Value>> {
       const envelope = z.object({ version: z.literal(FORMAT_VERSION), value: schema });
       const keys = await storage.getAllKeys();
-      for (const key of keys) if (key.startsWith(SET_ASIDE)) setAside.add(key);
+      for (const key of keys) if (key.startsWith(UNREADABLE_PREFIX)) backupKeys.add(key);
 
       const values: Record<string, Value> = {};
       for (const [key, text] of await storage.multiGet(
@@ -45,16 +45,16 @@ export function createShelf(storage: KeyValueStorage) {
     /** Checks on the way out too, so that a bug cannot store what would not open again. */
     async write<Value>(key: string, schema: z.ZodType<Value>, unchecked: Value): Promise<Value> {
       const value = schema.parse(unchecked);
-      await makeRoomAt(key);
+      await backUpIfUnreadable(key);
       await storage.setItem(key, JSON.stringify({ version: FORMAT_VERSION, value }));
       return value;
     },
 
     async remove(key: string) {
-      await makeRoomAt(key);
+      await backUpIfUnreadable(key);
       await storage.removeItem(key);
     },
 
-    unreadableKeys: (): string[] => [...unreadable.keys(), ...setAside],
+    unreadableKeys: (): string[] => [...unreadable.keys(), ...backupKeys],
   };
 }

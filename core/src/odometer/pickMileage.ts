@@ -5,7 +5,7 @@ import { compareLikelihood, isConvincing, isPlausible, type Context } from "./re
 import { readRows } from "./rows";
 import type { MileagePick, RecognizedText } from "./types";
 
-const MOST_ALTERNATIVES = 3;
+const MAX_ALTERNATIVES = 3;
 
 /** Finds the odometer among the text recognised on a dashboard. It never makes up a digit. */
 export function pickMileage(
@@ -24,7 +24,7 @@ export function pickMileage(
   return {
     value: winner?.value ?? null,
     frame: winner?.frame ?? null,
-    alternatives: [...new Set(others)].slice(0, MOST_ALTERNATIVES),
+    alternatives: [...new Set(others)].slice(0, MAX_ALTERNATIVES),
   };
 }
 

@@ -14,7 +14,7 @@ import {
 } from "./fields";
 import {
   damageSchema,
-  MOST_PHOTOS,
+  MAX_PHOTOS,
   photoSchema,
   photoStepSchema,
   skippedPhotoSchema,
@@ -49,7 +49,7 @@ const recordFields = z.object({
   fuel: fuelSchema,
   warningLights: z.boolean(),
   lowTire: z.boolean(),
-  photos: z.array(photoSchema).max(MOST_PHOTOS),
+  photos: z.array(photoSchema).max(MAX_PHOTOS),
   damages: z.array(damageSchema).max(LIMITS.pins, `At most ${LIMITS.pins} pins are allowed`),
 });
 

@@ -5,7 +5,7 @@ import { STEP_IDS } from "../steps";
 import { idSchema, instantSchema, orNull, sha256Schema, textSchema } from "./fields";
 
 /** Every step, every extra, and a close-up for every pin. */
-export const MOST_PHOTOS = STEP_IDS.length + LIMITS.extraPhotos + LIMITS.pins;
+export const MAX_PHOTOS = STEP_IDS.length + LIMITS.extraPhotos + LIMITS.pins;
 
 export const photoStepSchema = z.enum([...STEP_IDS, "extra", "close_up"]);
 

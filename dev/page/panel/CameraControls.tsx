@@ -1,15 +1,17 @@
 import { useStore } from "zustand";
-import { rig, type Rig } from "../rig";
+import { devControls, type DevControls } from "../devControls";
 
 export function CameraControls() {
-  const { source, isCameraAllowed } = useStore(rig);
+  const { source, isCameraAllowed } = useStore(devControls);
   return (
     <>
       <label>
         Source
         <select
           value={source}
-          onChange={({ target }) => rig.setState({ source: target.value as Rig["source"] })}
+          onChange={({ target }) =>
+            devControls.setState({ source: target.value as DevControls["source"] })
+          }
         >
           <option value="sample">Sample car</option>
           <option value="webcam">Webcam</option>
@@ -23,7 +25,7 @@ export function CameraControls() {
         <input
           type="checkbox"
           checked={isCameraAllowed}
-          onChange={({ target }) => rig.setState({ isCameraAllowed: target.checked })}
+          onChange={({ target }) => devControls.setState({ isCameraAllowed: target.checked })}
         />
       </label>
     </>
@@ -31,12 +33,15 @@ export function CameraControls() {
 }
 
 function SampleCarFields() {
-  const { barcode, odometer } = useStore(rig);
+  const { barcode, odometer } = useStore(devControls);
   return (
     <>
       <label>
         Barcode
-        <input value={barcode} onChange={({ target }) => rig.setState({ barcode: target.value })} />
+        <input
+          value={barcode}
+          onChange={({ target }) => devControls.setState({ barcode: target.value })}
+        />
       </label>
       <label>
         Odometer
@@ -44,7 +49,7 @@ function SampleCarFields() {
           type="number"
           min={0}
           defaultValue={odometer}
-          onChange={({ target }) => rig.setState({ odometer: Number(target.value) })}
+          onChange={({ target }) => devControls.setState({ odometer: Number(target.value) })}
         />
       </label>
       <p>Both are drawn on the car, and the app reads them from the pixels.</p>
@@ -53,7 +58,7 @@ function SampleCarFields() {
 }
 
 function PickedFiles() {
-  const { files, fileIndex } = useStore(rig);
+  const { files, fileIndex } = useStore(devControls);
   return (
     <>
       <label>
@@ -62,7 +67,7 @@ function PickedFiles() {
           type="file"
           multiple
           onChange={({ target }) =>
-            rig.setState({ files: [...(target.files ?? [])], fileIndex: 0 })
+            devControls.setState({ files: [...(target.files ?? [])], fileIndex: 0 })
           }
         />
       </label>
@@ -70,7 +75,7 @@ function PickedFiles() {
         In view
         <select
           value={fileIndex}
-          onChange={({ target }) => rig.setState({ fileIndex: target.selectedIndex })}
+          onChange={({ target }) => devControls.setState({ fileIndex: target.selectedIndex })}
         >
           {files.map(({ name }, index) => (
             <option key={index} value={index}>

@@ -1,14 +1,14 @@
 import { useStore } from "zustand";
-import { rig } from "../rig";
+import { devControls } from "../devControls";
 import { CameraControls } from "./CameraControls";
 import { Logins, ServerFault, useDevServer } from "./ServerControls";
 
 /** The app in a phone-sized frame, beside the controls of its surroundings. */
-export function Workbench() {
-  const { isAirplaneMode } = useStore(rig);
+export function DevPanel() {
+  const { isAirplaneMode } = useStore(devControls);
   const server = useDevServer();
   return (
-    <main className="workbench">
+    <main className="panel">
       <iframe title="Onceover" src="/" allow="camera; clipboard-write" />
       <aside>
         <section>
@@ -27,7 +27,7 @@ export function Workbench() {
             <input
               type="checkbox"
               checked={isAirplaneMode}
-              onChange={({ target }) => rig.setState({ isAirplaneMode: target.checked })}
+              onChange={({ target }) => devControls.setState({ isAirplaneMode: target.checked })}
             />
           </label>
           <ServerFault fault={server.fault} onChange={server.setFault} />

@@ -1,6 +1,6 @@
 import { fitInside } from "@/services/photos/sizes";
 import { sceneSvg, type Subject } from "../../sample/scenes";
-import { rig } from "../rig";
+import { devControls } from "../devControls";
 
 const PREVIEW = { width: 900, height: 1200 };
 // The sample car is photographed with the phone held sideways.
@@ -14,13 +14,13 @@ let paints = 0;
 
 async function drawScene(of: Subject, size: typeof PREVIEW) {
   const image = new Image();
-  image.src = `data:image/svg+xml,${encodeURIComponent(sceneSvg(of, rig.getState(), size))}`;
+  image.src = `data:image/svg+xml,${encodeURIComponent(sceneSvg(of, devControls.getState(), size))}`;
   await image.decode();
   return image;
 }
 
 function pickedFile() {
-  const { source, files, fileIndex } = rig.getState();
+  const { source, files, fileIndex } = devControls.getState();
   return source === "files" ? files[fileIndex] : undefined;
 }
 
@@ -44,17 +44,17 @@ async function paintPreview() {
   );
 }
 
-rig.subscribe(() => void paintPreview());
+devControls.subscribe(() => void paintPreview());
 
 /** What the pretend camera sees: the sample car, or the picked files one after another. */
-export const lens = {
+export const fakeCamera = {
   aimAt(next: Subject) {
     subject = next;
     void paintPreview();
   },
 
   nextFile: () =>
-    rig.setState(({ files, fileIndex }) => ({
+    devControls.setState(({ files, fileIndex }) => ({
       fileIndex: (fileIndex + 1) % Math.max(1, files.length),
     })),
 
@@ -76,7 +76,7 @@ export const lens = {
   async takeStill(of: Subject): Promise<string> {
     const file = pickedFile();
     if (file) {
-      lens.nextFile();
+      fakeCamera.nextFile();
       return URL.createObjectURL(file);
     }
     const still = Object.assign(document.createElement("canvas"), STILL);

@@ -66,7 +66,7 @@ export async function openBrowserFiles(): Promise<Files> {
     read: async (path) => new Uint8Array(await entryAt(path).file.arrayBuffer()),
     readBase64: async (path) => base64Of(entryAt(path).file),
     write,
-    async adopt(uri, path) {
+    async moveIn(uri, path) {
       await write(path, await (await fetch(uri)).blob());
       URL.revokeObjectURL(uri);
     },

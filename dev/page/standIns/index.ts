@@ -6,11 +6,11 @@ import { picker } from "@/device/picker";
 import { createStamp } from "@/device/stamp";
 import type { Device } from "@/device/types";
 import { API_PATH } from "../../server/protocol";
-import { rig } from "../rig";
+import { devControls } from "../devControls";
 import { browserCamera } from "./camera";
 import { DateInput } from "./DateInput";
 import { base64Of, openBrowserFiles } from "./files";
-import { lens } from "./lens";
+import { fakeCamera } from "./fakeCamera";
 import { download, printToPdf } from "./printer";
 import { recognizeText } from "./recognizeText";
 import { resize } from "./resize";
@@ -35,14 +35,16 @@ export async function createBrowserDevice(
     keychain: {
       readToken: () => AsyncStorage.getItem(TOKEN_KEY),
       saveToken: (token) => AsyncStorage.setItem(TOKEN_KEY, token),
-      forgetToken: () => AsyncStorage.removeItem(TOKEN_KEY),
+      deleteToken: () => AsyncStorage.removeItem(TOKEN_KEY),
     },
     crypto,
     camera: browserCamera,
     picker: {
       ...picker,
       takePhoto: () =>
-        rig.getState().source === "webcam" ? picker.takePhoto() : lens.takeStill("close_up"),
+        devControls.getState().source === "webcam"
+          ? picker.takePhoto()
+          : fakeCamera.takeStill("close_up"),
     },
     images: {
       resize,
@@ -55,7 +57,7 @@ export async function createBrowserDevice(
     sharePdf: (path) => Promise.resolve(download(files.uri(path), path.replace(/.*\//, ""))),
     shareText: (message) => Promise.resolve(void window.prompt("Share this message:", message)),
     watchNetwork: (listener) =>
-      rig.subscribe(({ isAirplaneMode }, before) => {
+      devControls.subscribe(({ isAirplaneMode }, before) => {
         if (isAirplaneMode !== before.isAirplaneMode) listener(!isAirplaneMode);
       }),
     DateInput,

@@ -5,7 +5,7 @@ import { useUser } from "@/hooks/useSession";
 import { useUnsent } from "@/hooks/useUnsent";
 
 /** Sign-out and account deletion, each saying what happens to unsent work. */
-export function useLeaving() {
+export function useSignOut() {
   const { t } = useTranslation();
   const { account } = useServices();
   const { ask, sheet } = useConfirm();
@@ -33,9 +33,9 @@ export function useLeaving() {
   return { signOut, deleteAccount, sheet };
 }
 
-export function LeavingCard() {
+export function SignOutCard() {
   const { t } = useTranslation();
-  const { signOut, deleteAccount, sheet } = useLeaving();
+  const { signOut, deleteAccount, sheet } = useSignOut();
   return (
     <Card>
       <Row icon="log-out-outline" tone="quiet" title={t("profile.signOut")} onPress={signOut} />

@@ -1,5 +1,5 @@
 export * from "./IdentityCard";
-export * from "./LeavingCard";
+export * from "./SignOutCard";
 export * from "./LegalLinks";
 export * from "./NameForm";
 export * from "./ThemeChoice";

@@ -4,7 +4,7 @@ import { useLayoutEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { Button, EmptyState, layout } from "@/components/ui";
-import { STAGE } from "@/constants/theme";
+import { CAMERA_COLORS } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
 import { SchemeContext } from "@/contexts/ThemeContext";
 import type { CameraControl } from "@/hooks/useCamera";
@@ -28,22 +28,22 @@ export function CameraFeed({ children, ...props }: PreviewProps & { children: Re
 
   if (isAllowed === false) {
     return (
-      <Trouble title={t("camera.deniedTitle")} body={t("camera.deniedBody")}>
+      <CameraProblem title={t("camera.deniedTitle")} body={t("camera.deniedBody")}>
         <Button
           icon="settings-outline"
           label={t("camera.openSettings")}
           onPress={device.camera.openSettings}
         />
-      </Trouble>
+      </CameraProblem>
     );
   }
   return (
     <>
       {isAllowed && isFocused && <Preview key={mounts} {...props} />}
       {state === "failed" ? (
-        <Trouble title={t("camera.failedTitle")} body={t("camera.failedBody")}>
+        <CameraProblem title={t("camera.failedTitle")} body={t("camera.failedBody")}>
           <Button icon="refresh" label={t("action.tryAgain")} onPress={restart} />
-        </Trouble>
+        </CameraProblem>
       ) : (
         children
       )}
@@ -52,7 +52,7 @@ export function CameraFeed({ children, ...props }: PreviewProps & { children: Re
 }
 
 function Preview({
-  camera: { setState, shutterRef, isTorchOn },
+  camera: { setState, shutterRef, isFlashlightOn },
   subject,
   ...scanning
 }: PreviewProps) {
@@ -67,7 +67,7 @@ function Preview({
       {...scanning}
       testID={subject}
       shutterRef={shutterRef}
-      enableTorch={isTorchOn}
+      enableTorch={isFlashlightOn}
       onCameraReady={() => setState((state) => (state === "starting" ? "ready" : state))}
       onMountError={() => setState("failed")}
       style={layout.overlay}
@@ -75,7 +75,7 @@ function Preview({
   );
 }
 
-function Trouble(props: { title: string; body: string; children: ReactNode }) {
+function CameraProblem(props: { title: string; body: string; children: ReactNode }) {
   return (
     <SchemeContext value="dark">
       <ScrollView style={styles.trouble} contentContainerStyle={styles.content}>
@@ -86,6 +86,6 @@ function Trouble(props: { title: string; body: string; children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  trouble: { position: "absolute", inset: 0, backgroundColor: STAGE.background },
+  trouble: { position: "absolute", inset: 0, backgroundColor: CAMERA_COLORS.background },
   content: { flexGrow: 1 },
 });

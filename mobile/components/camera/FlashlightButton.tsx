@@ -3,16 +3,20 @@ import { IconButton } from "@/components/ui";
 import { BRAND_GRADIENT } from "@/constants/theme";
 import type { CameraControl } from "@/hooks/useCamera";
 
-export function TorchButton({ camera: { isTorchOn, toggleTorch } }: { camera: CameraControl }) {
+export function FlashlightButton({
+  camera: { isFlashlightOn, toggleFlashlight },
+}: {
+  camera: CameraControl;
+}) {
   const { t } = useTranslation();
   return (
     <IconButton
       role="switch"
-      aria-checked={isTorchOn}
-      icon={isTorchOn ? "flashlight" : "flashlight-outline"}
+      aria-checked={isFlashlightOn}
+      icon={isFlashlightOn ? "flashlight" : "flashlight-outline"}
       label={t("camera.torch")}
-      onPress={toggleTorch}
-      style={isTorchOn && { backgroundColor: BRAND_GRADIENT[0] }}
+      onPress={toggleFlashlight}
+      style={isFlashlightOn && { backgroundColor: BRAND_GRADIENT[0] }}
     />
   );
 }

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
 import { Text } from "@/components/ui";
-import { RADIUS, STAGE } from "@/constants/theme";
+import { RADIUS, CAMERA_COLORS } from "@/constants/theme";
 
 export function Prompt({ text }: { text: string }) {
   return (
     <View style={styles.plate}>
-      <Text variant="label" ink="onBrand" centered style={styles.text}>
+      <Text variant="label" color="onBrand" centered style={styles.text}>
         {text}
       </Text>
     </View>
@@ -19,7 +19,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 9,
     borderRadius: RADIUS.card,
-    backgroundColor: STAGE.plate,
+    backgroundColor: CAMERA_COLORS.plate,
   },
   text: { fontSize: 14 },
 });

@@ -5,12 +5,12 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Inline, layout, Text, Touchable, type TouchableProps } from "@/components/ui";
 import { RADIUS, SIZE } from "@/constants/theme";
 import type { CameraControl } from "@/hooks/useCamera";
-import { DOUBLE_TAP_MS, useOnePress } from "@/hooks/useOnePress";
-import type { Exposure } from "@/services/walkAround";
+import { DOUBLE_TAP_MS, useSinglePress } from "@/hooks/useSinglePress";
+import type { CameraCapture } from "@/services/walkAround";
 
 interface ShutterBarProps {
   camera: CameraControl;
-  onShot: (exposure: Exposure) => Promise<void>;
+  onShot: (capture: CameraCapture) => Promise<void>;
   left?: ReactNode;
   right?: ReactNode;
 }
@@ -19,7 +19,7 @@ export function ShutterBar({ camera, onShot, left, right }: ShutterBarProps) {
   const { t } = useTranslation();
   const paddingBottom = useSafeAreaInsets().bottom + 14;
   // A quick camera could otherwise fit a whole photo between the two halves of a double tap.
-  const { press, isRunning } = useOnePress(() =>
+  const { press, isRunning } = useSinglePress(() =>
     Promise.all([
       camera.takePicture().then(onShot),
       new Promise((done) => setTimeout(done, DOUBLE_TAP_MS)),
@@ -48,7 +48,7 @@ export function SideAction({ caption, children, ...props }: TouchableProps & { c
   return (
     <Touchable {...props} style={styles.action}>
       {children}
-      <Text variant="caption" ink="onBrand" maxFontSizeMultiplier={1.4}>
+      <Text variant="caption" color="onBrand" maxFontSizeMultiplier={1.4}>
         {caption ?? props.label}
       </Text>
     </Touchable>

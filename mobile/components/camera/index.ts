@@ -1,5 +1,5 @@
 export * from "./CameraFeed";
 export * from "./Prompt";
 export * from "./ShutterBar";
-export * from "./TorchButton";
+export * from "./FlashlightButton";
 export * from "./Viewfinder";

@@ -4,14 +4,14 @@ import { StyleSheet, View } from "react-native";
 import { ShutterBar, SideAction } from "@/components/camera";
 import { Thumbnail } from "@/components/photos";
 import { Icon, layout } from "@/components/ui";
-import { RADIUS, STAGE } from "@/constants/theme";
+import { RADIUS, CAMERA_COLORS } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
 import type { CameraControl } from "@/hooks/useCamera";
 import { stepName } from "@/locales/wording";
 import { pictureOf, withSkipped } from "@/services/walkAround";
 import type { Draft } from "@/stores/draft";
 
-interface WalkControlsProps {
+interface CaptureControlsProps {
   draft: Draft;
   step: StepId;
   camera: CameraControl;
@@ -28,7 +28,13 @@ function latestShot(draft: Draft) {
 }
 
 /** The shutter, with Retake on the last photo and Skip. */
-export function WalkControls({ draft, step, camera, onAdvance, onRetake }: WalkControlsProps) {
+export function CaptureControls({
+  draft,
+  step,
+  camera,
+  onAdvance,
+  onRetake,
+}: CaptureControlsProps) {
   const { t } = useTranslation();
   const { walkAround } = useServices();
   const latest = latestShot(draft);
@@ -37,7 +43,7 @@ export function WalkControls({ draft, step, camera, onAdvance, onRetake }: WalkC
   return (
     <ShutterBar
       camera={camera}
-      onShot={(exposure) => walkAround.keepShot(draft, { step }, exposure).then(onAdvance)}
+      onShot={(capture) => walkAround.saveCapture(draft, { step }, capture).then(onAdvance)}
       left={
         latest && (
           <SideAction
@@ -45,7 +51,7 @@ export function WalkControls({ draft, step, camera, onAdvance, onRetake }: WalkC
             caption={t("capture.retake")}
             onPress={() => onRetake(latest.step)}
           >
-            <Thumbnail owner={draft} photo={latest.picture} style={styles.thumbnail} />
+            <Thumbnail inspection={draft} photo={latest.picture} style={styles.thumbnail} />
           </SideAction>
         )
       }
@@ -57,7 +63,7 @@ export function WalkControls({ draft, step, camera, onAdvance, onRetake }: WalkC
           }
         >
           <View style={[layout.centered, styles.round]}>
-            <Icon name={hasPhoto ? "checkmark" : "play-skip-forward"} ink="onBrand" />
+            <Icon name={hasPhoto ? "checkmark" : "play-skip-forward"} color="onBrand" />
           </View>
         </SideAction>
       }
@@ -66,6 +72,11 @@ export function WalkControls({ draft, step, camera, onAdvance, onRetake }: WalkC
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { width: 64, height: 48, backgroundColor: STAGE.control },
-  round: { width: 48, height: 48, borderRadius: RADIUS.pill, backgroundColor: STAGE.control },
+  thumbnail: { width: 64, height: 48, backgroundColor: CAMERA_COLORS.control },
+  round: {
+    width: 48,
+    height: 48,
+    borderRadius: RADIUS.pill,
+    backgroundColor: CAMERA_COLORS.control,
+  },
 });

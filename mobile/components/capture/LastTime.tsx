@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { PhotoSheet, Thumbnail } from "@/components/photos";
 import { Text, Touchable } from "@/components/ui";
-import { RADIUS, STAGE } from "@/constants/theme";
+import { RADIUS, CAMERA_COLORS } from "@/constants/theme";
 import { useInspection } from "@/hooks/useInspections";
 import { dayText, joined } from "@/locales/wording";
 
@@ -21,12 +21,12 @@ export function LastTime({ inspectionId, step }: { inspectionId: string; step: S
       <Touchable label={t("capture.lastTime")} onPress={() => setIsOpen(true)} style={styles.plate}>
         <Thumbnail
           key={photo.id}
-          owner={inspection}
+          inspection={inspection}
           photo={photo}
           pins={numberPins(inspection.damages)}
           style={styles.thumbnail}
         />
-        <Text variant="caption" ink="onBrand" centered maxFontSizeMultiplier={1.3}>
+        <Text variant="caption" color="onBrand" centered maxFontSizeMultiplier={1.3}>
           {t("capture.lastTime")}
         </Text>
       </Touchable>
@@ -43,6 +43,6 @@ export function LastTime({ inspectionId, step }: { inspectionId: string; step: S
 }
 
 const styles = StyleSheet.create({
-  plate: { gap: 2, padding: 4, borderRadius: RADIUS.control, backgroundColor: STAGE.plate },
+  plate: { gap: 2, padding: 4, borderRadius: RADIUS.control, backgroundColor: CAMERA_COLORS.plate },
   thumbnail: { width: 84, height: 63 },
 });

@@ -2,11 +2,15 @@ import { STEPS, type StepId } from "@onceover/core";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
 import { CAR_FROM_ABOVE } from "@/constants/drawings";
-import { RADIUS, STAGE } from "@/constants/theme";
+import { RADIUS, CAMERA_COLORS } from "@/constants/theme";
 import { stepState } from "@/services/walkAround";
 import type { Draft } from "@/stores/draft";
 
-export const STEP_COLORS = { taken: STAGE.found, skipped: STAGE.skipped, open: "#6B7280" };
+export const STEP_COLORS = {
+  taken: CAMERA_COLORS.found,
+  skipped: CAMERA_COLORS.skipped,
+  open: "#6B7280",
+};
 
 const SPOTS = STEPS.map(({ id, stand }) => ({
   id,
@@ -16,7 +20,7 @@ const SPOTS = STEPS.map(({ id, stand }) => ({
 }));
 
 /** The car from above, with where to stand now and where the inspector has been. */
-export function StandMap({ draft, step }: { draft: Draft; step: StepId }) {
+export function PositionMap({ draft, step }: { draft: Draft; step: StepId }) {
   const here = SPOTS.find(({ id }) => id === step);
   return (
     <View aria-hidden style={styles.plate}>
@@ -24,7 +28,7 @@ export function StandMap({ draft, step }: { draft: Draft; step: StepId }) {
         {here?.isOutside && (
           <Path
             d={`M${here.x} ${here.y}L${here.y * 0.7} ${-here.x * 0.9}L${-here.y * 0.7} ${here.x * 0.9}Z`}
-            fill={STAGE.here}
+            fill={CAMERA_COLORS.here}
             opacity={0.35}
           />
         )}
@@ -37,7 +41,7 @@ export function StandMap({ draft, step }: { draft: Draft; step: StepId }) {
             cx={here.x}
             cy={here.y}
             r={5}
-            fill={STAGE.here}
+            fill={CAMERA_COLORS.here}
             stroke="white"
             strokeWidth={1.5}
           />
@@ -48,5 +52,10 @@ export function StandMap({ draft, step }: { draft: Draft; step: StepId }) {
 }
 
 const styles = StyleSheet.create({
-  plate: { width: 84, height: 84, borderRadius: RADIUS.control, backgroundColor: STAGE.plate },
+  plate: {
+    width: 84,
+    height: 84,
+    borderRadius: RADIUS.control,
+    backgroundColor: CAMERA_COLORS.plate,
+  },
 });

@@ -12,7 +12,11 @@ export function RetakeButton({ draft, picture }: { draft: Draft; picture: Pictur
   if (!picture) return null;
 
   const openCamera = () =>
-    stack.navigate("SingleShot", { draftId: draft.id, step: picture.step, replacesId: picture.id });
+    stack.navigate("SinglePhoto", {
+      draftId: draft.id,
+      step: picture.step,
+      replacesId: picture.id,
+    });
   return (
     <>
       <IconButton

@@ -9,7 +9,7 @@ import { stepName, stepTitle } from "@/locales/wording";
 import { useStack } from "@/navigation/routes";
 import { pictureOf, stepState } from "@/services/walkAround";
 import type { Draft } from "@/stores/draft";
-import { STEP_COLORS } from "./StandMap";
+import { STEP_COLORS } from "./PositionMap";
 import { useRetake } from "./useRetake";
 
 interface StepStripProps {
@@ -41,7 +41,7 @@ export function StepStrip({ draft, current, onJump }: StepStripProps) {
             leading={
               picture && (
                 <Thumbnail
-                  owner={draft}
+                  inspection={draft}
                   photo={picture}
                   pins={numberPins(draft.damages)}
                   style={styles.thumbnail}

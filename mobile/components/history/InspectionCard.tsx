@@ -5,20 +5,26 @@ import { Thumbnail } from "@/components/photos";
 import { Badge, Icon, Inline, layout, Stack, Text, TouchableCard } from "@/components/ui";
 import { dayText, joined, mileageWording, timeText, whenText } from "@/locales/wording";
 import { useStack } from "@/navigation/routes";
-import type { Row } from "@/services/history";
+import type { InspectionListItem } from "@/services/history";
 
-const STATUS_LOOKS = {
+const STATUS_STYLES = {
   completed: { icon: "cloud-upload-outline", tone: "warning" },
   uploaded: { icon: "checkmark-circle", tone: "success" },
 } as const;
 
-export function StatusBadge({ status }: Pick<Row, "status">) {
+export function StatusBadge({ status }: Pick<InspectionListItem, "status">) {
   const { t } = useTranslation();
-  return <Badge {...STATUS_LOOKS[status]} text={t(`status.${status}`)} />;
+  return <Badge {...STATUS_STYLES[status]} text={t(`status.${status}`)} />;
 }
 
 /** `isUnderDay` when a heading above it already names the day. */
-export function InspectionCard({ row, isUnderDay }: { row: Row; isUnderDay?: boolean }) {
+export function InspectionCard({
+  row,
+  isUnderDay,
+}: {
+  row: InspectionListItem;
+  isUnderDay?: boolean;
+}) {
   const { t } = useTranslation();
   const stack = useStack();
   const [photo] = takenPhotos(row.photos);
@@ -43,14 +49,16 @@ export function InspectionCard({ row, isUnderDay }: { row: Row; isUnderDay?: boo
       onPress={() => stack.push("InspectionDetail", { inspectionId: row.id })}
       style={[layout.row, styles.card]}
     >
-      {photo && <Thumbnail key={row.status} owner={row} photo={photo} style={styles.thumbnail} />}
+      {photo && (
+        <Thumbnail key={row.status} inspection={row} photo={photo} style={styles.thumbnail} />
+      )}
       <Stack gap={2} style={layout.fill}>
         <Inline style={[layout.spread, styles.wrapping]}>
           <Text variant="strong">{row.mva}</Text>
           <StatusBadge status={row.status} />
         </Inline>
         <Inline style={styles.wrapping}>
-          <Text variant="caption" ink="quiet">
+          <Text variant="caption" color="quiet">
             {when}
           </Text>
           <Inline gap={2}>
@@ -63,10 +71,10 @@ export function InspectionCard({ row, isUnderDay }: { row: Row; isUnderDay?: boo
           <Text variant="label">{current}</Text>
           {from && (
             <>
-              <Text variant="label" ink={difference.tone}>
+              <Text variant="label" color={difference.tone}>
                 {difference.value}
               </Text>
-              <Text variant="caption" ink="quiet">
+              <Text variant="caption" color="quiet">
                 {from}
               </Text>
             </>

@@ -50,7 +50,7 @@ export function PhotoBrowser({ record }: { record: InspectionRecord }) {
                     label={t("detail.closeUpOf", { number: pin.number })}
                     onPress={() => setOpenCloseUp(closeUp)}
                   >
-                    <Thumbnail owner={record} photo={closeUp} style={styles.closeUp} />
+                    <Thumbnail inspection={record} photo={closeUp} style={styles.closeUp} />
                   </Touchable>
                 )}
               </DamageRow>
@@ -67,7 +67,7 @@ export function PhotoBrowser({ record }: { record: InspectionRecord }) {
             style={layout.fill}
           >
             <Thumbnail
-              owner={record}
+              inspection={record}
               photo={each}
               pins={numberPins(record.damages)}
               style={[layout.fill, each === photo && { boxShadow: `0 0 0 3px ${primary}` }]}

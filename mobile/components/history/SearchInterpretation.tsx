@@ -6,7 +6,11 @@ import { joined, timeText } from "@/locales/wording";
 const LEAP_YEAR = 2024;
 
 /** Shows how a date or time in the search box was read. */
-export function SearchReading({ search: { mvaPart, day, times, impossible } }: { search: Search }) {
+export function SearchInterpretation({
+  search: { mvaPart, day, times, impossible },
+}: {
+  search: Search;
+}) {
   const { t } = useTranslation();
   if (impossible)
     return (

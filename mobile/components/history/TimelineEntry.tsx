@@ -3,18 +3,18 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Pin } from "@/components/photos";
 import { Badge, IconTile, Inline, layout, Stack, Text, TouchableCard } from "@/components/ui";
-import { KIND_LOOKS } from "@/constants/kinds";
+import { KIND_STYLES } from "@/constants/kinds";
 import { usePalette } from "@/contexts/ThemeContext";
 import { dayAndTimeText, dayText, joined, mileageWording } from "@/locales/wording";
 import { useStack } from "@/navigation/routes";
-import type { Row } from "@/services/history";
+import type { InspectionListItem } from "@/services/history";
 
 const TILE = 40;
 
 interface TimelineEntryProps {
-  row: Row;
+  row: InspectionListItem;
   /** The car's inspections before this one, newest first. */
-  earlier: Row[];
+  earlier: InspectionListItem[];
 }
 
 /** One inspection in a car's history, and the distance driven since the reading below it. */
@@ -36,7 +36,7 @@ export function TimelineEntry({ row, earlier }: TimelineEntryProps) {
     dayAndTimeText(row.completedAt),
     t("readings.fuelLevel", { fuel: row.fuel }),
   );
-  const { icon, tone } = KIND_LOOKS[row.kind];
+  const { icon, tone } = KIND_STYLES[row.kind];
 
   return (
     <View style={styles.entry}>
@@ -60,7 +60,7 @@ export function TimelineEntry({ row, earlier }: TimelineEntryProps) {
             <Text variant="strong">{current}</Text>
           </Inline>
           <Inline gap={4} style={layout.wrap}>
-            <Text variant="caption" ink="quiet" style={styles.detail}>
+            <Text variant="caption" color="quiet" style={styles.detail}>
               {detail}
             </Text>
             {numberPins(row.damages).map((pin) => (

@@ -3,6 +3,6 @@ export * from "./DeleteInspection";
 export * from "./InspectionCard";
 export * from "./PhotoBrowser";
 export * from "./RangeFilter";
-export * from "./SearchReading";
+export * from "./SearchInterpretation";
 export * from "./StaleListNotice";
 export * from "./TimelineEntry";

@@ -8,7 +8,7 @@ import { Button, Card, IconButton, layout, Row, Sheet, Text } from "@/components
 import { useDrafts } from "@/hooks/useDraft";
 import { t as translate } from "@/locales";
 import { dayAndTimeText, inspectionTitle, stepName } from "@/locales/wording";
-import { routesForDraft, useOverHome } from "@/navigation/routes";
+import { routesForDraft, useResetAboveHome } from "@/navigation/routes";
 import { isStale, nextOpenStep } from "@/services/walkAround";
 import type { Draft } from "@/stores/draft";
 
@@ -22,7 +22,7 @@ function whereItStopped(draft: Draft): string {
 /** The location's unfinished inspections. One that is a day old is asked about. */
 export function Drafts() {
   const { t } = useTranslation();
-  const openOverHome = useOverHome();
+  const resetAboveHome = useResetAboveHome();
   const drafts = useDrafts();
   const { discard, sheet } = useDiscard();
   const [askedIds, setAskedIds] = useState<string[]>([]);
@@ -33,7 +33,7 @@ export function Drafts() {
 
   function resume(draft: Draft) {
     if (draft === stale) stopAsking(draft);
-    openOverHome(routesForDraft(draft));
+    resetAboveHome(routesForDraft(draft));
   }
 
   return (
@@ -49,7 +49,7 @@ export function Drafts() {
               trailing={false}
               onPress={() => resume(draft)}
             >
-              <Text variant="label" ink="primary">
+              <Text variant="label" color="primary">
                 {t("draft.resume")}
               </Text>
             </Row>
@@ -68,7 +68,7 @@ export function Drafts() {
             title={t("draft.staleTitle", { mva: stale.mva })}
             onClose={() => stopAsking(stale)}
           >
-            <Text ink="quiet">
+            <Text color="quiet">
               {t("draft.staleBody", { time: dayAndTimeText(stale.startedAt) })}
             </Text>
             <Button label={t("draft.resume")} onPress={() => resume(stale)} />

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { TrialBadge } from "@/components/locations";
-import { Avatar, HeaderGround, Icon, Inline, layout, Text, Touchable } from "@/components/ui";
+import { Avatar, HeaderBackground, Icon, Inline, layout, Text, Touchable } from "@/components/ui";
 import { useLocation, useUser } from "@/hooks/useSession";
 import { useStack } from "@/navigation/routes";
 import { LocationMenu } from "./LocationMenu";
@@ -21,22 +21,22 @@ export function HomeHeader() {
 
   const place = (
     <>
-      <Text variant="caption" ink="onBrand" numberOfLines={1}>
+      <Text variant="caption" color="onBrand" numberOfLines={1}>
         {t(`home.greeting.${partOfDay(new Date().getHours())}`, {
           name: displayName.replace(/ .*/, ""),
         })}
       </Text>
       <Inline gap={6}>
-        <Text variant="title" ink="onBrand" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+        <Text variant="title" color="onBrand" numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {location.name}
         </Text>
-        {role === "manager" && <Icon name="chevron-down" ink="onBrand" />}
+        {role === "manager" && <Icon name="chevron-down" color="onBrand" />}
       </Inline>
     </>
   );
 
   return (
-    <HeaderGround joinsBody>
+    <HeaderBackground joinsBody>
       <Inline gap={12}>
         {role === "manager" ? (
           <Touchable
@@ -57,6 +57,6 @@ export function HomeHeader() {
         <TrialBadge location={location} isOnGradient />
       </Inline>
       {isMenuOpen && <LocationMenu onClose={() => setIsMenuOpen(false)} />}
-    </HeaderGround>
+    </HeaderBackground>
   );
 }

@@ -27,7 +27,9 @@ export function LocationMenu({ onClose }: { onClose: () => void }) {
           title={name}
           detail={address}
           trailing={
-            id === current.id ? <Icon name="checkmark-circle" ink="primary" size={24} /> : undefined
+            id === current.id ? (
+              <Icon name="checkmark-circle" color="primary" size={24} />
+            ) : undefined
           }
           onPress={closeAnd(() => account.switchLocation(id))}
         />

@@ -25,13 +25,13 @@ export function LetterheadPreview({
           {logo.address && <StoredImage {...logo.address} label="" style={styles.logo} />}
           <View style={layout.fill}>
             <Text variant="heading">{companyName}</Text>
-            <Text variant="caption" ink="quiet">
+            <Text variant="caption" color="quiet">
               {joined(address, phone)}
             </Text>
           </View>
         </Inline>
         <Gradient style={styles.rule} />
-        <Text variant="caption" ink="quiet">
+        <Text variant="caption" color="quiet">
           {t("report.title")}
         </Text>
       </Card>

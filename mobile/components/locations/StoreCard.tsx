@@ -4,7 +4,7 @@ import { StoredImage } from "@/components/photos";
 import { Card, Fact, Inline, Row } from "@/components/ui";
 import { RADIUS, SIZE } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
-import { useIsCramped } from "@/hooks/useIsCramped";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 
 interface StoreCardProps {
   store: {
@@ -20,7 +20,7 @@ interface StoreCardProps {
 
 export function StoreCard({ store, badge, children }: StoreCardProps) {
   const { imageSources } = useServices();
-  const isCramped = useIsCramped();
+  const isNarrow = useIsNarrow();
   return (
     <Card role="group" aria-label={store.name}>
       <Row
@@ -33,9 +33,9 @@ export function StoreCard({ store, badge, children }: StoreCardProps) {
         }
         title={store.name}
         detail={store.companyName}
-        trailing={!isCramped && badge}
+        trailing={!isNarrow && badge}
       />
-      {isCramped && badge && <Inline>{badge}</Inline>}
+      {isNarrow && badge && <Inline>{badge}</Inline>}
       <Fact icon="location-outline" text={store.address} />
       <Fact icon="call-outline" text={store.phone} />
       {children}

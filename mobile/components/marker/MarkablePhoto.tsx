@@ -5,7 +5,7 @@ import {
   type PhotoHandlers,
   type Point,
 } from "@/components/photos";
-import { attempt, layout } from "@/components/ui";
+import { showIfFails, layout } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
 import { useEditDraft } from "@/hooks/useDraft";
 import { photoName } from "@/locales/wording";
@@ -42,10 +42,10 @@ export function MarkablePhoto({ draft, photo, selectedId, onSelect, onSwipe }: M
 
   return (
     <ZoomablePhoto
-      owner={draft}
+      inspection={draft}
       photo={photo}
       label={photoName(draft.photos, photo.id)}
-      onTap={(point) => attempt(dropPin(point))}
+      onTap={(point) => showIfFails(dropPin(point))}
       onSwipe={onSwipe}
       style={layout.fill}
     >
@@ -57,7 +57,7 @@ export function MarkablePhoto({ draft, photo, selectedId, onSelect, onSwipe }: M
             pin={pin}
             isSelected={pin.id === selectedId}
             onSelect={() => onSelect(pin.id)}
-            onMove={(point) => attempt(edit(withPinChanged(pin.id, point)))}
+            onMove={(point) => showIfFails(edit(withPinChanged(pin.id, point)))}
           />
         ))
       }

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Thumbnail, type NumberedPin } from "@/components/photos";
 import {
-  attempt,
+  showIfFails,
   Button,
   Field,
   IconButton,
@@ -45,7 +45,7 @@ export function PinEditor({ draft, pin }: PinEditorProps) {
 
   function typeNote(text: string) {
     setNote(text);
-    attempt(change({ note: text.trim() || null }));
+    showIfFails(change({ note: text.trim() || null }));
   }
 
   return (
@@ -89,7 +89,7 @@ function CloseUpButton({ draft, pin }: PinEditorProps) {
   const id = draft.shots.findLast(({ damageId }) => damageId === pin.id)?.id ?? pin.closeUpPhotoId;
   return id ? (
     <Touchable label={t("marker.retakeCloseUp")} onPress={take}>
-      <Thumbnail owner={draft} photo={{ id }} style={styles.closeUp} />
+      <Thumbnail inspection={draft} photo={{ id }} style={styles.closeUp} />
     </Touchable>
   ) : (
     <Button variant="soft" icon="camera-outline" label={t("step.names.close_up")} onPress={take} />

@@ -6,7 +6,7 @@ import { dayAndTimeText, dayText, mileageWording } from "@/locales/wording";
 export function Caveat({ text }: { text?: string }) {
   return (
     text && (
-      <Text variant="caption" ink="quiet" centered>
+      <Text variant="caption" color="quiet" centered>
         {text}
       </Text>
     )

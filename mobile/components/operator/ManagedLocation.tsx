@@ -108,7 +108,7 @@ function ManagerSheet({ onSubmit, onClose }: ManagerSheetProps) {
   });
   return (
     <Sheet title={t("operator.managerTitle")} onClose={onClose}>
-      <Text ink="quiet">{t("operator.managerBody")}</Text>
+      <Text color="quiet">{t("operator.managerBody")}</Text>
       <FormField
         form={form}
         name="managerEmail"

@@ -77,7 +77,7 @@ function RejectionSheet({
   });
   return (
     <Sheet title={t("operator.rejectTitle", { name })} onClose={onClose}>
-      <Text ink="quiet">{t("operator.rejectBody")}</Text>
+      <Text color="quiet">{t("operator.rejectBody")}</Text>
       <FormField
         form={form}
         name="reason"

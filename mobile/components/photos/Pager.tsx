@@ -26,7 +26,7 @@ export function Pager({ index, count, onTurn, children }: PagerProps) {
         <Text variant="strong" centered>
           {children}
         </Text>
-        <Text variant="caption" ink="quiet" centered>
+        <Text variant="caption" color="quiet" centered>
           {t("photos.position", { number: index + 1, count })}
         </Text>
       </View>

@@ -16,12 +16,12 @@ interface PinProps {
 }
 
 export function Pin({ type, number, size = 28 }: PinProps) {
-  const { fill, ink } = DAMAGE_COLORS[type];
+  const { fill, text } = DAMAGE_COLORS[type];
   return (
     <View
       style={[layout.centered, styles.pin, { width: size, height: size, backgroundColor: fill }]}
     >
-      <Text variant="label" maxFontSizeMultiplier={1} style={{ color: ink }}>
+      <Text variant="label" maxFontSizeMultiplier={1} style={{ color: text }}>
         {number}
       </Text>
     </View>

@@ -8,7 +8,7 @@ import type { PhotoHandlers } from "./useZoomGestures";
 import { ZoomablePhoto } from "./ZoomablePhoto";
 
 // Leaves room round the photo from which the screen can still be scrolled.
-const MOST_OF_WINDOW_HEIGHT = 0.5;
+const MAX_SHARE_OF_WINDOW_HEIGHT = 0.5;
 
 interface PinnedPhotoProps extends Pick<PhotoHandlers, "onSwipe"> {
   record: InspectionRecord;
@@ -24,11 +24,11 @@ export function PinnedPhoto({ record, photo, onSwipe, style }: PinnedPhotoProps)
   const window = useWindowDimensions();
   const { height } = fitInside(photo, {
     width: window.width - 2 * SIZE.gutter,
-    height: window.height * MOST_OF_WINDOW_HEIGHT,
+    height: window.height * MAX_SHARE_OF_WINDOW_HEIGHT,
   });
   return (
     <ZoomablePhoto
-      owner={record}
+      inspection={record}
       photo={photo}
       label={photoName(record.photos, photo.id)}
       onSwipe={onSwipe}

@@ -30,13 +30,13 @@ export function StoredImage({
     [uri, isRemote, imageSources],
   );
   // A picture that failed is tried again when the signal returns.
-  const attempt = `${useIsOnline()} ${uri}`;
+  const showIfFails = `${useIsOnline()} ${uri}`;
   const [failedAttempt, setFailedAttempt] = useState<string>();
 
   return (
     <View style={[layout.centered, { overflow: "hidden" }, style]}>
-      {failedAttempt === attempt ? (
-        <Icon name="image-outline" ink="quiet" size={28} />
+      {failedAttempt === showIfFails ? (
+        <Icon name="image-outline" color="quiet" size={28} />
       ) : (
         <Image
           source={source}
@@ -45,7 +45,7 @@ export function StoredImage({
           contentFit={fit}
           allowDownscaling={!isZoomable}
           style={layout.overlay}
-          onError={() => setFailedAttempt(attempt)}
+          onError={() => setFailedAttempt(showIfFails)}
         />
       )}
     </View>

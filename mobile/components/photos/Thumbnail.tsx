@@ -1,10 +1,10 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { layout } from "@/components/ui";
-import { RADIUS, STAGE } from "@/constants/theme";
+import { RADIUS, CAMERA_COLORS } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
 import { usePalette } from "@/contexts/ThemeContext";
 import type { Size } from "@/device/types";
-import type { Owner } from "@/services/paths";
+import type { InspectionRef } from "@/services/paths";
 import { fitInside } from "@/services/photos/sizes";
 import { Pin, type NumberedPin } from "./Pin";
 import { StoredImage } from "./StoredImage";
@@ -13,7 +13,7 @@ import { useBoxSize } from "./useBoxSize";
 const PIN_SIZE = 22;
 
 interface ThumbnailProps {
-  owner: Owner;
+  inspection: InspectionRef;
   /** A shot that is not stamped yet has no size. */
   photo: { id: string } & Partial<Size>;
   /** Any of the inspection's pins; those of other photos are left out. */
@@ -23,12 +23,12 @@ interface ThumbnailProps {
 
 /** Fills its box, unless cropping could hide a pin. */
 export function Thumbnail({
-  owner,
+  inspection,
   photo: { id, width, height },
   pins = [],
   style,
 }: ThumbnailProps) {
-  const address = useServices().imageSources.photo(owner, id, "thumb");
+  const address = useServices().imageSources.photo(inspection, id, "thumb");
   const { inset } = usePalette();
   const { box, onLayout } = useBoxSize();
   const ownPins = pins.filter(({ photoId }) => photoId === id);
@@ -41,7 +41,7 @@ export function Thumbnail({
       style={[
         layout.centered,
         styles.box,
-        { backgroundColor: whole ? STAGE.background : inset },
+        { backgroundColor: whole ? CAMERA_COLORS.background : inset },
         style,
       ]}
     >

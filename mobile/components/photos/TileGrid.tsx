@@ -30,10 +30,10 @@ export function EmptyTile({ tone, ...props }: TouchableProps & { tone: "primary"
       {...props}
       style={[layout.fill, layout.centered, styles.empty, { borderColor: usePalette()[tone] }]}
     >
-      {tone === "primary" && <Icon name="camera-outline" ink={tone} size={30} />}
+      {tone === "primary" && <Icon name="camera-outline" color={tone} size={30} />}
       <Text
         variant={tone === "primary" ? "strong" : "label"}
-        ink={tone}
+        color={tone}
         centered
         numberOfLines={3}
         maxFontSizeMultiplier={1.2}

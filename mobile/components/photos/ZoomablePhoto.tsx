@@ -7,10 +7,10 @@ import Animated, {
   type SharedValue,
 } from "react-native-reanimated";
 import { layout } from "@/components/ui";
-import { STAGE } from "@/constants/theme";
+import { CAMERA_COLORS } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
 import type { Size } from "@/device/types";
-import type { Owner } from "@/services/paths";
+import type { InspectionRef } from "@/services/paths";
 import { fitInside } from "@/services/photos/sizes";
 import { StoredImage } from "./StoredImage";
 import { useBoxSize } from "./useBoxSize";
@@ -24,7 +24,7 @@ export interface PhotoSurface {
 }
 
 interface ZoomablePhotoProps extends PhotoHandlers {
-  owner: Owner;
+  inspection: InspectionRef;
   photo: { id: string } & Size;
   label: string;
   firstZoom?: (fit: Fit) => Zoom;
@@ -49,7 +49,7 @@ export function ZoomablePhoto({ style, ...props }: ZoomablePhotoProps) {
 }
 
 function FittedPhoto({
-  owner,
+  inspection,
   photo,
   label,
   firstZoom,
@@ -57,7 +57,7 @@ function FittedPhoto({
   children,
   ...handlers
 }: Omit<ZoomablePhotoProps, "style"> & { fit: Fit }) {
-  const address = useServices().imageSources.photo(owner, photo.id, "full");
+  const address = useServices().imageSources.photo(inspection, photo.id, "full");
   const zoom = useSharedValue(firstZoom?.(fit) ?? NO_ZOOM);
   const gesture = useZoomGestures(zoom, fit, handlers);
   const zoomed = useAnimatedStyle(() => {
@@ -78,5 +78,5 @@ function FittedPhoto({
 }
 
 const styles = StyleSheet.create({
-  box: { overflow: "hidden", backgroundColor: STAGE.background },
+  box: { overflow: "hidden", backgroundColor: CAMERA_COLORS.background },
 });

@@ -1,6 +1,6 @@
 import type { Size } from "@/device/types";
 
-export const MOST_ZOOM = 6;
+export const MAX_ZOOM = 6;
 
 export interface Point {
   x: number;
@@ -50,7 +50,7 @@ export function zoomHolding(
   fit: Fit,
 ): Zoom {
   "worklet";
-  const scale = clamp(wantedScale, 1, MOST_ZOOM);
+  const scale = clamp(wantedScale, 1, MAX_ZOOM);
   const x = boxPoint.x - fit.box.width / 2 - (photoPoint.x - 0.5) * fit.shown.width * scale;
   const y = boxPoint.y - fit.box.height / 2 - (photoPoint.y - 0.5) * fit.shown.height * scale;
   return keptInBox({ scale, x, y }, fit);

@@ -17,7 +17,7 @@ export function ConditionCard({ draft }: { draft: Draft }) {
     <Card>
       <Inline style={layout.spread}>
         <Text variant="strong">{t("readings.fuel")}</Text>
-        <Text variant={draft.fuel ? "strong" : "caption"} ink={draft.fuel ? "primary" : "quiet"}>
+        <Text variant={draft.fuel ? "strong" : "caption"} color={draft.fuel ? "primary" : "quiet"}>
           {draft.fuel ?? t("readings.fuelHint")}
         </Text>
       </Inline>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 import { clamp, useBoxSize } from "@/components/photos";
-import { attempt, layout, Text, Touchable } from "@/components/ui";
+import { showIfFails, layout, Text, Touchable } from "@/components/ui";
 import { BRAND_GRADIENT } from "@/constants/theme";
 import { usePalette } from "@/contexts/ThemeContext";
 
@@ -37,14 +37,14 @@ export function FuelGauge({ fuel, onChange }: FuelGaugeProps) {
     .onUpdate(({ x }) => {
       const level =
         box && FUEL_LEVELS[Math.floor(clamp(x / box.width, 0, 0.999) * FUEL_LEVELS.length)];
-      if (level && level !== fuel) attempt(onChange(level));
+      if (level && level !== fuel) showIfFails(onChange(level));
     });
 
   function lookOf(index: number) {
     if (index === chosenIndex)
-      return { ink: "onBrand", backgroundColor: BRAND_GRADIENT[0] } as const;
-    if (index < chosenIndex) return { ink: "text", backgroundColor: `${primary}38` } as const;
-    return { ink: "quiet", backgroundColor: tints.quiet } as const;
+      return { color: "onBrand", backgroundColor: BRAND_GRADIENT[0] } as const;
+    if (index < chosenIndex) return { color: "text", backgroundColor: `${primary}38` } as const;
+    return { color: "quiet", backgroundColor: tints.quiet } as const;
   }
 
   return (
@@ -57,7 +57,7 @@ export function FuelGauge({ fuel, onChange }: FuelGaugeProps) {
         style={styles.gauge}
       >
         {FUEL_LEVELS.map((level, index) => {
-          const { ink, backgroundColor } = lookOf(index);
+          const { color, backgroundColor } = lookOf(index);
           return (
             <Touchable
               key={level}
@@ -67,7 +67,7 @@ export function FuelGauge({ fuel, onChange }: FuelGaugeProps) {
               onPress={() => tap(level)}
               style={[layout.centered, styles.segment, { backgroundColor }]}
             >
-              <Text variant="label" ink={ink} maxFontSizeMultiplier={1.1}>
+              <Text variant="label" color={color} maxFontSizeMultiplier={1.1}>
                 {level}
               </Text>
             </Touchable>

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { Caveat, MileageConcern } from "@/components/mileage";
 import { Card, Chip, Field, Figures, Icon, Inline, Inset, layout, Text } from "@/components/ui";
 import { FONTS } from "@/constants/theme";
-import { useIsCramped } from "@/hooks/useIsCramped";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 import type { MileageEntry } from "@/hooks/useMileageEntry";
 import { dayAndTimeText, mileageWording } from "@/locales/wording";
 import { draftMileage } from "@/services/walkAround";
@@ -13,7 +13,7 @@ import { OdometerPhoto } from "./OdometerPhoto";
 
 export function MileageCard({ draft, entry }: { draft: Draft; entry: MileageEntry }) {
   const { t } = useTranslation();
-  const isCramped = useIsCramped();
+  const isNarrow = useIsNarrow();
   const { odometer, mileage, mileageSource } = draft;
   const comparison = draftMileage(draft);
   const { previous, difference, caveat } = mileageWording(comparison, dayAndTimeText);
@@ -42,16 +42,16 @@ export function MileageCard({ draft, entry }: { draft: Draft; entry: MileageEntr
         style={styles.digits}
         trailing={
           <>
-            {!isCramped && source}
-            <Icon name="pencil" ink="primary" size={18} />
+            {!isNarrow && source}
+            <Icon name="pencil" color="primary" size={18} />
           </>
         }
       />
-      {isCramped && source}
+      {isNarrow && source}
       {odometer?.value === null && entry.text === "" && <Caveat text={t("readings.notRead")} />}
       {others.length > 0 && (
         <Inline style={layout.wrap}>
-          <Text variant="caption" ink="quiet">
+          <Text variant="caption" color="quiet">
             {t("readings.alsoSeen")}
           </Text>
           {others.map((value) => (

@@ -12,7 +12,7 @@ import {
   type PhotoSurface,
 } from "@/components/photos";
 import { layout } from "@/components/ui";
-import { RADIUS, STAGE } from "@/constants/theme";
+import { RADIUS, CAMERA_COLORS } from "@/constants/theme";
 import type { Size } from "@/device/types";
 import { stepName } from "@/locales/wording";
 import { useStack } from "@/navigation/routes";
@@ -33,7 +33,7 @@ export function OdometerPhoto({ draft }: { draft: Draft }) {
         <EmptyTile
           tone="primary"
           label={t("readings.takePhoto")}
-          onPress={() => stack.navigate("SingleShot", { draftId: draft.id, step: ODOMETER_STEP })}
+          onPress={() => stack.navigate("SinglePhoto", { draftId: draft.id, step: ODOMETER_STEP })}
         />
       </View>
     );
@@ -41,7 +41,7 @@ export function OdometerPhoto({ draft }: { draft: Draft }) {
   if (!isStamped(picture)) {
     return (
       <View style={[styles.photo, layout.centered]}>
-        <Thumbnail owner={draft} photo={picture} style={layout.overlay} />
+        <Thumbnail inspection={draft} photo={picture} style={layout.overlay} />
         <Prompt text={t("readings.reading")} />
       </View>
     );
@@ -50,7 +50,7 @@ export function OdometerPhoto({ draft }: { draft: Draft }) {
   const digits = draft.odometer?.frame && asFractions(draft.odometer.frame, picture);
   return (
     <ZoomablePhoto
-      owner={draft}
+      inspection={draft}
       photo={picture}
       label={stepName(ODOMETER_STEP)}
       firstZoom={(fit) => zoomTo(digits, fit)}
@@ -100,5 +100,10 @@ function DigitsFrame({ digits, shown, zoom }: { digits: Frame } & PhotoSurface) 
 const styles = StyleSheet.create({
   photo: { height: 150, overflow: "hidden", borderRadius: RADIUS.control },
   missing: { height: 96 },
-  frame: { position: "absolute", borderWidth: 3, borderColor: STAGE.found, borderRadius: 10 },
+  frame: {
+    position: "absolute",
+    borderWidth: 3,
+    borderColor: CAMERA_COLORS.found,
+    borderRadius: 10,
+  },
 });

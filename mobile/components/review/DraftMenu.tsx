@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { IconButton, Row, Sheet } from "@/components/ui";
-import { KIND_LOOKS } from "@/constants/kinds";
+import { KIND_STYLES } from "@/constants/kinds";
 import { useServices } from "@/contexts/ServicesContext";
 import type { Draft } from "@/stores/draft";
 import { useDiscard } from "./useDiscard";
@@ -34,7 +34,7 @@ export function DraftMenu({ draft }: { draft: Draft }) {
         (isOpen && (
           <Sheet title={draft.mva} onClose={() => setIsOpen(false)}>
             <Row
-              {...KIND_LOOKS[otherKind]}
+              {...KIND_STYLES[otherKind]}
               title={t(`review.changeTo.${otherKind}`)}
               onPress={changeKind}
             />

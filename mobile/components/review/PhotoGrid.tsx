@@ -18,7 +18,7 @@ export function PhotoTile({ draft, picture }: { draft: Draft; picture: Picture }
       style={layout.fill}
     >
       <Thumbnail
-        owner={draft}
+        inspection={draft}
         photo={picture}
         pins={numberPins(draft.damages)}
         style={layout.fill}
@@ -41,7 +41,7 @@ export function PhotoGrid({ draft }: { draft: Draft }) {
             key={step}
             tone="quiet"
             label={t("review.stepSkipped", { step: stepName(step) })}
-            onPress={() => stack.navigate("SingleShot", { draftId: draft.id, step })}
+            onPress={() => stack.navigate("SinglePhoto", { draftId: draft.id, step })}
           />
         );
       })}

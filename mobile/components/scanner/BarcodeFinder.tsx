@@ -5,9 +5,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { CameraFeed, Prompt } from "@/components/camera";
 import { showWarning } from "@/components/ui";
-import { RADIUS, STAGE } from "@/constants/theme";
+import { RADIUS, CAMERA_COLORS } from "@/constants/theme";
 import type { CameraControl } from "@/hooks/useCamera";
-import { createScanJudge } from "@/services/scanning";
+import { createScanReader } from "@/services/scanning";
 
 const MVA_BARCODES: BarcodeSettings = { barcodeTypes: ["code39", "code128"] };
 const TIME_TO_AIM_AWAY_MS = 1500;
@@ -20,7 +20,7 @@ interface BarcodeFinderProps {
 
 export function BarcodeFinder({ camera, state, onFound }: BarcodeFinderProps) {
   const { t } = useTranslation();
-  const [judge] = useState(createScanJudge);
+  const [readScan] = useState(createScanReader);
 
   // Reads are ignored rather than switched off, which would restart Android's camera.
   const ignoresUntil = useRef(0);
@@ -32,11 +32,11 @@ export function BarcodeFinder({ camera, state, onFound }: BarcodeFinderProps) {
 
   function onRead(barcode: BarcodeScanningResult) {
     if (Date.now() < ignoresUntil.current) return;
-    const verdict = judge(barcode);
-    if (verdict === "keepLooking") return;
-    if (typeof verdict === "string") return showWarning(t(`scanner.${verdict}`));
+    const result = readScan(barcode);
+    if (result === "keepLooking") return;
+    if (typeof result === "string") return showWarning(t(`scanner.${result}`));
     void notificationAsync();
-    onFound(verdict.mva);
+    onFound(result.mva);
   }
 
   return (
@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     boxShadow: "0 0 0 1000px rgba(5, 7, 13, 0.55)",
   },
-  found: { borderColor: STAGE.found },
+  found: { borderColor: CAMERA_COLORS.found },
 });

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Caveat } from "@/components/mileage";
 import { Button, Figures, IconTile, Inline, Inset, layout, Notice, Text } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
-import { useKnownCar } from "@/hooks/useKnownCar";
+import { useVehicle } from "@/hooks/useVehicle";
 import { dayAndTimeText, mileageWording, NO_VALUE } from "@/locales/wording";
 import { useStack } from "@/navigation/routes";
 import { StartButtons } from "./StartButtons";
@@ -19,7 +19,7 @@ export function ScannedCar({
 }) {
   const { t } = useTranslation();
   const stack = useStack();
-  const { known, isAsking } = useKnownCar(mva);
+  const { known, isAsking } = useVehicle(mva);
   const { lastInspection: last, lastInspectionAt } = known.vehicle;
   const knownSpelling = useServices().fleet.knownSpelling(known.vehicle);
   const comparison = compareMileage({ ...known.reading, mileage: null }, toInstant(new Date()));
@@ -33,7 +33,7 @@ export function ScannedCar({
           <Text role="heading" variant="display">
             {mva}
           </Text>
-          <Text variant="caption" ink="quiet">
+          <Text variant="caption" color="quiet">
             {last && lastInspectionAt
               ? t(`scanner.last.${last.kind}`, { time: dayAndTimeText(lastInspectionAt) })
               : t("scanner.last.none")}

@@ -2,16 +2,16 @@ import type { InspectionKind } from "@onceover/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Notice } from "@/components/ui";
-import { KIND_LOOKS } from "@/constants/kinds";
+import { KIND_STYLES } from "@/constants/kinds";
 import { useServices } from "@/contexts/ServicesContext";
 import { useDrafts } from "@/hooks/useDraft";
 import { useLocation, useStartBlock } from "@/hooks/useSession";
-import { useOverHome, routesForDraft } from "@/navigation/routes";
-import { explain } from "@/services/failures";
-import type { KnownCar } from "@/services/fleet";
+import { useResetAboveHome, routesForDraft } from "@/navigation/routes";
+import { errorMessage } from "@/services/errors";
+import type { KnownVehicle } from "@/services/fleet";
 
 interface StartButtonsProps {
-  known: KnownCar;
+  known: KnownVehicle;
   offersBothKinds?: boolean;
 }
 
@@ -19,7 +19,7 @@ interface StartButtonsProps {
 export function StartButtons({ known, offersBothKinds }: StartButtonsProps) {
   const { t } = useTranslation();
   const { walkAround } = useServices();
-  const openOverHome = useOverHome();
+  const resetAboveHome = useResetAboveHome();
   const location = useLocation();
   const block = useStartBlock();
   const draft = useDrafts().find(({ mva }) => mva === known.vehicle.mva);
@@ -32,8 +32,8 @@ export function StartButtons({ known, offersBothKinds }: StartButtonsProps) {
 
   const start = (kind: InspectionKind) =>
     walkAround.start(location, kind, known).then(
-      (started) => openOverHome(routesForDraft(started)),
-      (error: unknown) => setFailure(explain(error)),
+      (started) => resetAboveHome(routesForDraft(started)),
+      (error: unknown) => setFailure(errorMessage(error)),
     );
 
   return (
@@ -43,7 +43,7 @@ export function StartButtons({ known, offersBothKinds }: StartButtonsProps) {
         <Button
           icon="play"
           label={t(`scanner.resume.${draft.kind}`)}
-          onPress={() => openOverHome(routesForDraft(draft))}
+          onPress={() => resetAboveHome(routesForDraft(draft))}
         />
       )}
       {!block &&
@@ -51,7 +51,7 @@ export function StartButtons({ known, offersBothKinds }: StartButtonsProps) {
           <Button
             key={kind}
             variant={index === 0 && !draft ? "main" : "soft"}
-            icon={KIND_LOOKS[kind].icon}
+            icon={KIND_STYLES[kind].icon}
             label={t(`scanner.start.${kind}`)}
             onPress={() => start(kind)}
           />

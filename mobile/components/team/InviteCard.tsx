@@ -46,7 +46,7 @@ export function InviteCard({
           {code}
         </Text>
         <Inline style={[layout.wrap, styles.terms]}>
-          <Text variant="caption" ink="quiet">
+          <Text variant="caption" color="quiet">
             {t("team.expires", { count: daysLeft })}
           </Text>
           <TextLink small isInline label={t("team.revoke")} onPress={revoke} />

@@ -40,7 +40,7 @@ export function MembersCard({ members, onRemove }: MembersCardProps) {
   return (
     <Card>
       <SectionTitle title={t("team.members")}>
-        <Text variant="caption" ink="quiet">
+        <Text variant="caption" color="quiet">
           {t("team.seats", { taken: members.length, seats: LIMITS.seats })}
         </Text>
       </SectionTitle>

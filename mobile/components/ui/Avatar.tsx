@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { RADIUS, SIZE, STAGE } from "@/constants/theme";
+import { RADIUS, SIZE, CAMERA_COLORS } from "@/constants/theme";
 import { Gradient } from "./Gradient";
 import { layout } from "./layout";
 import { Text } from "./Text";
@@ -13,7 +13,7 @@ export function Avatar({ name, isOnGradient }: { name: string; isOnGradient?: bo
   const Ground = isOnGradient ? View : Gradient;
   return (
     <Ground aria-hidden style={[layout.centered, styles.avatar]}>
-      <Text variant="strong" ink="onBrand" maxFontSizeMultiplier={1}>
+      <Text variant="strong" color="onBrand" maxFontSizeMultiplier={1}>
         {initialsOf(name)}
       </Text>
     </Ground>
@@ -25,6 +25,6 @@ const styles = StyleSheet.create({
     width: SIZE.target,
     height: SIZE.target,
     borderRadius: RADIUS.pill,
-    backgroundColor: STAGE.control,
+    backgroundColor: CAMERA_COLORS.control,
   },
 });

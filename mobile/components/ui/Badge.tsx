@@ -20,8 +20,8 @@ export function Badge({ text, icon, tone = "primary" }: BadgeProps) {
       gap={4}
       style={[styles.badge, { backgroundColor: tone === "onBrand" ? ON_GRADIENT : tints[tone] }]}
     >
-      {icon && <Icon name={icon} ink={tone} size={15} />}
-      <Text variant="label" ink={tone}>
+      {icon && <Icon name={icon} color={tone} size={15} />}
+      <Text variant="label" color={tone}>
         {text}
       </Text>
     </Inline>

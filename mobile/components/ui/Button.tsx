@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { RADIUS, SHADOW, SIZE, type Tone } from "@/constants/theme";
 import { usePalette } from "@/contexts/ThemeContext";
-import { useOnePress } from "@/hooks/useOnePress";
+import { useSinglePress } from "@/hooks/useSinglePress";
 import { Gradient } from "./Gradient";
 import { Icon, type IconName } from "./Icon";
 import { layout } from "./layout";
@@ -28,9 +28,9 @@ export function Button({
   ...props
 }: ButtonProps) {
   const palette = usePalette();
-  const { press, isRunning } = useOnePress(onPress);
+  const { press, isRunning } = useSinglePress(onPress);
   const isWorking = isBusy || isRunning;
-  const ink = variant === "main" ? "onBrand" : tone;
+  const color = variant === "main" ? "onBrand" : tone;
   const grounds = {
     main: styles.main,
     soft: { backgroundColor: palette.tints[tone] },
@@ -50,9 +50,9 @@ export function Button({
           style={[layout.overlay, { borderRadius: large ? RADIUS.card : RADIUS.control }]}
         />
       )}
-      {isWorking && <ActivityIndicator aria-hidden color={palette[ink]} />}
-      {!isWorking && icon && <Icon name={icon} ink={ink} size={large ? 28 : 20} />}
-      <Text variant={large ? "heading" : "strong"} ink={ink} centered>
+      {isWorking && <ActivityIndicator aria-hidden color={palette[color]} />}
+      {!isWorking && icon && <Icon name={icon} color={color} size={large ? 28 : 20} />}
+      <Text variant={large ? "heading" : "strong"} color={color} centered>
         {props.label}
       </Text>
     </Touchable>
@@ -68,7 +68,7 @@ interface TextLinkProps extends TouchableProps {
 export function TextLink({ small, isInline, ...props }: TextLinkProps) {
   return (
     <Touchable {...props} style={[layout.centered, styles.link, isInline && styles.inline]}>
-      <Text variant={small ? "label" : "strong"} ink="primary">
+      <Text variant={small ? "label" : "strong"} color="primary">
         {props.label}
       </Text>
     </Touchable>

@@ -4,13 +4,13 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { SIZE, STAGE } from "@/constants/theme";
+import { SIZE, CAMERA_COLORS } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { IconButton } from "./IconButton";
 import { Inline, layout } from "./layout";
 import { Text } from "./Text";
 
-interface StageProps {
+interface CameraLayoutProps {
   title: string;
   onClose: () => void;
   action?: ReactNode;
@@ -18,7 +18,7 @@ interface StageProps {
 }
 
 /** The dark screen round the camera or a photo. */
-export function Stage({ title, onClose, action, children }: StageProps) {
+export function CameraLayout({ title, onClose, action, children }: CameraLayoutProps) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const paddingTop = useSafeAreaInsets().top + 14;
@@ -32,7 +32,7 @@ export function Stage({ title, onClose, action, children }: StageProps) {
           role="heading"
 
           variant="heading"
-          ink="onBrand"
+          color="onBrand"
           centered
           maxFontSizeMultiplier={1.4}
           style={layout.fill}
@@ -47,7 +47,7 @@ export function Stage({ title, onClose, action, children }: StageProps) {
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, backgroundColor: STAGE.background },
+  stage: { flex: 1, backgroundColor: CAMERA_COLORS.background },
   bar: { paddingHorizontal: SIZE.gutter, paddingBottom: 10 },
   side: { width: SIZE.target },
 });

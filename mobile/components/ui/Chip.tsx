@@ -18,11 +18,19 @@ const ROLES = { filter: "radio", flag: "switch", action: "button" } as const;
 export function Chip({ icon, isOn = false, kind = "filter", style, ...props }: ChipProps) {
   const palette = usePalette();
   const looks = {
-    off: { ink: "text", backgroundColor: palette.card, borderColor: palette.border },
-    flag: { ink: "warning", backgroundColor: palette.tints.warning, borderColor: palette.warning },
-    filter: { ink: "onBrand", backgroundColor: BRAND_GRADIENT[0], borderColor: BRAND_GRADIENT[0] },
+    off: { color: "text", backgroundColor: palette.card, borderColor: palette.border },
+    flag: {
+      color: "warning",
+      backgroundColor: palette.tints.warning,
+      borderColor: palette.warning,
+    },
+    filter: {
+      color: "onBrand",
+      backgroundColor: BRAND_GRADIENT[0],
+      borderColor: BRAND_GRADIENT[0],
+    },
   } as const;
-  const { ink, ...ground } = looks[isOn && kind !== "action" ? kind : "off"];
+  const { color, ...ground } = looks[isOn && kind !== "action" ? kind : "off"];
 
   return (
     <Touchable
@@ -32,9 +40,9 @@ export function Chip({ icon, isOn = false, kind = "filter", style, ...props }: C
       {...props}
     >
       {icon && (
-        <Icon name={isOn && kind === "flag" ? "checkmark-circle" : icon} ink={ink} size={18} />
+        <Icon name={isOn && kind === "flag" ? "checkmark-circle" : icon} color={color} size={18} />
       )}
-      <Text variant="label" ink={ink} style={styles.text}>
+      <Text variant="label" color={color} style={styles.text}>
         {props.label}
       </Text>
     </Touchable>

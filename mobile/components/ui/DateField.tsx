@@ -13,7 +13,7 @@ export function DateField(props: Omit<DateInputProps, "scheme" | "children">) {
     <Inline style={[layout.spread, FIELD_BOX, { borderColor: usePalette().border }]}>
       <Text variant="strong">{props.label}</Text>
       <DateInput {...props} scheme={useScheme()}>
-        <Text variant="strong" ink="primary">
+        <Text variant="strong" color="primary">
           {dayText(toInstant(props.value))}
         </Text>
       </DateInput>

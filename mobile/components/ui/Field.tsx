@@ -49,7 +49,7 @@ export function Field({
           { backgroundColor: palette.card, borderColor: error ? palette.error : restingBorder },
         ]}
       >
-        {icon && <Icon name={icon} ink="quiet" />}
+        {icon && <Icon name={icon} color="quiet" />}
         <TextInput
           aria-label={label}
           placeholderTextColor={palette.quiet}
@@ -69,7 +69,7 @@ export function Field({
         {trailing}
       </Inline>
       {error && (
-        <Text role="alert" variant="label" ink="error">
+        <Text role="alert" variant="label" color="error">
           {error}
         </Text>
       )}

@@ -2,7 +2,7 @@ import { Fragment } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Tone } from "@/constants/theme";
 import { usePalette } from "@/contexts/ThemeContext";
-import { useIsCramped } from "@/hooks/useIsCramped";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { joined } from "@/locales/wording";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -31,18 +31,18 @@ export function Figures({ figures }: { figures: Figure[] }) {
 }
 
 function FigureCell({ label, value, note, tone, onPress }: Figure) {
-  const isCramped = useIsCramped();
+  const isNarrow = useIsNarrow();
   const spoken = joined(`${label} ${value}`, note);
   const content = (
     <>
-      <Text variant="caption" ink="quiet" centered>
+      <Text variant="caption" color="quiet" centered>
         {label}
       </Text>
-      <Text variant={isCramped ? "heading" : "title"} ink={tone} centered>
+      <Text variant={isNarrow ? "heading" : "title"} color={tone} centered>
         {value}
       </Text>
       {note && (
-        <Text variant="caption" ink="quiet" centered>
+        <Text variant="caption" color="quiet" centered>
           {note}
         </Text>
       )}

@@ -48,7 +48,7 @@ export function SubmitButton({ form, label }: { form: Submission; label: string 
         />
       )}
       <Button
-        label={form.failure?.isPassing ? t("action.tryAgain") : label}
+        label={form.failure?.isTransient ? t("action.tryAgain") : label}
         isBusy={form.isSubmitting}
         onPress={form.submit}
       />

@@ -9,13 +9,13 @@ import { IconButton } from "./IconButton";
 import { Inline, layout } from "./layout";
 import { Text } from "./Text";
 
-interface HeaderGroundProps {
+interface HeaderBackgroundProps {
   /** Square below, for a `Body` that carries the gradient on behind its first card. */
   joinsBody?: boolean;
   children?: ReactNode;
 }
 
-export function HeaderGround({ joinsBody, children }: HeaderGroundProps) {
+export function HeaderBackground({ joinsBody, children }: HeaderBackgroundProps) {
   const paddingTop = useSafeAreaInsets().top + 14;
   return (
     <Gradient style={[styles.ground, { paddingTop }, !joinsBody && styles.rounded]}>
@@ -25,9 +25,9 @@ export function HeaderGround({ joinsBody, children }: HeaderGroundProps) {
 }
 
 /** The gradient behind a body's first card. It reaches far up, to fill a pull to refresh. */
-export const HeaderApron = () => <Gradient style={[styles.apron, styles.rounded]} />;
+export const HeaderExtension = () => <Gradient style={[styles.apron, styles.rounded]} />;
 
-interface HeaderProps extends HeaderGroundProps {
+interface HeaderProps extends HeaderBackgroundProps {
   title: string;
   subtitle?: string;
   action?: ReactNode;
@@ -45,7 +45,7 @@ export function Header({
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <HeaderGround joinsBody={joinsBody}>
+    <HeaderBackground joinsBody={joinsBody}>
       <Inline>
         <View style={styles.side}>
           {!isFirstScreen && (
@@ -57,13 +57,19 @@ export function Header({
           )}
         </View>
         <View style={layout.fill}>
-          <Text role="heading" variant="heading" ink="onBrand" centered maxFontSizeMultiplier={1.4}>
+          <Text
+            role="heading"
+            variant="heading"
+            color="onBrand"
+            centered
+            maxFontSizeMultiplier={1.4}
+          >
             {title}
           </Text>
           {subtitle !== undefined && (
             <Text
               variant="caption"
-              ink="onBrand"
+              color="onBrand"
               centered
               numberOfLines={1}
               maxFontSizeMultiplier={1.4}
@@ -75,7 +81,7 @@ export function Header({
         <View style={styles.side}>{action}</View>
       </Inline>
       {children}
-    </HeaderGround>
+    </HeaderBackground>
   );
 }
 

@@ -1,6 +1,6 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { View } from "react-native";
-import type { Ink, Tone } from "@/constants/theme";
+import type { ColorName, Tone } from "@/constants/theme";
 import { usePalette } from "@/contexts/ThemeContext";
 import { layout } from "./layout";
 
@@ -8,14 +8,14 @@ export type IconName = keyof typeof Ionicons.glyphMap;
 
 export function Icon({
   name,
-  ink = "text",
+  color = "text",
   size = 20,
 }: {
   name: IconName;
-  ink?: Ink;
+  color?: ColorName;
   size?: number;
 }) {
-  return <Ionicons aria-hidden name={name} size={size} color={usePalette()[ink]} />;
+  return <Ionicons aria-hidden name={name} size={size} color={usePalette()[color]} />;
 }
 
 export function IconTile({
@@ -35,7 +35,7 @@ export function IconTile({
         { width: size, height: size, borderRadius: size * 0.3, backgroundColor },
       ]}
     >
-      <Icon name={name} ink={tone} size={size / 2} />
+      <Icon name={name} color={tone} size={size / 2} />
     </View>
   );
 }

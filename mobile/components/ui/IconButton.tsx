@@ -1,4 +1,4 @@
-import { RADIUS, SIZE, STAGE, type Tone } from "@/constants/theme";
+import { RADIUS, SIZE, CAMERA_COLORS, type Tone } from "@/constants/theme";
 import { usePalette } from "@/contexts/ThemeContext";
 import { Icon, type IconName } from "./Icon";
 import { layout } from "./layout";
@@ -14,11 +14,11 @@ export function IconButton({ icon, tone, style, ...props }: IconButtonProps) {
   const { tints } = usePalette();
   const ground = tone
     ? { backgroundColor: tints[tone], borderRadius: RADIUS.tile }
-    : { backgroundColor: STAGE.control, borderRadius: RADIUS.pill };
+    : { backgroundColor: CAMERA_COLORS.control, borderRadius: RADIUS.pill };
   const size = { width: SIZE.target, height: SIZE.target, opacity: props.disabled ? 0.4 : 1 };
   return (
     <Touchable {...props} style={[layout.centered, size, ground, style]}>
-      <Icon name={icon} ink={tone ?? "onBrand"} size={22} />
+      <Icon name={icon} color={tone ?? "onBrand"} size={22} />
     </Touchable>
   );
 }

@@ -20,11 +20,11 @@ export function Notice({ text, icon, tone = "warning", onPress }: NoticeProps) {
       gap={10}
       style={[styles.notice, { backgroundColor: usePalette().tints[tone] }]}
     >
-      <Icon name={icon} ink={tone} />
-      <Text variant="label" ink={tone} style={layout.fill}>
+      <Icon name={icon} color={tone} />
+      <Text variant="label" color={tone} style={layout.fill}>
         {text}
       </Text>
-      {onPress && <Icon name="chevron-forward" ink={tone} size={16} />}
+      {onPress && <Icon name="chevron-forward" color={tone} size={16} />}
     </Inline>
   );
   return onPress ? (

@@ -6,7 +6,7 @@ import { layout, Stack } from "./layout";
 import { Body, Screen } from "./Screen";
 import { Text } from "./Text";
 
-interface CalmScreenProps {
+interface OnboardingLayoutProps {
   emblem: ReactNode;
   title: string;
   isBrand?: boolean;
@@ -17,7 +17,14 @@ interface CalmScreenProps {
 }
 
 /** A centered emblem over soft circles, for the screens before Home. */
-export function CalmScreen({ emblem, title, isBrand, lead, endnote, children }: CalmScreenProps) {
+export function OnboardingLayout({
+  emblem,
+  title,
+  isBrand,
+  lead,
+  endnote,
+  children,
+}: OnboardingLayoutProps) {
   const { primary, secondary } = usePalette();
   return (
     <Screen statusBar={useScheme() === "dark" ? "light" : "dark"}>
@@ -37,7 +44,7 @@ export function CalmScreen({ emblem, title, isBrand, lead, endnote, children }: 
             >
               {title}
             </Text>
-            <Text ink="quiet" centered>
+            <Text color="quiet" centered>
               {lead}
             </Text>
           </Stack>

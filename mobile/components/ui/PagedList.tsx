@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { SIZE } from "@/constants/theme";
-import { HeaderApron } from "./Header";
+import { HeaderExtension } from "./Header";
 import { layout, Stack } from "./layout";
 import { Spinner } from "./States";
 import { usePullToRefresh } from "./usePullToRefresh";
@@ -38,7 +38,7 @@ export function PagedList<Item extends { id: string }>({
       renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
       ListHeaderComponent={
         <Stack style={[styles.item, !joinsHeader && styles.top]}>
-          {joinsHeader && <HeaderApron />}
+          {joinsHeader && <HeaderExtension />}
           {top}
         </Stack>
       }

@@ -26,17 +26,17 @@ export function Row({ title, detail, icon, tone, leading, trailing, onPress, chi
     <Inline gap={12} style={styles.row}>
       {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
       <View style={layout.fill}>
-        <Text variant="strong" ink={tone === "error" ? "error" : "text"}>
+        <Text variant="strong" color={tone === "error" ? "error" : "text"}>
           {title}
         </Text>
         {detail ? (
-          <Text variant="caption" ink="quiet">
+          <Text variant="caption" color="quiet">
             {detail}
           </Text>
         ) : null}
         {children}
       </View>
-      {trailing ?? (onPress && <Icon name="chevron-forward" ink="quiet" />)}
+      {trailing ?? (onPress && <Icon name="chevron-forward" color="quiet" />)}
     </Inline>
   );
   return onPress ? (
@@ -52,8 +52,8 @@ export function Row({ title, detail, icon, tone, leading, trailing, onPress, chi
 export function Fact({ icon, text }: { icon: IconName; text: string }) {
   return (
     <Inline gap={10}>
-      <Icon name={icon} ink="quiet" size={18} />
-      <Text variant="caption" ink="quiet">
+      <Icon name={icon} color="quiet" size={18} />
+      <Text variant="caption" color="quiet">
         {text}
       </Text>
     </Inline>

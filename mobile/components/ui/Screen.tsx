@@ -5,8 +5,8 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SIZE } from "@/constants/theme";
 import { usePalette } from "@/contexts/ThemeContext";
-import { DOUBLE_TAP_MS } from "@/hooks/useOnePress";
-import { HeaderApron } from "./Header";
+import { DOUBLE_TAP_MS } from "@/hooks/useSinglePress";
+import { HeaderExtension } from "./Header";
 import { layout } from "./layout";
 import { usePullToRefresh } from "./usePullToRefresh";
 
@@ -57,7 +57,7 @@ export function Body({ joinsHeader, onRefresh, ref, children }: BodyProps) {
       refreshControl={usePullToRefresh(onRefresh, joinsHeader)}
       contentContainerStyle={[styles.body, joinsHeader && styles.joined]}
     >
-      {joinsHeader && <HeaderApron />}
+      {joinsHeader && <HeaderExtension />}
       {children}
     </ScrollView>
   );

@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import type { Tone } from "@/constants/theme";
 import { usePalette } from "@/contexts/ThemeContext";
 import { isUnreachable } from "@/services/api";
-import { explain } from "@/services/failures";
+import { errorMessage } from "@/services/errors";
 import { Button } from "./Button";
 import { IconTile, type IconName } from "./Icon";
 import { layout } from "./layout";
@@ -22,7 +22,7 @@ export function LoadingState() {
   return (
     <View style={[layout.centered, styles.state]}>
       <Spinner size="large" />
-      <Text ink="quiet">{t("state.loading")}</Text>
+      <Text color="quiet">{t("state.loading")}</Text>
     </View>
   );
 }
@@ -42,7 +42,7 @@ export function EmptyState({ icon, tone, title, body, children }: EmptyStateProp
       <Text role="heading" variant="heading" centered>
         {title}
       </Text>
-      <Text ink="quiet" centered>
+      <Text color="quiet" centered>
         {body}
       </Text>
       {children}
@@ -56,7 +56,7 @@ export function FailedState({ error, onRetry }: { error: unknown; onRetry: () =>
     ? ({ icon: "cloud-offline-outline", tone: "warning", title: t("state.offline") } as const)
     : ({ icon: "alert-circle-outline", tone: "error", title: t("state.failed") } as const);
   return (
-    <EmptyState {...heading} body={explain(error)}>
+    <EmptyState {...heading} body={errorMessage(error)}>
       <Button variant="soft" icon="refresh" label={t("action.tryAgain")} onPress={onRetry} />
     </EmptyState>
   );
@@ -69,7 +69,7 @@ interface Request {
 }
 
 /** What a list with nothing to show says: that it is loading, that it failed, or `children`. */
-export function Unfilled({ request, children }: { request: Request; children?: ReactNode }) {
+export function QueryFallback({ request, children }: { request: Request; children?: ReactNode }) {
   if (request.error) return <FailedState error={request.error} onRetry={request.refetch} />;
   return request.isPending ? <LoadingState /> : children;
 }

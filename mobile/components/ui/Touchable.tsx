@@ -7,7 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from "react-native";
-import { attempt } from "./toasts";
+import { showIfFails } from "./toasts";
 
 export interface TouchableProps extends Omit<PressableProps, "style" | "onPress" | "children"> {
   /** What a screen reader says; no control can be written without it. */
@@ -26,7 +26,7 @@ export function Touchable({ label, onPress, style, ...props }: TouchableProps) {
       style={({ pressed }) => [style, pressed && styles.pressed]}
       onPress={() => {
         void selectionAsync();
-        attempt(onPress());
+        showIfFails(onPress());
       }}
       {...props}
     />

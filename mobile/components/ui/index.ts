@@ -1,7 +1,7 @@
 export * from "./Avatar";
 export * from "./Badge";
 export * from "./Button";
-export * from "./CalmScreen";
+export * from "./OnboardingLayout";
 export * from "./Card";
 export * from "./Chip";
 export * from "./DateField";
@@ -20,7 +20,7 @@ export * from "./Progress";
 export * from "./Row";
 export * from "./Screen";
 export * from "./Sheet";
-export * from "./Stage";
+export * from "./CameraLayout";
 export * from "./States";
 export * from "./Text";
 export * from "./toasts";

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfigParams } from "react-native-toast-message";
 import { RADIUS, SIZE } from "@/constants/theme";
 import { SchemeContext, usePalette, useScheme } from "@/contexts/ThemeContext";
-import { explain } from "@/services/failures";
+import { errorMessage } from "@/services/errors";
 import { Icon } from "./Icon";
 import { Inline } from "./layout";
 import { Text } from "./Text";
@@ -15,10 +15,10 @@ function show(type: "success" | "error", message: string, visibilityTime: number
 
 export const showSuccess = (message: string) => show("success", message, 2500);
 export const showWarning = (message: string) => show("error", message, 5000);
-export const showFailure = (error: unknown) => showWarning(explain(error));
+export const showFailure = (error: unknown) => showWarning(errorMessage(error));
 
 /** Lets work run on, and shows its failure if it has one. */
-export const attempt = (work: unknown): void => void Promise.resolve(work).catch(showFailure);
+export const showIfFails = (work: unknown): void => void Promise.resolve(work).catch(showFailure);
 
 function ToastCard({ type, text1, isVisible }: ToastConfigParams<unknown>) {
   const { card, border } = usePalette();
@@ -30,7 +30,11 @@ function ToastCard({ type, text1, isVisible }: ToastConfigParams<unknown>) {
         gap={10}
         style={[styles.toast, { backgroundColor: card, borderColor: border }]}
       >
-        <Icon name={tone === "error" ? "alert-circle" : "checkmark-circle"} ink={tone} size={24} />
+        <Icon
+          name={tone === "error" ? "alert-circle" : "checkmark-circle"}
+          color={tone}
+          size={24}
+        />
         <Text variant="strong">{text1}</Text>
       </Inline>
     )

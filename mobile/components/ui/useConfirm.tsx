@@ -21,7 +21,7 @@ export function useConfirm() {
 
   const sheet = question && (
     <Sheet title={question.title} onClose={close}>
-      <Text ink="quiet">{question.body}</Text>
+      <Text color="quiet">{question.body}</Text>
       <Button
         label={question.confirmLabel}
         variant={question.isHarmless ? "main" : "soft"}

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Row, Spinner } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
 import { joined, photographedText } from "@/locales/wording";
-import { explain } from "@/services/failures";
+import { errorMessage } from "@/services/errors";
 
 /** Has the report made as soon as it shows, so that Share rarely waits. */
 export function ReportStatus({ record: { id, photos, damages } }: { record: InspectionRecord }) {
@@ -21,7 +21,7 @@ export function ReportStatus({ record: { id, photos, damages } }: { record: Insp
         icon="alert-circle-outline"
         tone="error"
         title={t("finished.reportFailed")}
-        detail={explain(error)}
+        detail={errorMessage(error)}
       />
     );
 

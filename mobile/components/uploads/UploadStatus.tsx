@@ -16,7 +16,7 @@ export function UploadStatus({ inspectionId }: { inspectionId: string }) {
   const session = useSession();
   const isOnline = useIsOnline();
   const unsent = useStore(stores.unsent, (all) => all[inspectionId]);
-  const isSending = useStore(stores.live, ({ sending }) => sending[inspectionId]);
+  const isSending = useStore(stores.runtime, ({ sending }) => sending[inspectionId]);
 
   if (!unsent) {
     return (

@@ -11,12 +11,12 @@ import {
   Notice,
   PagedList,
   Screen,
-  Unfilled,
+  QueryFallback,
 } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
 import { usePages } from "@/hooks/usePages";
 import type { ScreenProps } from "@/navigation/routes";
-import { explain } from "@/services/failures";
+import { errorMessage } from "@/services/errors";
 
 const LISTS = ["requests", "locations"] as const;
 const ICONS = { requests: "file-tray-outline", locations: "storefront-outline" } as const;
@@ -60,7 +60,7 @@ export function OperatorReviewScreen({ navigation }: ScreenProps<"OperatorReview
               ))}
             </Inline>
             {request.isError && items.length > 0 && (
-              <Notice icon="cloud-offline-outline" text={explain(request.error)} />
+              <Notice icon="cloud-offline-outline" text={errorMessage(request.error)} />
             )}
           </>
         }
@@ -72,13 +72,13 @@ export function OperatorReviewScreen({ navigation }: ScreenProps<"OperatorReview
           )
         }
         empty={
-          <Unfilled request={request}>
+          <QueryFallback request={request}>
             <EmptyState
               icon={ICONS[shown]}
               title={t(`operator.${shown}.emptyTitle`)}
               body={t(`operator.${shown}.emptyBody`)}
             />
-          </Unfilled>
+          </QueryFallback>
         }
       />
     </Screen>

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { IdentityCard, LeavingCard, ThemeChoice, useOpenLegalPage } from "@/components/account";
+import { IdentityCard, SignOutCard, ThemeChoice, useOpenLegalPage } from "@/components/account";
 import { Body, Card, Header, Row, Screen, SectionTitle } from "@/components/ui";
 import { useSession, useUser } from "@/hooks/useSession";
 import type { ScreenProps } from "@/navigation/routes";
@@ -60,7 +60,7 @@ export function ProfileScreen({ navigation }: ScreenProps<"Profile">) {
             onPress={() => openLegalPage("terms")}
           />
         </Card>
-        <LeavingCard />
+        <SignOutCard />
       </Body>
     </Screen>
   );

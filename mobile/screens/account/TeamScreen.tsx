@@ -10,12 +10,12 @@ import {
   Notice,
   Screen,
   SectionTitle,
-  Unfilled,
+  QueryFallback,
 } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
 import { useAfterChange } from "@/hooks/useAfterChange";
 import { useLocation } from "@/hooks/useSession";
-import { explain } from "@/services/failures";
+import { errorMessage } from "@/services/errors";
 
 export function TeamScreen() {
   const { t } = useTranslation();
@@ -43,7 +43,9 @@ export function TeamScreen() {
       <Header title={t("team.title")} subtitle={name} />
       {members ? (
         <Body onRefresh={request.refetch}>
-          {request.isError && <Notice icon="cloud-offline-outline" text={explain(request.error)} />}
+          {request.isError && (
+            <Notice icon="cloud-offline-outline" text={errorMessage(request.error)} />
+          )}
           <MembersCard
             members={members}
             onRemove={(member) => afterChange(api.removeMember(id, member.id))}
@@ -66,7 +68,7 @@ export function TeamScreen() {
           )}
         </Body>
       ) : (
-        <Unfilled request={request} />
+        <QueryFallback request={request} />
       )}
     </Screen>
   );

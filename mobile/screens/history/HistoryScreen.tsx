@@ -7,11 +7,19 @@ import {
   DayHeading,
   InspectionCard,
   RangeFilter,
-  SearchReading,
+  SearchInterpretation,
   StaleListNotice,
   type Period,
 } from "@/components/history";
-import { EmptyState, Field, Header, PagedList, Screen, Stack, Unfilled } from "@/components/ui";
+import {
+  EmptyState,
+  Field,
+  Header,
+  PagedList,
+  Screen,
+  Stack,
+  QueryFallback,
+} from "@/components/ui";
 import { useInspections } from "@/hooks/useInspections";
 import { useLocation } from "@/hooks/useSession";
 import { WRITES_DAY_FIRST } from "@/locales";
@@ -54,7 +62,7 @@ export function HistoryScreen() {
         top={
           <>
             <RangeFilter period={period} onChange={setPeriod} />
-            <SearchReading search={search} />
+            <SearchInterpretation search={search} />
             <StaleListNotice list={list} />
           </>
         }
@@ -65,7 +73,7 @@ export function HistoryScreen() {
           </Stack>
         )}
         empty={
-          <Unfilled request={list.request}>
+          <QueryFallback request={list.request}>
             {q === "" && period === "all" ? (
               <EmptyState
                 icon="car-outline"
@@ -79,7 +87,7 @@ export function HistoryScreen() {
                 body={t("history.noMatchBody")}
               />
             )}
-          </Unfilled>
+          </QueryFallback>
         }
       />
     </Screen>

@@ -8,7 +8,7 @@ import {
   Screen,
   SectionTitle,
   TextLink,
-  Unfilled,
+  QueryFallback,
 } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
 import { useInspections } from "@/hooks/useInspections";
@@ -47,13 +47,13 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">) {
         {list.rows.length > 0 ? (
           <StaleListNotice list={list} />
         ) : (
-          <Unfilled request={list.request}>
+          <QueryFallback request={list.request}>
             <EmptyState
               icon="car-outline"
               title={t("history.emptyTitle")}
               body={t("history.emptyBody")}
             />
-          </Unfilled>
+          </QueryFallback>
         )}
         {list.rows.slice(0, RECENT_COUNT).map((row) => (
           <InspectionCard key={row.id} row={row} />

@@ -1,7 +1,16 @@
 import { useTranslation } from "react-i18next";
 import { DeleteInspection, PhotoBrowser, StatusBadge } from "@/components/history";
 import { MileageFigures, ReadingBadges } from "@/components/mileage";
-import { Body, Card, EmptyState, Header, Notice, Row, Screen, Unfilled } from "@/components/ui";
+import {
+  Body,
+  Card,
+  EmptyState,
+  Header,
+  Notice,
+  Row,
+  Screen,
+  QueryFallback,
+} from "@/components/ui";
 import { ShareButton, UploadStatus } from "@/components/uploads";
 import { useInspection } from "@/hooks/useInspections";
 import { useIsOnline, useUser } from "@/hooks/useSession";
@@ -29,7 +38,7 @@ export function InspectionDetailScreen({
             body={t("detail.goneBody")}
           />
         ) : (
-          <Unfilled request={request} />
+          <QueryFallback request={request} />
         )}
       </Screen>
     );

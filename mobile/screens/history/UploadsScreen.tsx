@@ -41,7 +41,7 @@ export function UploadsScreen() {
         renderItem={(record) => (
           <Card>
             <SectionTitle title={inspectionTitle(record)}>
-              <Text variant="caption" ink="quiet">
+              <Text variant="caption" color="quiet">
                 {whenText(record.completedAt)}
               </Text>
             </SectionTitle>

@@ -2,16 +2,24 @@ import { formatMileage } from "@onceover/core";
 import { useTranslation } from "react-i18next";
 import { StaleListNotice, TimelineEntry } from "@/components/history";
 import { StartButtons } from "@/components/scanner";
-import { Card, EmptyState, Figures, Header, PagedList, Screen, Unfilled } from "@/components/ui";
+import {
+  Card,
+  EmptyState,
+  Figures,
+  Header,
+  PagedList,
+  Screen,
+  QueryFallback,
+} from "@/components/ui";
 import { useInspections } from "@/hooks/useInspections";
-import { useKnownCar } from "@/hooks/useKnownCar";
+import { useVehicle } from "@/hooks/useVehicle";
 import { useLocation } from "@/hooks/useSession";
 import { NO_VALUE } from "@/locales/wording";
 import type { ScreenProps } from "@/navigation/routes";
 
 export function VehicleHistoryScreen({ route: { params } }: ScreenProps<"VehicleHistory">) {
   const { t } = useTranslation();
-  const { known } = useKnownCar(params.mva);
+  const { known } = useVehicle(params.mva);
   const { lastMileage, lastInspection, inspectionCount } = known.vehicle;
   const list = useInspections({ mva: params.mva });
 
@@ -43,13 +51,13 @@ export function VehicleHistoryScreen({ route: { params } }: ScreenProps<"Vehicle
           <TimelineEntry row={row} earlier={list.rows.slice(index + 1)} />
         )}
         empty={
-          <Unfilled request={list.request}>
+          <QueryFallback request={list.request}>
             <EmptyState
               icon="time-outline"
               title={t("vehicle.emptyTitle")}
               body={t("vehicle.emptyBody")}
             />
-          </Unfilled>
+          </QueryFallback>
         }
       />
     </Screen>

@@ -2,7 +2,7 @@ import { verificationSchema } from "@onceover/core";
 import { useTranslation } from "react-i18next";
 import {
   Button,
-  CalmScreen,
+  OnboardingLayout,
   Card,
   FormField,
   IconTile,
@@ -14,7 +14,7 @@ import { CODE_TYPE } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
 import { useServerForm } from "@/hooks/useServerForm";
 import type { ScreenProps } from "@/navigation/routes";
-import { explainSignInRefusal } from "@/services/failures";
+import { signInErrorMessage } from "@/services/errors";
 
 const codeSchema = verificationSchema.pick({ code: true });
 
@@ -30,7 +30,7 @@ export function CodeScreen({
     schema: codeSchema,
     initial: { code: "" },
     send: ({ code }) => account.signIn(email, code),
-    blame: explainSignInRefusal,
+    fieldErrorFor: signInErrorMessage,
   });
 
   async function resend() {
@@ -40,7 +40,7 @@ export function CodeScreen({
   }
 
   return (
-    <CalmScreen
+    <OnboardingLayout
       emblem={<IconTile name="mail-unread-outline" size={96} />}
       title={t("signIn.codeTitle")}
       lead={t("signIn.codeLead", { email })}
@@ -62,6 +62,6 @@ export function CodeScreen({
         <SubmitButton form={form} label={t("signIn.verify")} />
         <Button variant="plain" label={t("signIn.resend")} onPress={resend} />
       </Card>
-    </CalmScreen>
+    </OnboardingLayout>
   );
 }

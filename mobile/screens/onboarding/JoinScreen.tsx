@@ -12,7 +12,7 @@ export function JoinScreen() {
     schema: redemptionSchema,
     initial: { code: "" },
     send: ({ code }) => account.join(code).then(account.refresh),
-    blame({ problem }) {
+    fieldErrorFor({ problem }) {
       if (problem?.code === "location_full") return t("join.full");
       if (problem?.code === "not_found") return t("join.unknown");
     },

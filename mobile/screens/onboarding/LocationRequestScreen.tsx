@@ -49,7 +49,7 @@ export function LocationRequestScreen({
         {rejected?.reason ? (
           <Notice tone="error" icon="chatbox-outline" text={rejected.reason} />
         ) : (
-          <Text ink="quiet">{t("request.lead")}</Text>
+          <Text color="quiet">{t("request.lead")}</Text>
         )}
         <Card>
           <FormField

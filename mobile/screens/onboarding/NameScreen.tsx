@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { NameForm } from "@/components/account";
-import { CalmScreen, Card, IconTile, TextLink } from "@/components/ui";
+import { OnboardingLayout, Card, IconTile, TextLink } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
 
 export function NameScreen() {
   const { t } = useTranslation();
   const { account } = useServices();
   return (
-    <CalmScreen
+    <OnboardingLayout
       emblem={<IconTile name="person-outline" size={96} />}
       title={t("name.title")}
       lead={t("name.lead")}
@@ -16,6 +16,6 @@ export function NameScreen() {
       <Card>
         <NameForm submitLabel={t("action.continue")} />
       </Card>
-    </CalmScreen>
+    </OnboardingLayout>
   );
 }

@@ -1,11 +1,11 @@
 import { codeRequestSchema } from "@onceover/core";
 import { useTranslation } from "react-i18next";
 import { LegalLinks } from "@/components/account";
-import { CalmScreen, Card, FormField, Logo, SubmitButton, Text } from "@/components/ui";
+import { OnboardingLayout, Card, FormField, Logo, SubmitButton, Text } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
 import { useServerForm } from "@/hooks/useServerForm";
 import type { ScreenProps } from "@/navigation/routes";
-import { explainSignInRefusal } from "@/services/failures";
+import { signInErrorMessage } from "@/services/errors";
 
 export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
   const { t } = useTranslation();
@@ -14,11 +14,11 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
     schema: codeRequestSchema,
     initial: { email: "" },
     send: ({ email }) => api.requestCode(email).then(() => navigation.navigate("Code", { email })),
-    blame: explainSignInRefusal,
+    fieldErrorFor: signInErrorMessage,
   });
 
   return (
-    <CalmScreen
+    <OnboardingLayout
       emblem={<Logo />}
       isBrand
       title={t("app.name")}
@@ -40,10 +40,10 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
           onSubmitEditing={form.submit}
         />
         <SubmitButton form={form} label={t("signIn.send")} />
-        <Text variant="caption" ink="quiet" centered>
+        <Text variant="caption" color="quiet" centered>
           {t("signIn.noPassword")}
         </Text>
       </Card>
-    </CalmScreen>
+    </OnboardingLayout>
   );
 }

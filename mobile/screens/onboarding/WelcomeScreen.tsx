@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { useLeaving } from "@/components/account";
+import { useSignOut } from "@/components/account";
 import { RequestBadge, StoreCard } from "@/components/locations";
 import {
   Button,
-  CalmScreen,
+  OnboardingLayout,
   Card,
   IconTile,
   Inline,
@@ -12,12 +12,12 @@ import {
   Notice,
   Row,
   TextLink,
-  Unfilled,
+  QueryFallback,
 } from "@/components/ui";
 import { UnsentNotice } from "@/components/uploads";
 import { useOwnRequests } from "@/hooks/useOwnRequests";
 import type { ScreenProps } from "@/navigation/routes";
-import { explain } from "@/services/failures";
+import { errorMessage } from "@/services/errors";
 
 /** For a user with no location: the two ways in, or where their request stands. */
 export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
@@ -26,7 +26,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
     unsettled: [latest],
     request,
   } = useOwnRequests();
-  const { signOut, sheet } = useLeaving();
+  const { signOut, sheet } = useSignOut();
   const join = () => navigation.navigate("Join");
   const endnote = (
     <Inline gap={24} style={layout.centered}>
@@ -45,13 +45,15 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
         <IconTile name="hourglass-outline" size={96} />
       );
     return (
-      <CalmScreen
+      <OnboardingLayout
         emblem={emblem}
         title={t(`request.${state}Title`)}
         lead={t(`request.${state}Lead`)}
         endnote={endnote}
       >
-        {request.isError && <Notice icon="cloud-offline-outline" text={explain(request.error)} />}
+        {request.isError && (
+          <Notice icon="cloud-offline-outline" text={errorMessage(request.error)} />
+        )}
         <StoreCard store={latest} badge={<RequestBadge status={latest.status} />}>
           {latest.reason && <Notice tone="error" icon="chatbox-outline" text={latest.reason} />}
         </StoreCard>
@@ -63,18 +65,18 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
           />
         )}
         <Button variant="plain" label={t("join.title")} onPress={join} />
-      </CalmScreen>
+      </OnboardingLayout>
     );
   }
 
   return (
-    <CalmScreen
+    <OnboardingLayout
       emblem={<Logo />}
       title={t("welcome.title")}
       lead={t(request.data ? "welcome.lead" : "app.tagline")}
       endnote={endnote}
     >
-      <Unfilled request={request}>
+      <QueryFallback request={request}>
         <Card>
           <Row
             icon="ticket-outline"
@@ -92,8 +94,8 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
             onPress={() => navigation.navigate("LocationRequest", {})}
           />
         </Card>
-      </Unfilled>
+      </QueryFallback>
       <UnsentNotice />
-    </CalmScreen>
+    </OnboardingLayout>
   );
 }

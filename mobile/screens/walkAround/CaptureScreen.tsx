@@ -1,8 +1,8 @@
 import { ODOMETER_STEP, type StepId } from "@onceover/core";
 import { useEffect, useState } from "react";
-import { TorchButton, Viewfinder } from "@/components/camera";
-import { LastTime, StandMap, StepStrip, useRetake, WalkControls } from "@/components/capture";
-import { Stage } from "@/components/ui";
+import { FlashlightButton, Viewfinder } from "@/components/camera";
+import { LastTime, PositionMap, StepStrip, useRetake, CaptureControls } from "@/components/capture";
+import { CameraLayout } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
 import { useCamera } from "@/hooks/useCamera";
 import { useDraft } from "@/hooks/useDraft";
@@ -35,19 +35,19 @@ export function CaptureScreen({ navigation, route: { params } }: ScreenProps<"Ca
   const retakeStep = (again: StepId) => retake(pictureOf(draft, again), () => setStep(again));
 
   return (
-    <Stage
+    <CameraLayout
       title={stepTitle(step)}
       onClose={() => navigation.pop()}
-      action={<TorchButton camera={camera} />}
+      action={<FlashlightButton camera={camera} />}
     >
       <StepStrip draft={draft} current={step} onJump={setStep} />
       <Viewfinder camera={camera} step={step}>
-        <StandMap draft={draft} step={step} />
+        <PositionMap draft={draft} step={step} />
         {draft.kind === "checkin" && draft.previousInspectionId && (
           <LastTime inspectionId={draft.previousInspectionId} step={step} />
         )}
       </Viewfinder>
-      <WalkControls
+      <CaptureControls
         draft={draft}
         step={step}
         camera={camera}
@@ -55,6 +55,6 @@ export function CaptureScreen({ navigation, route: { params } }: ScreenProps<"Ca
         onRetake={retakeStep}
       />
       {sheet}
-    </Stage>
+    </CameraLayout>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { RetakeButton } from "@/components/capture";
 import { MarkablePhoto, PinEditor } from "@/components/marker";
 import { clamp, Pager, pinsOn } from "@/components/photos";
-import { Button, layout, Panel, Spinner, Stage } from "@/components/ui";
+import { Button, layout, Panel, Spinner, CameraLayout } from "@/components/ui";
 import { useDraft } from "@/hooks/useDraft";
 import { photoName } from "@/locales/wording";
 import type { ScreenProps } from "@/navigation/routes";
@@ -27,7 +27,7 @@ export function DamageMarkerScreen({ navigation, route: { params } }: ScreenProp
   }
 
   return (
-    <Stage
+    <CameraLayout
       title={picture ? photoName(markable, picture.id) : ""}
       onClose={() => navigation.goBack()}
       action={<RetakeButton draft={draft} picture={picture} />}
@@ -62,7 +62,7 @@ export function DamageMarkerScreen({ navigation, route: { params } }: ScreenProp
           </Pager>
         )}
       </Panel>
-    </Stage>
+    </CameraLayout>
   );
 }
 

@@ -13,12 +13,12 @@ import {
   Text,
   useConfirm,
 } from "@/components/ui";
-import { STAGE } from "@/constants/theme";
+import { CAMERA_COLORS } from "@/constants/theme";
 import { useDraft, useEditDraft } from "@/hooks/useDraft";
 import type { ScreenProps } from "@/navigation/routes";
 import { picturesOf, withoutPicture } from "@/services/walkAround";
 
-const MOST = { most: LIMITS.extraPhotos };
+const MAX = { most: LIMITS.extraPhotos };
 
 export function ExtrasScreen({ navigation, route: { params } }: ScreenProps<"Extras">) {
   const { t } = useTranslation();
@@ -40,10 +40,10 @@ export function ExtrasScreen({ navigation, route: { params } }: ScreenProps<"Ext
     <Screen footer={<Button label={t("action.done")} onPress={() => navigation.goBack()} />}>
       <Header
         title={t("extras.title")}
-        subtitle={t("extras.count", { taken: extras.length, ...MOST })}
+        subtitle={t("extras.count", { taken: extras.length, ...MAX })}
       />
       <Body>
-        <Text ink="quiet">{isFull ? t("extras.full", MOST) : t("extras.lead")}</Text>
+        <Text color="quiet">{isFull ? t("extras.full", MAX) : t("extras.lead")}</Text>
         <TileGrid columns={2}>
           {extras.map((picture, index) => (
             <View key={picture.id} style={layout.fill}>
@@ -60,7 +60,7 @@ export function ExtrasScreen({ navigation, route: { params } }: ScreenProps<"Ext
             <EmptyTile
               tone="primary"
               label={t("extras.add")}
-              onPress={() => navigation.navigate("SingleShot", { ...params, step: "extra" })}
+              onPress={() => navigation.navigate("SinglePhoto", { ...params, step: "extra" })}
             />
           )}
         </TileGrid>
@@ -71,5 +71,5 @@ export function ExtrasScreen({ navigation, route: { params } }: ScreenProps<"Ext
 }
 
 const styles = StyleSheet.create({
-  delete: { position: "absolute", top: 4, right: 4, backgroundColor: STAGE.plate },
+  delete: { position: "absolute", top: 4, right: 4, backgroundColor: CAMERA_COLORS.plate },
 });

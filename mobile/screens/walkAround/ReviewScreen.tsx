@@ -21,25 +21,25 @@ import {
 import { useServices } from "@/contexts/ServicesContext";
 import { useDraft } from "@/hooks/useDraft";
 import { inspectionTitle } from "@/locales/wording";
-import { useOverHome, type ScreenProps } from "@/navigation/routes";
+import { useResetAboveHome, type ScreenProps } from "@/navigation/routes";
 import { draftMileage, picturesOf, whatIsMissing } from "@/services/walkAround";
 
 export function ReviewScreen({ navigation, route: { params } }: ScreenProps<"Review">) {
   const { t } = useTranslation();
   const { walkAround, uploads } = useServices();
-  const openOverHome = useOverHome();
+  const resetAboveHome = useResetAboveHome();
   const draft = useDraft(params.draftId);
   const { onceConfirmed, sheet } = useMileageConfirmation(draft.id);
 
   async function finish() {
     await walkAround.finish(draft.id);
-    openOverHome([{ name: "Finished", params: { inspectionId: draft.id } }]);
+    resetAboveHome([{ name: "Finished", params: { inspectionId: draft.id } }]);
     void uploads.flush();
   }
 
   async function walkAgain() {
     await walkAround.edit(draft.id, { skippedSteps: [] });
-    openOverHome([{ name: "Capture", params }]);
+    resetAboveHome([{ name: "Capture", params }]);
   }
 
   return (
@@ -75,7 +75,7 @@ export function ReviewScreen({ navigation, route: { params } }: ScreenProps<"Rev
           </ReadingBadges>
         </Card>
         <SectionTitle title={t("review.photos")}>
-          <Text variant="caption" ink="quiet">
+          <Text variant="caption" color="quiet">
             {t("review.tapToMark")}
           </Text>
         </SectionTitle>

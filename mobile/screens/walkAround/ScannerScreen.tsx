@@ -1,9 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { TorchButton } from "@/components/camera";
+import { FlashlightButton } from "@/components/camera";
 import { BarcodeFinder, ScannedCar, TypeMva } from "@/components/scanner";
-import { Button, Panel, Sheet, Stage } from "@/components/ui";
+import { Button, Panel, Sheet, CameraLayout } from "@/components/ui";
 import { useCamera } from "@/hooks/useCamera";
 import type { ScreenProps } from "@/navigation/routes";
 
@@ -21,10 +21,10 @@ export function ScannerScreen({ navigation }: ScreenProps<"Scanner">) {
   }
 
   return (
-    <Stage
+    <CameraLayout
       title={t("scanner.title")}
       onClose={() => navigation.goBack()}
-      action={<TorchButton camera={camera} />}
+      action={<FlashlightButton camera={camera} />}
     >
       <BarcodeFinder camera={camera} state={isTyping ? "paused" : scanning} onFound={setMva} />
       <Panel>
@@ -45,6 +45,6 @@ export function ScannerScreen({ navigation }: ScreenProps<"Scanner">) {
           {mva ? <ScannedCar mva={mva} onOtherMva={setMva} /> : <TypeMva onTyped={setMva} />}
         </Sheet>
       )}
-    </Stage>
+    </CameraLayout>
   );
 }

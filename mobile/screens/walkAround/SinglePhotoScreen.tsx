@@ -1,5 +1,5 @@
-import { ShutterBar, TorchButton, Viewfinder } from "@/components/camera";
-import { Stage } from "@/components/ui";
+import { ShutterBar, FlashlightButton, Viewfinder } from "@/components/camera";
+import { CameraLayout } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
 import { useCamera } from "@/hooks/useCamera";
 import { useDraft } from "@/hooks/useDraft";
@@ -7,19 +7,23 @@ import { stepName } from "@/locales/wording";
 import type { ScreenProps } from "@/navigation/routes";
 
 /** One photo outside the walk: an extra, a retake, or a step that was skipped. */
-export function SingleShotScreen({ navigation, route: { params } }: ScreenProps<"SingleShot">) {
+export function SinglePhotoScreen({ navigation, route: { params } }: ScreenProps<"SinglePhoto">) {
   const { walkAround } = useServices();
   const draft = useDraft(params.draftId);
   const camera = useCamera();
   const close = () => void (navigation.isFocused() && navigation.goBack());
 
   return (
-    <Stage title={stepName(params.step)} onClose={close} action={<TorchButton camera={camera} />}>
+    <CameraLayout
+      title={stepName(params.step)}
+      onClose={close}
+      action={<FlashlightButton camera={camera} />}
+    >
       <Viewfinder camera={camera} step={params.step} />
       <ShutterBar
         camera={camera}
-        onShot={(exposure) => walkAround.keepShot(draft, params, exposure).then(close)}
+        onShot={(capture) => walkAround.saveCapture(draft, params, capture).then(close)}
       />
-    </Stage>
+    </CameraLayout>
   );
 }

@@ -5,4 +5,4 @@ export * from "./FinishedScreen";
 export * from "./ReadingsScreen";
 export * from "./ReviewScreen";
 export * from "./ScannerScreen";
-export * from "./SingleShotScreen";
+export * from "./SinglePhotoScreen";

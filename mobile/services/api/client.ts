@@ -3,7 +3,7 @@ import axios, { isAxiosError, type AxiosRequestConfig } from "axios";
 import axiosRetry, { exponentialDelay, type IAxiosRetryConfig } from "axios-retry";
 import type { z } from "zod";
 import type { Stores } from "@/stores";
-import { ApiError, isWorthRepeating } from "./errors";
+import { ApiError, isRetryable } from "./errors";
 
 const TIMEOUT_MS = 15_000;
 const FIRST_BACKOFF_MS = 200;
@@ -12,7 +12,7 @@ const DEVICE_TIME = "X-Device-Time";
 /** For the uploads, which the server takes any number of times. Nothing else is repeated. */
 export const WITH_BACKOFF: IAxiosRetryConfig = {
   retries: 3,
-  retryCondition: (error) => isWorthRepeating(error.response?.status),
+  retryCondition: (error) => isRetryable(error.response?.status),
   retryDelay: (attempt, error) => exponentialDelay(attempt - 1, error, FIRST_BACKOFF_MS),
   shouldResetTimeout: true,
 };
@@ -30,7 +30,7 @@ export const authorization = (token: string | null): Record<string, string> =>
 
 export function createClient(
   apiUrl: string,
-  { live, session }: Stores,
+  { runtime, session }: Stores,
   onProblem: (code: string) => void,
 ): Send {
   // Expo's fetch cannot send a file by its address, so that adapter is left out.
@@ -51,12 +51,12 @@ export function createClient(
 
   // Neither a request nor its retries outlive the session that made it.
   const underWay = new Set<AbortController>();
-  live.subscribe((now, before) => {
+  runtime.subscribe((now, before) => {
     if (now.token !== before.token) underWay.forEach((call) => call.abort());
   });
 
   return async (reply, request) => {
-    const { token } = live.getState();
+    const { token } = runtime.getState();
     const headers = { ...authorization(token), ...request.headers };
     const sentAt = Date.now();
     const call = new AbortController();
@@ -66,7 +66,7 @@ export function createClient(
       // A Wi-Fi portal answers 200 too, but not in our shapes.
       const body = reply.parse(response.status === 204 ? undefined : response.data);
       if (call.signal.aborted) throw new ApiError();
-      live.setState({ isOnline: true });
+      runtime.setState({ isOnline: true });
       // The time in a slow answer is long past, and a file may come from the HTTP cache.
       const isFresh = Date.now() - sentAt < TIMEOUT_MS && !request.responseType;
       if (isFresh) followServerClock(response.headers["x-server-time"]);
@@ -75,7 +75,7 @@ export function createClient(
       // What the server told the last user means nothing for the next.
       if (call.signal.aborted) throw new ApiError();
       const error = new ApiError(isAxiosError(cause) ? cause.response : undefined);
-      live.setState({ isOnline: error.status !== null });
+      runtime.setState({ isOnline: error.status !== null });
       if (token && error.problem) onProblem(error.problem.code);
       throw error;
     } finally {

@@ -25,7 +25,7 @@ export const isDeleted = (error: unknown): boolean => problemCode(error) === "in
 export const isUnreachable = (error: unknown): boolean =>
   error instanceof ApiError && error.status === null;
 
-export const isWorthRepeating = (status: number | null | undefined): boolean =>
+export const isRetryable = (status: number | null | undefined): boolean =>
   !status || status === 408 || status === 429 || status >= 500;
 
 /** The server looked at the request and said no, so sending it again unchanged will not help. */
@@ -33,4 +33,4 @@ export const isRefusal = (error: unknown): error is ApiError =>
   error instanceof ApiError &&
   Number(error.status) >= 400 &&
   error.status !== 401 &&
-  !isWorthRepeating(error.status);
+  !isRetryable(error.status);

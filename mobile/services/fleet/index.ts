@@ -12,18 +12,18 @@ import type { Draft } from "@/stores/draft";
 import type { Unsent } from "@/stores/unsent";
 import { isDeleted, problemCode } from "../api";
 import type { Context } from "../context";
-import { unsentRow, type Row } from "../history";
-import { oneAtATime } from "../oneAtATime";
-import { MOST_CARS, savedVehicles, type Car } from "./savedVehicles";
+import { unsentListItem, type InspectionListItem } from "../history";
+import { singleFlight } from "../singleFlight";
+import { MAX_CARS, savedVehicles, type VehicleRef } from "./savedVehicles";
 
 /** A car's state with this phone's unsent inspections counted, and how sure that is. */
-export interface KnownCar {
+export interface KnownVehicle {
   vehicle: Vehicle;
   reading: PreviousReading;
 }
 
 // The server may have counted a record whose confirmation never reached the phone.
-const counting = (vehicle: Vehicle, inspection: Row) =>
+const counting = (vehicle: Vehicle, inspection: InspectionListItem) =>
   vehicle.lastInspection?.id === inspection.id ? vehicle : withInspection(vehicle, inspection);
 
 export type Fleet = ReturnType<typeof createFleet>;
@@ -32,10 +32,10 @@ export type Fleet = ReturnType<typeof createFleet>;
 export function createFleet({ stores, api }: Context) {
   const saved = savedVehicles(stores);
   // An answer that was slow on its way must not replace a newer one.
-  const inTurn = pLimit(1);
+  const serially = pLimit(1);
   let mvaOnScreen: string | undefined;
 
-  const unknownToServer = ({ locationId, mva }: Car) =>
+  const unknownToServer = ({ locationId, mva }: VehicleRef) =>
     stores.unsent
       .all()
       .filter(
@@ -47,8 +47,8 @@ export function createFleet({ stores, api }: Context) {
     fromServer: Vehicle,
     own: Unsent[],
     { isOffline }: { isOffline: boolean },
-  ): KnownCar {
-    const vehicle = own.map(unsentRow).reduce(counting, fromServer);
+  ): KnownVehicle {
+    const vehicle = own.map(unsentListItem).reduce(counting, fromServer);
     const syncedAt = stores.fleetSyncs.get(vehicle.locationId)?.syncedAt ?? null;
     const reading = {
       previousMileage: vehicle.lastMileage,
@@ -59,11 +59,11 @@ export function createFleet({ stores, api }: Context) {
     return { vehicle, reading };
   }
 
-  /** At once, from the phone. It counts as offline knowledge unless `ask` has just succeeded. */
-  const recall = (car: Car, certainty = { isOffline: true }) =>
+  /** At once, from the phone. It counts as offline knowledge unless `fetch` has just succeeded. */
+  const getCached = (car: VehicleRef, certainty = { isOffline: true }) =>
     combine(saved.find(car), unknownToServer(car), certainty);
 
-  function fetchVehicle(car: Car, asOf?: string) {
+  function fetchVehicle(car: VehicleRef, asOf?: string) {
     const known = saved.find(car);
     return api.vehicle(known.id, asOf).catch((error: unknown) => {
       // The server forgets no car. One that it told of before is "not found" only to an ex-member.
@@ -89,7 +89,7 @@ export function createFleet({ stores, api }: Context) {
   }
 
   const fetchChanges = (query: Parameters<typeof api.vehicleChanges>[0]) =>
-    inTurn(async () => {
+    serially(async () => {
       const changes = await api.vehicleChanges(query);
       await saved.save(changes.items);
       if (changes.items.length > 0) await saved.dropOldest(mvaOnScreen);
@@ -97,21 +97,21 @@ export function createFleet({ stores, api }: Context) {
     });
 
   return {
-    recall,
+    getCached,
     unknownToServer,
-    forgetBrokenSyncs: saved.forgetBrokenSyncs,
+    resetBrokenSyncs: saved.resetBrokenSyncs,
 
     /** Brings the phone's copy of one car up to date. */
-    ask(car: Car) {
+    fetch(car: VehicleRef) {
       mvaOnScreen = car.mva;
-      return inTurn(async () => {
+      return serially(async () => {
         const vehicle = await fetchVehicle(car);
         await saved.save([vehicle]);
         return vehicle;
       });
     },
 
-    /** The car as it stood when the draft was started, with the server's word on it. */
+    /** The car as it stood when the draft was started, as the server confirms it. */
     async askAsOfStart(draft: Draft) {
       const own = unknownToServer(draft).filter(({ record }) =>
         draft.unsentAtStart.includes(record.id),
@@ -120,22 +120,22 @@ export function createFleet({ stores, api }: Context) {
     },
 
     /** For an MVA that is new here, a known one that differs only by a leading zero. */
-    knownSpelling({ locationId, mva }: Car): string | undefined {
+    knownSpelling({ locationId, mva }: VehicleRef): string | undefined {
       const isKnown = (spelling: string) =>
-        recall({ locationId, mva: spelling }).vehicle.lastInspection !== null;
+        getCached({ locationId, mva: spelling }).vehicle.lastInspection !== null;
       return isKnown(mva) ? undefined : otherSpellings(mva).find(isKnown);
     },
 
     /** Counts a record that the server just took, in case the signal goes before a refresh. */
-    count: (inspection: Inspection) =>
-      inTurn(() => saved.save([counting(saved.find(inspection), inspection)])),
+    applyInspection: (inspection: Inspection) =>
+      serially(() => saved.save([counting(saved.find(inspection), inspection)])),
 
-    refresh: oneAtATime(async (locationId: string) => {
+    refresh: singleFlight(async (locationId: string) => {
       const syncedAt = toInstant(new Date());
       const since = stores.fleetSyncs.get(locationId)?.since;
       const first = await fetchChanges({ locationId, since });
       // The newest come first, so the pages beyond what the phone keeps are never fetched.
-      for (let page = first, cars = first.items.length; page.nextCursor && cars < MOST_CARS;) {
+      for (let page = first, cars = first.items.length; page.nextCursor && cars < MAX_CARS;) {
         page = await fetchChanges({ locationId, since, cursor: page.nextCursor });
         cars += page.items.length;
       }

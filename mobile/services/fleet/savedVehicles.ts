@@ -1,15 +1,15 @@
 import { unseenVehicle, vehicleSchema, type Vehicle } from "@onceover/core";
 import type { Stores } from "@/stores";
 
-export type Car = Pick<Vehicle, "locationId" | "mva">;
+export type VehicleRef = Pick<Vehicle, "locationId" | "mva">;
 
 /** About 2 MB, which leaves most of Android's 6 MB for unsent work. */
-export const MOST_CARS = 5500;
+export const MAX_CARS = 5500;
 
 // Spread over many keys, a change rewrites little and no value nears Android's 2 MB.
 const PARTS_PER_LOCATION = 61;
 
-function partKey({ locationId, mva }: Car): string {
+function partKey({ locationId, mva }: VehicleRef): string {
   const part = [...mva].reduce(
     (hash, char) => (hash * 31 + char.charCodeAt(0)) % PARTS_PER_LOCATION,
     0,
@@ -33,7 +33,7 @@ export function savedVehicles({ fleetParts, fleetSyncs, hasAccessTo, unreadableK
   }
 
   return {
-    find(car: Car): Vehicle {
+    find(car: VehicleRef): Vehicle {
       const unseen = unseenVehicle(car.locationId, car.mva);
       const saved = fleetParts.get(partKey(car))?.[car.mva];
       return vehicleSchema.safeParse({ ...unseen, ...saved }).data ?? unseen;
@@ -47,7 +47,7 @@ export function savedVehicles({ fleetParts, fleetSyncs, hasAccessTo, unreadableK
       ),
 
     /** With some of its cars unreadable, a location has to be fetched whole again. */
-    forgetBrokenSyncs: () =>
+    resetBrokenSyncs: () =>
       fleetSyncs.removeWhere((locationId) =>
         unreadableKeys().some((key) => key.startsWith(`fleetPart:${locationId}`)),
       ),
@@ -56,11 +56,11 @@ export function savedVehicles({ fleetParts, fleetSyncs, hasAccessTo, unreadableK
       const cars = Object.entries(fleetParts.getState()).flatMap(([key, part]) =>
         Object.entries(part).map(([mva, state]) => ({ key, mva, state })),
       );
-      if (cars.length <= MOST_CARS) return;
+      if (cars.length <= MAX_CARS) return;
       const oldest = cars
         .map(({ key, mva, state }) => ({ key, mva, seenAt: lastSeen(state) }))
         .sort((a, b) => b.seenAt - a.seenAt)
-        .slice(MOST_CARS);
+        .slice(MAX_CARS);
       await rewrite(oldest.filter(({ mva }) => mva !== sparedMva));
     },
   };

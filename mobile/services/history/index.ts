@@ -1,11 +1,11 @@
 import { newestFirst, toInstant, type Inspection } from "@onceover/core";
 import { isDeleted, problemCode } from "../api";
 import type { Context } from "../context";
-import { folderOf, type Owner } from "../paths";
+import { folderOf, type InspectionRef } from "../paths";
 import { cacheInspections } from "./cache";
-import { belongsIn, type ListQuery } from "./rows";
+import { belongsIn, type ListQuery } from "./listItems";
 
-export * from "./rows";
+export * from "./listItems";
 
 /** Where a later page starts. */
 export interface PageStart {
@@ -20,10 +20,10 @@ export type History = ReturnType<typeof createHistory>;
 /** Reads inspections from the server, and keeps the phone's copies in step with what it reads. */
 export function createHistory({ device, stores, api }: Context) {
   // A full disk costs the offline copy, not the list on screen.
-  const remember = (inspections: Inspection[]) =>
+  const cache = (inspections: Inspection[]) =>
     cacheInspections(stores, inspections).catch(() => {});
 
-  async function forget(deleted: Owner) {
+  async function removeFromPhone(deleted: InspectionRef) {
     await stores.cached.remove(deleted.id);
     await stores.unsent.remove(deleted.id);
     await device.files.remove(folderOf(deleted));
@@ -32,12 +32,12 @@ export function createHistory({ device, stores, api }: Context) {
   /** For one that the server no longer shows. Unsent work goes only when its upload is told so. */
   async function dropCopy(id: string) {
     const saved = stores.cached.get(id)?.inspection;
-    if (saved && !stores.unsent.get(id)) await forget(saved).catch(() => {});
+    if (saved && !stores.unsent.get(id)) await removeFromPhone(saved).catch(() => {});
   }
 
   return {
-    remember,
-    forget,
+    cache,
+    removeFromPhone,
 
     async fetchPage(query: ListQuery, start: PageStart | null) {
       const expected = stores.cached
@@ -54,7 +54,7 @@ export function createHistory({ device, stores, api }: Context) {
         (!next || newestFirst(saved, next.after) < 0) &&
         !items.some(({ id }) => id === saved.id);
       await Promise.all(expected.filter(isMissing).map(({ id }) => dropCopy(id)));
-      await remember(items);
+      await cache(items);
       await stores.listSavedAt.put(query.locationId, toInstant(new Date())).catch(() => {});
       return { items, next };
     },
@@ -62,7 +62,7 @@ export function createHistory({ device, stores, api }: Context) {
     async fetchOne(id: string): Promise<Inspection> {
       try {
         const inspection = await api.inspection(id);
-        await remember([inspection]);
+        await cache([inspection]);
         return inspection;
       } catch (error) {
         if (isGone(error)) await dropCopy(id);
@@ -70,9 +70,9 @@ export function createHistory({ device, stores, api }: Context) {
       }
     },
 
-    async delete(inspection: Owner) {
+    async delete(inspection: InspectionRef) {
       await api.deleteInspection(inspection.id);
-      await forget(inspection);
+      await removeFromPhone(inspection);
     },
   };
 }

@@ -9,14 +9,14 @@ import {
 import type { Unsent } from "@/stores/unsent";
 
 /** An inspection as lists and the detail screen show it, from this phone or from the server. */
-export type Row = InspectionRecord & Pick<Inspection, "status" | "orderedAt">;
+export type InspectionListItem = InspectionRecord & Pick<Inspection, "status" | "orderedAt">;
 
 export type ListQuery = { locationId: string } & Pick<
   InspectionQuery,
   "q" | "dayFirst" | "mva" | "from" | "to"
 >;
 
-export const unsentRow = ({ record, orderedAt }: Unsent): Row => ({
+export const unsentListItem = ({ record, orderedAt }: Unsent): InspectionListItem => ({
   ...record,
   orderedAt,
   status: "completed",
@@ -24,14 +24,19 @@ export const unsentRow = ({ record, orderedAt }: Unsent): Row => ({
 
 export function belongsIn({ locationId, q = "", dayFirst, ...filter }: ListQuery) {
   const search = parseSearch(q, { dayFirst });
-  return (row: Row) => row.locationId === locationId && matchesFilter(row, { ...filter, search });
+  return (row: InspectionListItem) =>
+    row.locationId === locationId && matchesFilter(row, { ...filter, search });
 }
 
 /** One row for each inspection, newest first. The phone's own state of it is the freshest. */
-export function mergeRows(
+export function mergeListItems(
   query: ListQuery,
-  { fetched, hasMore, onPhone }: { fetched: Row[]; hasMore: boolean; onPhone: Row[] },
-): Row[] {
+  {
+    fetched,
+    hasMore,
+    onPhone,
+  }: { fetched: InspectionListItem[]; hasMore: boolean; onPhone: InspectionListItem[] },
+): InspectionListItem[] {
   // A saved row from beyond the last page would hide the gap before it.
   const edge = hasMore ? fetched.at(-1) : undefined;
   const own = onPhone

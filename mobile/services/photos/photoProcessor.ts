@@ -4,26 +4,26 @@ import pTimeout from "p-timeout";
 import type { Size } from "@/device/types";
 import { t } from "@/locales";
 import { stepName } from "@/locales/wording";
-import type { Draft, Shot } from "@/stores/draft";
+import type { Draft, PendingPhoto } from "@/stores/draft";
 import type { Context } from "../context";
-import { PlainFailure } from "../failures";
+import { UserFacingError } from "../errors";
 import { photoPaths } from "../paths";
 import type { EditDraft } from "../walkAround/editDraft";
-import { withOdometer, withoutShot, withPhoto } from "../walkAround/edits";
-import { SMALL, SMALL_MOST_BYTES, SMALLER, STAMPED_QUALITY, UPRIGHT } from "./sizes";
+import { withOdometer, withoutPendingPhoto, withPhoto } from "../walkAround/edits";
+import { SMALL, SMALL_MAX_BYTES, SMALLER, STAMPED_QUALITY, UPRIGHT } from "./sizes";
 
 const NEXT_PROMPT_FIRST_MS = 100;
 const RECOGNITION_TIMEOUT_MS = 60_000;
 
-class NotAnImage extends PlainFailure {}
+class NotAnImage extends UserFacingError {}
 
-export type Darkroom = ReturnType<typeof createDarkroom>;
+export type PhotoProcessor = ReturnType<typeof createPhotoProcessor>;
 
 /** Turns raw shots into stamped photos, one at a time, while the inspector walks on. */
-export function createDarkroom({ device, stores }: Context, edit: EditDraft) {
+export function createPhotoProcessor({ device, stores }: Context, edit: EditDraft) {
   const { files, images } = device;
-  const inTurn = pLimit(1);
-  const report = (error: unknown) => stores.live.setState({ backgroundFailure: { error } });
+  const serially = pLimit(1);
+  const report = (error: unknown) => stores.runtime.setState({ backgroundFailure: { error } });
 
   // A dashboard that cannot be read is still a good photo; the mileage is then typed.
   const recognize = (path: string) =>
@@ -35,17 +35,17 @@ export function createDarkroom({ device, stores }: Context, edit: EditDraft) {
     for (const size of [SMALL, SMALLER]) {
       const copy = await images.resize(files.uri(paths.stamped), { ...size, knownSize });
       if (!copy) throw new Error("The stamped photo could not be read back");
-      await files.adopt(copy.uri, paths.small);
-      if ((await files.read(paths.small)).length <= SMALL_MOST_BYTES) return;
+      await files.moveIn(copy.uri, paths.small);
+      if ((await files.read(paths.small)).length <= SMALL_MAX_BYTES) return;
     }
   }
 
-  async function develop(draft: Draft, shot: Shot) {
+  async function processPhoto(draft: Draft, shot: PendingPhoto) {
     const { id, step, takenAt } = shot;
     const paths = photoPaths(draft, id);
     const upright = await images.resize(files.uri(paths.raw), UPRIGHT);
     if (!upright) throw new NotAnImage(t("failure.notAnImage", { step: stepName(step) }));
-    await files.adopt(upright.uri, paths.upright);
+    await files.moveIn(upright.uri, paths.upright);
 
     // Before the stamp, whose digits could pass for a mileage.
     if (step === ODOMETER_STEP) {
@@ -64,40 +64,40 @@ export function createDarkroom({ device, stores }: Context, edit: EditDraft) {
     await Promise.all([paths.raw, paths.upright].map(files.remove));
   }
 
-  const waitingShots = (draftId: string) => stores.drafts.get(draftId)?.shots ?? [];
+  const pendingPhotos = (draftId: string) => stores.drafts.get(draftId)?.shots ?? [];
 
   /** Tries each waiting shot once, and gives the failures by shot id. */
   async function tryEach(draft: Draft) {
     const failures = new Map<string, unknown>();
     for (;;) {
-      const untried = waitingShots(draft.id).filter(({ id }) => !failures.has(id));
+      const untried = pendingPhotos(draft.id).filter(({ id }) => !failures.has(id));
       // The inspector is waiting for the mileage, and for nothing else.
       const shot = untried.find(({ step }) => step === ODOMETER_STEP) ?? untried[0];
       if (!shot) return failures;
-      await develop(draft, shot).catch((error: unknown) => failures.set(shot.id, error));
+      await processPhoto(draft, shot).catch((error: unknown) => failures.set(shot.id, error));
     }
   }
 
   /** Fails if any shot does. One that is no image is dropped; any other waits for the next try. */
-  const developAll = (draftId: string) =>
-    inTurn(async () => {
+  const processPending = (draftId: string) =>
+    serially(async () => {
       const draft = stores.drafts.get(draftId);
       if (!draft) return;
       const failures = await tryEach(draft);
       // A shot that was deleted or retaken meanwhile no longer matters.
-      const failedIds = waitingShots(draftId)
+      const failedIds = pendingPhotos(draftId)
         .map(({ id }) => id)
         .filter((id) => failures.has(id));
       for (const id of failedIds) {
-        if (failures.get(id) instanceof NotAnImage) await edit(draftId, withoutShot(id));
+        if (failures.get(id) instanceof NotAnImage) await edit(draftId, withoutPendingPhoto(id));
       }
       if (failedIds[0]) throw failures.get(failedIds[0]);
     });
 
   return {
-    developAll,
-    developInBackground(draftId: string) {
-      setTimeout(() => void developAll(draftId).catch(report), NEXT_PROMPT_FIRST_MS);
+    processPending,
+    processInBackground(draftId: string) {
+      setTimeout(() => void processPending(draftId).catch(report), NEXT_PROMPT_FIRST_MS);
     },
   };
 }

@@ -1,4 +1,4 @@
-import { LIMITS, MOST_PHOTOS } from "@onceover/core";
+import { LIMITS, MAX_PHOTOS } from "@onceover/core";
 import type { ResizeOptions, Size } from "@/device/types";
 
 /** Sets only the long side, so that nothing is distorted, and never enlarges. */
@@ -18,7 +18,7 @@ export const UPRIGHT: ResizeOptions = { fit: atMost(2000), format: "jpeg", quali
 export const SMALL: ResizeOptions = { fit: atMost(1000), format: "jpeg", quality: 0.7 };
 
 /** With every small copy under this size, no report outgrows what the server takes. */
-export const SMALL_MOST_BYTES = (0.9 * LIMITS.pdfBytes) / MOST_PHOTOS;
+export const SMALL_MAX_BYTES = (0.9 * LIMITS.pdfBytes) / MAX_PHOTOS;
 
 /** For the rare picture, all gravel or grain, whose small copy is larger than that. */
 export const SMALLER: ResizeOptions = { fit: atMost(700), format: "jpeg", quality: 0.6 };

@@ -1,6 +1,6 @@
 import { authorization, fileUrl } from "../api";
 import type { Context } from "../context";
-import { logoPathOnPhone, photoPaths, type Owner } from "../paths";
+import { logoPathOnPhone, photoPaths, type InspectionRef } from "../paths";
 
 export interface ImageAddress {
   uri: string;
@@ -18,14 +18,14 @@ export function createImageSources({ device: { files, apiUrl }, stores }: Contex
   }
 
   return {
-    photo(owner: Owner, photoId: string, size: "thumb" | "full"): ImageAddress {
-      const { raw, stamped, small } = photoPaths(owner, photoId);
-      const apiPath = fileUrl(owner.id, photoId);
+    photo(inspection: InspectionRef, photoId: string, size: "thumb" | "full"): ImageAddress {
+      const { raw, stamped, small } = photoPaths(inspection, photoId);
+      const apiPath = fileUrl(inspection.id, photoId);
       return size === "thumb"
         ? firstOf([small, raw], `${apiPath}?size=thumb`)
         : firstOf([stamped, raw], apiPath);
     },
     logo: (apiPath: string) => firstOf([logoPathOnPhone(apiPath)], apiPath),
-    headers: () => authorization(stores.live.getState().token),
+    headers: () => authorization(stores.runtime.getState().token),
   };
 }

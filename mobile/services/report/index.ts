@@ -4,8 +4,8 @@ import pTimeout from "p-timeout";
 import { t } from "@/locales";
 import type { Unsent } from "@/stores/unsent";
 import type { Context } from "../context";
-import { isDiskFull, PlainFailure } from "../failures";
-import { oneAtATime } from "../oneAtATime";
+import { isDiskFull, UserFacingError } from "../errors";
+import { singleFlight } from "../singleFlight";
 import { frozenLogoPath, photoPaths, reportPath } from "../paths";
 import type { ReportContent } from "./content";
 import { reportHtml } from "./document";
@@ -19,7 +19,7 @@ export type Reports = ReturnType<typeof createReports>;
 export function createReports({ device, stores, api }: Context) {
   const { files } = device;
   // Overlapping prints hang on Android.
-  const inTurn = pLimit(1);
+  const serially = pLimit(1);
 
   async function gather({ record, letterhead }: Unsent): Promise<ReportContent> {
     const embed = async (type: string, base64: Promise<string>) => dataUri(type, await base64);
@@ -44,24 +44,24 @@ export function createReports({ device, stores, api }: Context) {
   async function print(unsent: Unsent) {
     try {
       const printing = device.printToPdf(reportHtml(await gather(unsent)));
-      await files.adopt(
+      await files.moveIn(
         await pTimeout(printing, { milliseconds: PRINT_TIMEOUT_MS }),
         reportPath(unsent.record),
       );
     } catch (cause) {
-      throw isDiskFull(cause) ? cause : new PlainFailure(t("failure.report"), { cause });
+      throw isDiskFull(cause) ? cause : new UserFacingError(t("failure.report"), { cause });
     }
   }
 
   /** Makes an unsent inspection's report, unless it has one. */
-  const make = oneAtATime(async (id: string) => {
+  const make = singleFlight(async (id: string) => {
     const unsent = stores.unsent.get(id);
-    if (unsent && !files.exists(reportPath(unsent.record))) await inTurn(print, unsent);
+    if (unsent && !files.exists(reportPath(unsent.record))) await serially(print, unsent);
   });
 
   async function download(record: InspectionRecord) {
     const { pdfPath } = await api.inspection(record.id);
-    if (!pdfPath) throw new PlainFailure(t("detail.reportNotUploaded"));
+    if (!pdfPath) throw new UserFacingError(t("detail.reportNotUploaded"));
     await files.write(reportPath(record), await api.downloadReport(record.id));
   }
 

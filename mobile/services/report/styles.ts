@@ -10,7 +10,7 @@ import { CAPTION_HEIGHT, PHOTO_BOX, PHOTO_GAP } from "./photoRows";
 const { text, quiet, border, inset, primary, warning, error, tints } = PALETTES.light;
 
 const PIN_COLORS = Object.entries(DAMAGE_COLORS)
-  .map(([type, { fill, ink }]) => `.${type} { background: ${fill}; color: ${ink}; }`)
+  .map(([type, { fill, text }]) => `.${type} { background: ${fill}; color: ${text}; }`)
   .join("\n");
 
 // The sizes here are the ones that each block adds up for its height.

@@ -2,8 +2,8 @@ import { isMemberOf, type SessionState } from "@/stores/session";
 import type { Unsent } from "@/stores/unsent";
 import type { Account } from "../account";
 import type { Context } from "../context";
-import type { Housekeeping } from "../housekeeping";
-import { oneAtATime } from "../oneAtATime";
+import type { StorageCleanup } from "../storageCleanup";
+import { singleFlight } from "../singleFlight";
 import { createLanes } from "./lanes";
 import { partsOf } from "./parts";
 import { createSender, type Collaborators } from "./sender";
@@ -27,13 +27,13 @@ function isStuck({ record, confirmedFileIds, refusals }: Unsent): boolean {
 /** The queue is no list of its own: it is whatever in the unsent store lacks a confirmation. */
 export function createUploads(
   context: Context,
-  others: Collaborators & { account: Account; housekeeping: Housekeeping },
+  others: Collaborators & { account: Account; storageCleanup: StorageCleanup },
 ) {
   const { unsent, hasAccessTo } = context.stores;
   const lanes = createLanes(context.stores, others.account);
   const send = createSender(context, others, lanes);
 
-  const sendOnce = oneAtATime(async (id: string) => {
+  const sendOnce = singleFlight(async (id: string) => {
     const waiting = unsent.get(id);
     if (waiting) await send(waiting);
   });
@@ -48,7 +48,7 @@ export function createUploads(
     lanes.reopen();
     await Promise.allSettled(ids.map(sendOnce));
     const hasUploadedSome = ids.some((id) => !unsent.get(id));
-    if (hasUploadedSome) await others.housekeeping.trimUploadedFiles().catch(() => {});
+    if (hasUploadedSome) await others.storageCleanup.trimUploadedFiles().catch(() => {});
   }
 
   return {

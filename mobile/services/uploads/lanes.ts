@@ -2,7 +2,7 @@ import pLimit from "p-limit";
 import type { Stores } from "@/stores";
 import type { Account } from "../account";
 import { ApiError, isRefusal } from "../api";
-import type { Owner } from "../paths";
+import type { InspectionRef } from "../paths";
 
 // iOS opens four connections to a host; the fourth is for new records and the screen in hand.
 const FILES_AT_ONCE = 3;
@@ -10,7 +10,10 @@ const FILES_AT_ONCE = 3;
 // Made once, since with no signal it is thrown for each of hundreds of inspections at every try.
 const NOT_SENT = new ApiError();
 
-export type Lane = <Result>(owner: Owner, work: () => Promise<Result>) => Promise<Result>;
+export type Lane = <Result>(
+  inspection: InspectionRef,
+  work: () => Promise<Result>,
+) => Promise<Result>;
 export type Lanes = ReturnType<typeof createLanes>;
 
 // A Wi-Fi portal turns down everything, and so does the server to someone who has left the team.
@@ -21,15 +24,15 @@ const isAboutTheRequest = (error: unknown) =>
 export function createLanes({ hasAccessTo }: Stores, account: Account) {
   let isOutOfReach = false;
 
-  function requireWayTo({ locationId }: Owner) {
+  function requireWayTo({ locationId }: InspectionRef) {
     if (isOutOfReach || !hasAccessTo(locationId)) throw NOT_SENT;
   }
 
   function lane(width: number): Lane {
-    const inTurn = pLimit(width);
-    return (owner, work) =>
-      inTurn(() => {
-        requireWayTo(owner);
+    const serially = pLimit(width);
+    return (inspection, work) =>
+      serially(() => {
+        requireWayTo(inspection);
         return work();
       });
   }
@@ -37,8 +40,8 @@ export function createLanes({ hasAccessTo }: Stores, account: Account) {
   /** Passes a request's failure on only if the server is there; it then holds up no other. */
   function requestLane(width: number): Lane {
     const inLane = lane(width);
-    return (owner, request) =>
-      inLane(owner, async () => {
+    return (inspection, request) =>
+      inLane(inspection, async () => {
         try {
           return await request();
         } catch (error) {
@@ -47,7 +50,7 @@ export function createLanes({ hasAccessTo }: Stores, account: Account) {
             isOutOfReach = true;
             throw NOT_SENT;
           });
-          requireWayTo(owner);
+          requireWayTo(inspection);
           throw error;
         }
       });

@@ -2,13 +2,13 @@ import type { Inspection } from "@onceover/core";
 import type { Stores } from "@/stores";
 import type { Unsent } from "@/stores/unsent";
 import { isDeleted, isRefusal } from "../api";
-import { explain, PlainFailure } from "../failures";
+import { errorMessage, UserFacingError } from "../errors";
 import type { Fleet } from "../fleet";
 import type { History } from "../history";
 import { filesOnServer } from "./parts";
 
 /** Keeps the phone's account of how far each upload has come. */
-export function createProgress({ unsent, live }: Stores, fleet: Fleet, history: History) {
+export function createProgress({ unsent, runtime }: Stores, fleet: Fleet, history: History) {
   // The server knows what it has, so a full disk must not stop the uploads that would free it.
   const note = (id: string, change: (current: Unsent) => Partial<Unsent>) =>
     unsent.update(id, change).catch(() => {});
@@ -16,15 +16,15 @@ export function createProgress({ unsent, live }: Stores, fleet: Fleet, history: 
 
   return {
     async whileSending(id: string, work: () => Promise<void>) {
-      live.setState(({ sending }) => ({ sending: { ...sending, [id]: true } }));
+      runtime.setState(({ sending }) => ({ sending: { ...sending, [id]: true } }));
       await work().finally(() =>
-        live.setState(({ sending: { [id]: ended, ...sending } }) => ({ sending })),
+        runtime.setState(({ sending: { [id]: ended, ...sending } }) => ({ sending })),
       );
     },
 
     async recordArrived(inspection: Inspection) {
       try {
-        if (!isCounted(inspection)) await fleet.count(inspection);
+        if (!isCounted(inspection)) await fleet.applyInspection(inspection);
       } catch {
         // Left unconfirmed, its reading goes on counting as one of this phone's own.
         return;
@@ -41,8 +41,8 @@ export function createProgress({ unsent, live }: Stores, fleet: Fleet, history: 
 
     /** Puts a part that will never pass as it is on the retry list, and passes the failure on. */
     failed: (id: string, fileId: string | null) => async (error: unknown) => {
-      if ((isRefusal(error) && !isDeleted(error)) || error instanceof PlainFailure) {
-        const refusal = { fileId, reason: explain(error) };
+      if ((isRefusal(error) && !isDeleted(error)) || error instanceof UserFacingError) {
+        const refusal = { fileId, reason: errorMessage(error) };
         await note(id, ({ refusals }) => ({ refusals: [...refusals, refusal] }));
       }
       throw error;
@@ -50,9 +50,9 @@ export function createProgress({ unsent, live }: Stores, fleet: Fleet, history: 
 
     async allArrived(inspection: Inspection) {
       const wasCounted = isCounted(inspection);
-      await history.remember([inspection]);
+      await history.cache([inspection]);
       await unsent.remove(inspection.id);
-      if (!wasCounted) await fleet.count(inspection);
+      if (!wasCounted) await fleet.applyInspection(inspection);
     },
   };
 }

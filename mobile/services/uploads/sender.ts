@@ -3,7 +3,7 @@ import { t } from "@/locales";
 import type { Unsent } from "@/stores/unsent";
 import { isDeleted } from "../api";
 import type { Context } from "../context";
-import { PlainFailure } from "../failures";
+import { UserFacingError } from "../errors";
 import type { Fleet } from "../fleet";
 import type { History } from "../history";
 import type { Reports } from "../report";
@@ -35,7 +35,7 @@ export function createSender(
   }
 
   async function sendFile(inspection: Inspection, { path, type, ...upload }: Part) {
-    if (!files.exists(path)) throw new PlainFailure(t("failure.fileMissing"));
+    if (!files.exists(path)) throw new UserFacingError(t("failure.fileMissing"));
     await lanes.files(inspection, async () => {
       const sha256 = upload.sha256 ?? (await device.crypto.sha256(await files.read(path)));
       await api.sendFile(inspection.id, { ...upload, sha256 }, files.formPart(path, type));
@@ -70,7 +70,7 @@ export function createSender(
       );
     } catch (error) {
       if (!isDeleted(error)) throw error;
-      await history.forget(record);
+      await history.removeFromPhone(record);
     }
   };
 }

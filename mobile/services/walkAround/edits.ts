@@ -1,21 +1,21 @@
 import { LIMITS, type Damage, type MileagePick, type StepId } from "@onceover/core";
 import { t } from "@/locales";
-import type { Draft, DraftPhoto, Shot } from "@/stores/draft";
-import { PlainFailure } from "../failures";
+import type { Draft, DraftPhoto, PendingPhoto } from "@/stores/draft";
+import { UserFacingError } from "../errors";
 import type { DraftEdit } from "./editDraft";
 import { picturesOf } from "./progress";
 
-export const withShot =
-  (shot: Shot): DraftEdit =>
+export const withPendingPhoto =
+  (shot: PendingPhoto): DraftEdit =>
   (draft) => {
     const shots = [...draft.shots, shot];
     if (picturesOf({ ...draft, shots }, "extra").length > LIMITS.extraPhotos) {
-      throw new PlainFailure(t("extras.full", { most: LIMITS.extraPhotos }));
+      throw new UserFacingError(t("extras.full", { most: LIMITS.extraPhotos }));
     }
     return { shots };
   };
 
-export const withoutShot =
+export const withoutPendingPhoto =
   (shotId: string): DraftEdit =>
   ({ shots }) => {
     const replacesId = shots.find(({ id }) => id === shotId)?.replacesId ?? null;
@@ -27,7 +27,7 @@ export const withoutShot =
   };
 
 /** A picture's id, and those of all the earlier takes that it is to replace. */
-function takesUpTo(pictureId: string, shots: Shot[]): string[] {
+function takesUpTo(pictureId: string, shots: PendingPhoto[]): string[] {
   const replacesId = shots.find(({ id }) => id === pictureId)?.replacesId;
   return replacesId ? [pictureId, ...takesUpTo(replacesId, shots)] : [pictureId];
 }
@@ -65,7 +65,7 @@ export const withPin =
   (pin: Damage): DraftEdit =>
   ({ shots, photos, damages }) => {
     if (damages.length >= LIMITS.pins)
-      throw new PlainFailure(t("marker.full", { most: LIMITS.pins }));
+      throw new UserFacingError(t("marker.full", { most: LIMITS.pins }));
     return withoutOrphans({ shots, photos, damages: [...damages, pin] });
   };
 

@@ -10,11 +10,11 @@ import type { Draft } from "@/stores/draft";
 import { serverNow } from "@/stores/session";
 import type { Letterhead } from "@/stores/unsent";
 import type { Context } from "../context";
-import { PlainFailure } from "../failures";
+import { UserFacingError } from "../errors";
 import type { Fleet } from "../fleet";
-import { oneAtATime } from "../oneAtATime";
+import { singleFlight } from "../singleFlight";
 import { folderOf, frozenLogoPath, logoPathOnPhone, photoPaths } from "../paths";
-import type { Darkroom } from "../photos/darkroom";
+import type { PhotoProcessor } from "../photos/photoProcessor";
 import { inWalkingOrder, needsMileageConfirmed, whatIsMissing } from "./progress";
 
 const letterheadOf = ({ name, address, company }: Location): Letterhead => ({
@@ -28,7 +28,7 @@ const letterheadOf = ({ name, address, company }: Location): Letterhead => ({
 /** Freezes a draft into the record that is reported and uploaded. A second tap joins the first. */
 export function createFinish(
   { device, stores }: Context,
-  { darkroom, fleet }: { darkroom: Darkroom; fleet: Fleet },
+  { photoProcessor, fleet }: { photoProcessor: PhotoProcessor; fleet: Fleet },
 ) {
   const { files } = device;
 
@@ -52,7 +52,7 @@ export function createFinish(
   /** Whatever the clock says, it comes after all that this phone knows of the car. */
   function estimateOrder(draft: Draft): string {
     const now = serverNow(stores.session.getState());
-    const newestKnown = fleet.recall(draft).vehicle.lastInspection?.orderedAt;
+    const newestKnown = fleet.getCached(draft).vehicle.lastInspection?.orderedAt;
     return new Date(
       Math.max(now.getTime(), newestKnown ? Date.parse(newestKnown) + 1 : 0),
     ).toISOString();
@@ -76,12 +76,12 @@ export function createFinish(
   async function freeze(draft: Draft, seenMileage: Draft["mileage"] | undefined) {
     const { user, locations } = stores.session.getState();
     const location = locations.find(({ id }) => id === draft.locationId);
-    if (!user || !location) throw new PlainFailure(t("failure.notAMember"));
+    if (!user || !location) throw new UserFacingError(t("failure.notAMember"));
     const missing = whatIsMissing(draft);
-    if (missing) throw new PlainFailure(t(`missing.${missing}`));
+    if (missing) throw new UserFacingError(t(`missing.${missing}`));
     // Customers are billed on this number, so none is frozen that the inspector has not seen.
-    if (draft.mileage !== seenMileage) throw new PlainFailure(t("missing.glance"));
-    if (needsMileageConfirmed(draft)) throw new PlainFailure(t("missing.confirmation"));
+    if (draft.mileage !== seenMileage) throw new UserFacingError(t("missing.glance"));
+    if (needsMileageConfirmed(draft)) throw new UserFacingError(t("missing.confirmation"));
     if (draft.shots.length > 0) throw new Error("A picture arrived during Finish");
 
     await removeStrayFiles(draft);
@@ -96,9 +96,9 @@ export function createFinish(
     });
   }
 
-  return oneAtATime(async (draftId: string) => {
+  return singleFlight(async (draftId: string) => {
     const seenMileage = stores.drafts.get(draftId)?.mileage;
-    await darkroom.developAll(draftId);
-    await stores.drafts.retire(draftId, (draft) => freeze(draft, seenMileage));
+    await photoProcessor.processPending(draftId);
+    await stores.drafts.removeAfter(draftId, (draft) => freeze(draft, seenMileage));
   });
 }

@@ -3,20 +3,20 @@ import { t } from "@/locales";
 import type { Draft } from "@/stores/draft";
 import { serverNow } from "@/stores/session";
 import type { Context } from "../context";
-import { PlainFailure } from "../failures";
-import type { Fleet, KnownCar } from "../fleet";
+import { UserFacingError } from "../errors";
+import type { Fleet, KnownVehicle } from "../fleet";
 import { folderOf } from "../paths";
-import { createDarkroom } from "../photos/darkroom";
+import { createPhotoProcessor } from "../photos/photoProcessor";
 import { createEditDraft } from "./editDraft";
 import { createFinish } from "./finish";
-import { createShots } from "./shots";
+import { createCaptures } from "./captures";
 
 export type { DraftEdit } from "./editDraft";
 export * from "./edits";
 export * from "./progress";
-export type { Exposure, ShotPurpose } from "./shots";
+export type { CameraCapture, CapturePurpose } from "./captures";
 
-const UNTOUCHED = {
+const EMPTY_DRAFT = {
   shots: [],
   photos: [],
   skippedSteps: [],
@@ -31,7 +31,7 @@ const UNTOUCHED = {
   lowTire: false,
 } satisfies Partial<Draft>;
 
-const previousOf = ({ vehicle, reading }: KnownCar) => ({
+const previousOf = ({ vehicle, reading }: KnownVehicle) => ({
   ...reading,
   previousInspectionId: vehicle.lastInspection?.id ?? null,
 });
@@ -40,27 +40,27 @@ const previousOf = ({ vehicle, reading }: KnownCar) => ({
 export function createWalkAround(context: Context, fleet: Fleet) {
   const { device, stores } = context;
   const edit = createEditDraft(context);
-  const darkroom = createDarkroom(context, edit);
+  const photoProcessor = createPhotoProcessor(context, edit);
 
-  /** Takes the server's word on the previous reading, if it comes before Finish. */
+  /** Has the server confirm the previous reading, if it answers before Finish. */
   async function confirmPrevious(draft: Draft) {
     await edit(draft.id, previousOf(await fleet.askAsOfStart(draft)));
   }
 
   return {
-    ...createShots(context, edit, darkroom),
+    ...createCaptures(context, edit, photoProcessor),
     edit,
     confirmPrevious,
-    developAll: darkroom.developAll,
-    finish: createFinish(context, { darkroom, fleet }),
+    processPending: photoProcessor.processPending,
+    finish: createFinish(context, { photoProcessor, fleet }),
 
     /** `known` is what the scan showed; Start itself never waits for the server. */
-    async start(location: Location, kind: InspectionKind, known: KnownCar): Promise<Draft> {
+    async start(location: Location, kind: InspectionKind, known: KnownVehicle): Promise<Draft> {
       const block = startBlock(location, serverNow(stores.session.getState()));
-      if (block) throw new PlainFailure(t(`block.${block}`));
+      if (block) throw new UserFacingError(t(`block.${block}`));
       const car = { locationId: location.id, mva: known.vehicle.mva };
       const draft: Draft = {
-        ...UNTOUCHED,
+        ...EMPTY_DRAFT,
         ...car,
         ...previousOf(known),
         id: device.crypto.randomId(),
@@ -77,7 +77,7 @@ export function createWalkAround(context: Context, fleet: Fleet) {
     async discard(draft: Draft) {
       await stores.drafts.remove(draft.id);
       // Lets a shot that is being stamped finish writing, so that no file is left behind.
-      await darkroom.developAll(draft.id);
+      await photoProcessor.processPending(draft.id);
       if (!stores.unsent.get(draft.id)) await device.files.remove(folderOf(draft));
     },
   };

@@ -1,12 +1,12 @@
 import { compareMileage, STEP_IDS, toInstant, type PhotoStep, type StepId } from "@onceover/core";
 import { differenceInHours } from "date-fns";
-import type { Draft, DraftPhoto, Shot } from "@/stores/draft";
+import type { Draft, DraftPhoto, PendingPhoto } from "@/stores/draft";
 
 const STALE_AFTER_HOURS = 24;
 const PHOTO_ORDER: PhotoStep[] = [...STEP_IDS, "extra", "close_up"];
 
 /** A stamped photo, or a shot on its way to being one. */
-export type Picture = DraftPhoto | Shot;
+export type Picture = DraftPhoto | PendingPhoto;
 
 export const isStamped = (picture: Picture): picture is DraftPhoto => "sha256" in picture;
 

@@ -1,7 +1,7 @@
 import { afterEach, describe, expect, jest, test } from "@jest/globals";
 import { File, Paths } from "expo-file-system";
 import { files } from "@/device/files";
-import { isDiskFull } from "@/services/failures";
+import { isDiskFull } from "@/services/errors";
 import { temporaryFile } from "./support/phone";
 
 const BYTES = new Uint8Array([1, 2, 3, 4]);
@@ -15,7 +15,7 @@ test("writing makes the folders on the way, and replaces what was there", async 
 
 test("removing takes a file, a whole folder, or a path that is not there", async () => {
   await files.write("c/d/one.jpg", BYTES);
-  await files.adopt(temporaryFile(BYTES), "c/d/two.jpg");
+  await files.moveIn(temporaryFile(BYTES), "c/d/two.jpg");
   await files.remove("c/d/one.jpg");
   expect(files.list("c/d")).toMatchObject([{ name: "two.jpg" }]);
   await files.remove("c/d");
@@ -30,7 +30,7 @@ describe("when a full disk cuts writes short without an error", () => {
 
   test.each([
     ["write", () => files.write("kept.jpg", new Uint8Array([5, 6]))],
-    ["adopt", (uri) => files.adopt(uri, "kept.jpg")],
+    ["moveIn", (uri) => files.moveIn(uri, "kept.jpg")],
   ])("%s says so, keeps the old file and leaves no piece behind", async (_name, replace) => {
     await files.write("kept.jpg", BYTES);
     const uri = temporaryFile("half a picture");

@@ -1,7 +1,7 @@
 import { DAMAGE_TYPES, STEP_IDS, takenPhotos } from "@onceover/core";
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { PlainFailure } from "@/services/failures";
+import { UserFacingError } from "@/services/errors";
 import {
   pictures,
   picturesOf,
@@ -30,8 +30,8 @@ const ACTIONS = {
   deletePin: ({ edit, damage }) => damage && edit(withoutPin(damage.id)),
   closeUp: ({ phone, draft, damage }) =>
     damage && phone.app.walkAround.takeCloseUp(draft, damage.id),
-  pause: ({ phone, draft }) => phone.app.walkAround.developAll(draft.id).catch(() => {}),
-  restart: ({ phone }) => phone.restart().then(() => phone.app.walkAround.resumeShots()),
+  pause: ({ phone, draft }) => phone.app.walkAround.processPending(draft.id).catch(() => {}),
+  restart: ({ phone }) => phone.restart().then(() => phone.app.walkAround.resumePending()),
 };
 
 const fraction = fc.nat(1000).map((thousandths) => thousandths / 1000);
@@ -65,7 +65,7 @@ async function play(phone, draft, { action, choice, ...given }) {
       damage: anyOf(now.damages),
     });
   } catch (error) {
-    if (!(error instanceof PlainFailure)) throw error;
+    if (!(error instanceof UserFacingError)) throw error;
   }
 }
 

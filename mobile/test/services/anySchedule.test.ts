@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 import { partsOf } from "@/services/uploads";
 import { ok, sha256 } from "../../../backend/test/support";
-import { fleetMva, inspect, recall, signInOn } from "../support";
+import { fleetMva, inspect, getCached, signInOn } from "../support";
 import { suiteWorld, unsentIds } from "./suite";
 
 const { server, newStore } = await suiteWorld();
@@ -26,10 +26,10 @@ const schedule = fc.record({
 async function sendThrough(events, phone, inspector) {
   const upcoming = [...events];
   let restarting;
-  function kill(fate) {
+  function kill(outcome) {
     phone.disk.isFullFor = () => false;
     restarting = phone.restart();
-    return fate;
+    return outcome;
   }
   const KILLS = {
     killedBeforeRequest: () => kill("lostRequest"),
@@ -42,7 +42,7 @@ async function sendThrough(events, phone, inspector) {
 
   // An attempt that fails uses up an event, so one more than their number must be enough.
   for (let attempt = 0; attempt <= events.length && unsentIds(phone).length > 0; attempt++) {
-    phone.fateOf = () => {
+    phone.outcomeOf = () => {
       const next = upcoming.shift() ?? "delivered";
       return KILLS[next]?.() ?? next;
     };
@@ -50,7 +50,7 @@ async function sendThrough(events, phone, inspector) {
     phone.disk.isFullFor = () => false;
     phone.goOnline();
     await restarting;
-    if (!phone.app.stores.live.getState().token) await signInOn(phone, server, inspector);
+    if (!phone.app.stores.runtime.getState().token) await signInOn(phone, server, inspector);
   }
 }
 
@@ -110,7 +110,7 @@ test.concurrent.for(fc.sample(fc.record({ schedules: schedulesOfOnePhone }), PHO
       expect(earlyClaims, story).toEqual([]);
       expect(unsentIds(phone), story).toEqual([]);
       expect(items, story).toMatchObject(records.map((each) => ({ ...each, status: "uploaded" })));
-      expect(recall(phone, mva).reading.previousMileage, story).toBe(records[0].mileage);
+      expect(getCached(phone, mva).reading.previousMileage, story).toBe(records[0].mileage);
       for (const record of records) {
         for (const { photoId, path } of partsOf(record)) {
           const { bytes } = await store.manager.get(`/inspections/${record.id}/files/${photoId}`);

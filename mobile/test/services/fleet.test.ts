@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
-import { MOST_CARS } from "@/services/fleet/savedVehicles";
+import { MAX_CARS } from "@/services/fleet/savedVehicles";
 import { buildRecord, ok, openStore } from "../../../backend/test/support";
-import { ANDROID_LIMITS, fleetMva, inspectAndUpload, recall } from "../support";
+import { ANDROID_LIMITS, fleetMva, inspectAndUpload, getCached } from "../support";
 import { suiteWorld } from "./suite";
 
 const { server, newStore, addCars, teammatePhone } = await suiteWorld();
@@ -11,7 +11,7 @@ const isCarList = ({ route }) => route === "GET /vehicles";
 const indexes = (from, to) => Array.from({ length: to - from }, (_, index) => from + index);
 
 const forgottenAmong = (phone, cars) =>
-  cars.filter((index) => recall(phone, fleetMva(index)).reading.previousMileage !== index);
+  cars.filter((index) => getCached(phone, fleetMva(index)).reading.previousMileage !== index);
 
 test("the 5,000 newest cars are kept, and a larger fleet leaves room for unsent work", async () => {
   const { store, phone } = await newStore();
@@ -29,12 +29,12 @@ test("the 5,000 newest cars are kept, and a larger fleet leaves room for unsent 
   expect(phone.disk.storedBytes).toBeLessThan(ANDROID_LIMITS.totalBytes / 3);
 
   // A car from long ago is fetched when it is scanned, and stays while newer ones come in.
-  await phone.app.fleet.ask({ locationId: store.id, mva: "OLD77" });
+  await phone.app.fleet.fetch({ locationId: store.id, mva: "OLD77" });
   await inspectAndUpload(await teammatePhone(store));
   await phone.app.refresh();
-  expect(recall(phone).reading.previousMileage).toBe(48213);
-  expect(recall(phone, "OLD77").reading.previousMileage).toBe(77);
-  expect(forgottenAmong(phone, indexes(0, 6500))).toEqual(indexes(0, 6501 - MOST_CARS));
+  expect(getCached(phone).reading.previousMileage).toBe(48213);
+  expect(getCached(phone, "OLD77").reading.previousMileage).toBe(77);
+  expect(forgottenAmong(phone, indexes(0, 6500))).toEqual(indexes(0, 6501 - MAX_CARS));
 }, 300_000);
 
 test("a refresh that is cut off halfway misses no car the next time", async () => {
@@ -61,7 +61,7 @@ test("cars that could not be read are fetched again, even if a scan comes first"
   await phone.disk.storage.setItem(key, "{cut off");
 
   await phone.restart();
-  await phone.app.fleet.ask({ locationId: store.id, mva: fleetMva(7) });
+  await phone.app.fleet.fetch({ locationId: store.id, mva: fleetMva(7) });
   expect(forgottenAmong(phone, indexes(0, 300))).not.toEqual([]);
   await phone.app.refresh();
   expect(forgottenAmong(phone, indexes(0, 300))).toEqual([]);
@@ -75,8 +75,8 @@ test("each of a manager's locations has its own cars, and can be switched to off
   await phone.app.refresh();
   phone.goOffline();
 
-  expect(recall(phone).reading.previousMileage).toBe(48213);
+  expect(getCached(phone).reading.previousMileage).toBe(48213);
   await phone.app.account.switchLocation(airport.id);
   await phone.restart();
-  expect(recall(phone).reading.previousMileage).toBe(700);
+  expect(getCached(phone).reading.previousMileage).toBe(700);
 });

@@ -1,6 +1,6 @@
 import { takenPhotos } from "@onceover/core";
 import { expect, test } from "vitest";
-import { explain } from "@/services/failures";
+import { errorMessage } from "@/services/errors";
 import { withSkipped } from "@/services/walkAround";
 import {
   ANDROID_LIMITS,
@@ -9,7 +9,7 @@ import {
   latest,
   pin,
   pressShutter,
-  recall,
+  getCached,
   shoot,
   start,
 } from "../support";
@@ -32,7 +32,7 @@ async function walkAndInsist(phone) {
   const { walkAround, reports } = phone.app;
   const insist = (action) =>
     action().catch((error) => {
-      expect(explain(error)).toMatch(DISK_FULL);
+      expect(errorMessage(error)).toMatch(DISK_FULL);
       phone.disk.isFullFor = () => false;
       return action();
     });
@@ -42,7 +42,7 @@ async function walkAndInsist(phone) {
   await insist(() => pressShutter(phone, draft, "front"));
   await insist(() => walkAround.edit(draft.id, withSkipped("back")));
   await insist(() => pressShutter(phone, draft, "dashboard", { words: ["48213"] }));
-  await insist(() => walkAround.developAll(draft.id));
+  await insist(() => walkAround.processPending(draft.id));
   const dent = await insist(() => pin(phone, draft, latest(phone, draft).photos[0].id));
   await insist(() => walkAround.takeCloseUp(draft, dent.id));
   const record = await insist(() => finish(phone, draft));
@@ -111,7 +111,7 @@ test("storage that is full to Android's limit still uploads, which is what frees
 
   expect((await onServer(store, record)).status).toBe("uploaded");
   expect(unsentIds(phone)).toEqual([]);
-  expect(recall(phone).reading.previousMileage).toBe(48213);
+  expect(getCached(phone).reading.previousMileage).toBe(48213);
 });
 
 test("a full disk still opens the app and shows the server's list", async () => {

@@ -7,7 +7,7 @@ import {
   isFile,
   isRecord,
   latest,
-  recall,
+  getCached,
   shoot,
   start,
 } from "../support";
@@ -64,9 +64,9 @@ describe("how sure the previous mileage is", () => {
     ["lostRequest", "Previous mileage unavailable (offline)"],
     [200, "Previous mileage unavailable (offline)"],
     [404, "Previous mileage unavailable (offline)"],
-  ])("a new car whose look-up ends as %s prints %s", async ([fate, words]) => {
+  ])("a new car whose look-up ends as %s prints %s", async ([outcome, words]) => {
     const { phone } = await newStore();
-    phone.interfere(fate);
+    phone.interfere(outcome);
     expect(await sharedReport(phone, await inspect(phone))).toContain(words);
   });
 });
@@ -87,14 +87,14 @@ describe("the phone's own unsent inspections", () => {
     ["the reply to the record is lost", "lostReply", isRecord],
     ["only the record gets through", 200, isFile],
     ["all of it gets through", "delivered", isFile],
-  ])("still count when %s and the signal goes", async ([, fate, matches]) => {
+  ])("still count when %s and the signal goes", async ([, outcome, matches]) => {
     const { phone } = await afterCheckOut();
-    phone.interfere(fate, matches);
+    phone.interfere(outcome, matches);
     await inspectAndUpload(phone, { mileage: 48500 });
     phone.goOffline();
     await phone.restart();
 
-    expect(recall(phone).vehicle).toMatchObject({ lastMileage: 48500, inspectionCount: 2 });
+    expect(getCached(phone).vehicle).toMatchObject({ lastMileage: 48500, inspectionCount: 2 });
   });
 
   test("count once when the server has one that it could not confirm", async () => {
@@ -103,7 +103,7 @@ describe("the phone's own unsent inspections", () => {
     await inspectAndUpload(phone, { mileage: 48500 });
     await phone.app.refresh();
 
-    expect(recall(phone).vehicle).toMatchObject({ lastMileage: 48500, inspectionCount: 2 });
+    expect(getCached(phone).vehicle).toMatchObject({ lastMileage: 48500, inspectionCount: 2 });
   });
 
   test("are not undone by a slow answer from before their upload", async () => {
@@ -111,14 +111,14 @@ describe("the phone's own unsent inspections", () => {
     await inspect(phone, { mileage: 48500 });
     const answer = createGate();
     phone.interfere({ holdReply: answer.pass }, isCarLookUp);
-    const asking = phone.app.fleet.ask({ locationId: store.id, mva: "A12345" });
+    const asking = phone.app.fleet.fetch({ locationId: store.id, mva: "A12345" });
     await answer.reached;
 
     const uploading = phone.app.uploads.flush();
     await eventually(async () => expect(await lastMileageOnServer(store)).toBe(48500));
     answer.open();
     await Promise.all([asking, uploading]);
-    expect(recall(phone).reading.previousMileage).toBe(48500);
+    expect(getCached(phone).reading.previousMileage).toBe(48500);
   });
 });
 
@@ -170,7 +170,7 @@ describe("an answer that comes after Start", () => {
     });
   });
 
-  test("to a removed member does not pass for the server's word that there is none", async () => {
+  test("to a removed member does not count as a confirmation that there is none", async () => {
     const { store } = await afterCheckOut();
     const employee = await hire(server, store);
     const phone = await phoneOf(employee);
@@ -200,7 +200,7 @@ test("two offline phones print 287 and 407, and the car ends at the later readin
   expect(figuresOf(await onServer(store, earlier)).difference.value).toBe(287);
   expect(figuresOf(await onServer(store, later)).difference.value).toBe(407);
   expect(await lastMileageOnServer(store)).toBe(48620);
-  expect(recall(phone).reading.previousMileage).toBe(48620);
+  expect(getCached(phone).reading.previousMileage).toBe(48620);
 });
 
 test("deleting a typo restores the reading before it, also in a draft under way", async () => {
@@ -213,7 +213,7 @@ test("deleting a typo restores the reading before it, also in a draft under way"
   await managerPhone.app.history.delete(typo);
   await phone.app.refresh();
 
-  expect(recall(phone).reading.previousMileage).toBe(48213);
+  expect(getCached(phone).reading.previousMileage).toBe(48213);
   expect(latest(phone, draft).previousMileage).toBe(48213);
 });
 

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { UPLOADED_FILES_BUDGET_BYTES } from "@/services/housekeeping";
+import { UPLOADED_FILES_BUDGET_BYTES } from "@/services/storageCleanup";
 import { folderOf } from "@/services/paths";
 import { formOf, ok, picture } from "../../../backend/test/support";
 import { inspect, inspectAndUpload, locationOf, shoot, start } from "../support";
@@ -73,7 +73,8 @@ test("a portal's page is never kept as a teammate's report", async () => {
 test("past 500 MB the oldest uploaded files leave, and come back on demand", async () => {
   const { phone } = await newStore();
   const ballast = Buffer.alloc(UPLOADED_FILES_BUDGET_BYTES * 0.4);
-  const weighDown = (owner) => phone.disk.files.write(`${folderOf(owner)}/ballast`, ballast);
+  const weighDown = (inspection) =>
+    phone.disk.files.write(`${folderOf(inspection)}/ballast`, ballast);
   const draft = await start(phone, "B77777");
   await shoot(phone, draft, "front");
   const unsent = await inspect(phone, { mva: "C88888" });
@@ -81,11 +82,11 @@ test("past 500 MB the oldest uploaded files leave, and come back on demand", asy
   const uploaded = [];
   for (let count = 0; count < 3; count++) uploaded.push(await inspectAndUpload(phone));
   const report = await sharedReport(phone, uploaded[0]);
-  for (const owner of [draft, unsent, ...uploaded]) await weighDown(owner);
+  for (const inspection of [draft, unsent, ...uploaded]) await weighDown(inspection);
 
   await inspectAndUpload(phone);
 
-  const isOnPhone = (owner) => filesOf(phone, owner).length > 0;
+  const isOnPhone = (inspection) => filesOf(phone, inspection).length > 0;
   expect([draft, unsent, ...uploaded].map(isOnPhone)).toEqual([true, true, false, true, true]);
   expect(unsentIds(phone)).toEqual([unsent.id]);
   expect(await sharedReport(phone, uploaded[0])).toBe(report);

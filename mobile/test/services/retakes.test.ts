@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { explain } from "@/services/failures";
+import { errorMessage } from "@/services/errors";
 import { photoPaths } from "@/services/paths";
 import { pictureOf, picturesOf, withoutPicture, withoutPin } from "@/services/walkAround";
 import { finish, latest, photograph, pin, pressShutter, shoot, start, wordsOn } from "../support";
@@ -40,7 +40,7 @@ describe("a retake", () => {
     await pressShutter(phone, draft, "front", { bytes: Buffer.from("not a picture") });
 
     await eventually(() =>
-      expect(explain(phone.app.stores.live.getState().backgroundFailure?.error)).toBe(
+      expect(errorMessage(phone.app.stores.runtime.getState().backgroundFailure?.error)).toBe(
         "Front: that picture could not be read. Take it again.",
       ),
     );
@@ -90,7 +90,7 @@ describe("a close-up", () => {
   test("is stamped like any photo, and goes with its pin", async () => {
     const { phone, draft, front, dent } = await withDent();
     await phone.app.walkAround.takeCloseUp(draft, dent.id);
-    await phone.app.walkAround.developAll(draft.id);
+    await phone.app.walkAround.processPending(draft.id);
     const [{ closeUpPhotoId }] = latest(phone, draft).damages;
     expect((await wordsOnPhoto(phone, draft, closeUpPhotoId))[0]).toMatch(/^A12345 · \d{4}-/);
 
@@ -121,7 +121,7 @@ describe("a close-up", () => {
     await phone.restart();
     const pending = isKept ? phone.disk.temporary(await photograph()) : null;
     phone.hardware.picker.recoverPhoto = async () => pending;
-    await phone.app.walkAround.resumeShots();
+    await phone.app.walkAround.resumePending();
 
     expect(latest(phone, draft).closeUpFor).toBeNull();
     expect((await finish(phone, draft)).damages).toEqual([{ ...dent, closeUpPhotoId }]);

@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { createScanJudge } from "@/services/scanning";
+import { createScanReader } from "@/services/scanning";
 import { inspect, inspectAndUpload } from "../support";
 import { suiteWorld } from "./suite";
 
@@ -9,8 +9,8 @@ const VIN = "1HGCM82633A004352";
 const FOUND = { mva: "A12345" };
 
 function verdicts(reads, { type = "code39", everyMs = 600 } = {}) {
-  const judge = createScanJudge();
-  return reads.map((data, index) => judge({ type, data }, index * everyMs));
+  const readScan = createScanReader();
+  return reads.map((data, index) => readScan({ type, data }, index * everyMs));
 }
 
 describe("reading a barcode", () => {
@@ -24,7 +24,7 @@ describe("reading a barcode", () => {
 
   test("says once that two labels are in view, and takes the one that stays", () => {
     const both = Array(4).fill(["B20981", "A12345"]).flat();
-    const told = verdicts([...both, "A12345"]).filter((verdict) => verdict !== "keepLooking");
+    const told = verdicts([...both, "A12345"]).filter((result) => result !== "keepLooking");
     expect(told).toEqual(["severalInView", FOUND]);
   });
 
@@ -46,8 +46,8 @@ describe("reading a barcode", () => {
     ["org.iso.Code39", FOUND],
     ["codabar", "keepLooking"],
     ["pdf417", "keepLooking"],
-  ])("of the kind %s gives %o", ([type, verdict]) => {
-    expect(verdicts(["A12345", "A12345"], { type }).at(-1)).toEqual(verdict);
+  ])("of the kind %s gives %o", ([type, result]) => {
+    expect(verdicts(["A12345", "A12345"], { type }).at(-1)).toEqual(result);
   });
 });
 

@@ -153,7 +153,8 @@ describe("a session", () => {
     const { store, phone, unsent } = await midShift();
     const firstTry = createGate();
     const signOut = createGate();
-    phone.fateOf = (call) => (isRecord(call) ? firstTry : signOut).pass().then(() => "lostRequest");
+    phone.outcomeOf = (call) =>
+      (isRecord(call) ? firstTry : signOut).pass().then(() => "lostRequest");
     const flushing = phone.app.uploads.flush();
     await firstTry.reached;
     await phone.app.account.signOut();
@@ -169,7 +170,7 @@ describe("a session", () => {
     const { id, manager } = await openStore(server);
     const phone = await createPhone(network);
     const seen = [];
-    phone.app.stores.live.subscribe(({ token }) => token && seen.push(locationOf(phone)?.id));
+    phone.app.stores.runtime.subscribe(({ token }) => token && seen.push(locationOf(phone)?.id));
 
     await signInOn(phone, server, manager);
     expect(new Set(seen)).toEqual(new Set([id]));

@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { createStores } from "@/stores";
-import { createDisk, createPhone, inspect, latest, recall, shoot, start } from "../support";
+import { createDisk, createPhone, inspect, latest, getCached, shoot, start } from "../support";
 import STORED_V1 from "./fixtures/storedV1.json";
 import { filesOf, historyRows, suiteWorld, unsentIds } from "./suite";
 
@@ -22,7 +22,7 @@ test("what format version 1 stored opens whole", async () => {
   expect(unreadableKeys()).toEqual([]);
   expect(opened).toMatchObject(Object.values(STORED_V1).map(({ value }) => value));
   expect(historyRows(phone)).toMatchObject([{ mileage: 48500 }, { mileage: 48213 }]);
-  expect(recall(phone).reading.previousMileage).toBe(48500);
+  expect(getCached(phone).reading.previousMileage).toBe(48500);
 });
 
 describe.for([

@@ -1,7 +1,7 @@
 import { compareMileage, takenPhotos } from "@onceover/core";
 import { afterAll, expect, vi } from "vitest";
-import { explain } from "@/services/failures";
-import { mergeRows, unsentRow } from "@/services/history";
+import { errorMessage } from "@/services/errors";
+import { mergeListItems, unsentListItem } from "@/services/history";
 import { folderOf, photoPaths } from "@/services/paths";
 import { locationOf, startWorld, type Phone } from "../support";
 
@@ -35,11 +35,11 @@ export function holdUp(part, name) {
 }
 
 /** The words that a screen shows when this work fails. */
-export const messageOf = (work: Promise<unknown>) => work.then(() => "It succeeded", explain);
+export const messageOf = (work: Promise<unknown>) => work.then(() => "It succeeded", errorMessage);
 
 export const unsentIds = ({ app }: Phone) => Object.keys(app.stores.unsent.getState());
 
-export const filesOf = ({ disk }: Phone, owner) => disk.pathsUnder(folderOf(owner));
+export const filesOf = ({ disk }: Phone, inspection) => disk.pathsUnder(folderOf(inspection));
 
 /** The files that a record's photos need, and no others. */
 export const photoFilesOf = (record) =>
@@ -54,9 +54,9 @@ export const figuresOf = (record) => compareMileage(record, record.completedAt);
 export function historyRows(phone: Phone, filter = {}, fetched = []) {
   const { cached, unsent } = phone.app.stores;
   const saved = cached.all().map(({ inspection }) => inspection);
-  return mergeRows(
+  return mergeListItems(
     { locationId: locationOf(phone).id, ...filter },
-    { fetched, hasMore: false, onPhone: [...saved, ...unsent.all().map(unsentRow)] },
+    { fetched, hasMore: false, onPhone: [...saved, ...unsent.all().map(unsentListItem)] },
   );
 }
 

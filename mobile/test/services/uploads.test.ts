@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { photoPaths } from "@/services/paths";
 import { ok } from "../../../backend/test/support";
-import { inspect, inspectAndUpload, isFile, isRecord, photograph, recall } from "../support";
+import { inspect, inspectAndUpload, isFile, isRecord, photograph, getCached } from "../support";
 import {
   createGate,
   eventually,
@@ -27,13 +27,13 @@ test.concurrent(
     phone.goOffline();
     const record = await inspectAndUpload(phone, { photos: 9 });
     expect(historyRows(phone)).toMatchObject([{ id: record.id, status: "completed" }]);
-    expect(phone.app.stores.live.getState()).toMatchObject({ isOnline: false });
+    expect(phone.app.stores.runtime.getState()).toMatchObject({ isOnline: false });
 
     phone.goOnline();
     await phone.app.sync();
     expect(historyRows(phone)).toMatchObject([{ id: record.id, status: "uploaded" }]);
     expect(await onServer(store, record)).toMatchObject({ ...record, status: "uploaded" });
-    expect(phone.app.stores.live.getState().sending).toEqual({});
+    expect(phone.app.stores.runtime.getState().sending).toEqual({});
   },
 );
 
@@ -50,7 +50,7 @@ test.concurrent("a record waits behind no file, so teammates get the mileage at 
   flushes.push(phone.app.uploads.flush());
   await eventually(async () => {
     await teammate.app.refresh();
-    expect(recall(teammate).reading.previousMileage).toBe(48213);
+    expect(getCached(teammate).reading.previousMileage).toBe(48213);
   });
 
   slowFiles.open();
@@ -84,7 +84,7 @@ test.concurrent(
     const [oldest] = [await inspect(phone), await inspect(phone), await inspect(phone)];
     phone.goOffline();
     const shownAsSending = new Set();
-    phone.app.stores.live.subscribe(({ sending }) => {
+    phone.app.stores.runtime.subscribe(({ sending }) => {
       for (const id of Object.keys(sending)) shownAsSending.add(id);
     });
     await phone.app.uploads.flush();
@@ -96,11 +96,11 @@ test.concurrent(
 
 test.concurrent.for(["lostRequest", "lostReply", 408, 429, 500, 503])(
   "an upload that ends as %s is repeated by itself",
-  async (fate) => {
+  async (outcome) => {
     const { phone } = await newStore();
     let [records, files] = [0, 0];
     phone.interfere(
-      fate,
+      outcome,
       (call) => (isRecord(call) && ++records <= 2) || (isFile(call) && ++files <= 2),
     );
     await inspectAndUpload(phone);
@@ -127,9 +127,9 @@ test.concurrent("an inspection that the server keeps failing on holds up no othe
 });
 
 describe.concurrent("a Wi-Fi portal", () => {
-  test.for([200, "emptyPage"])("confirms no file with %s", async (fate) => {
+  test.for([200, "emptyPage"])("confirms no file with %s", async (outcome) => {
     const { phone } = await newStore();
-    phone.interfere(fate, isFile);
+    phone.interfere(outcome, isFile);
     const { id } = await inspectAndUpload(phone);
     expect(phone.app.stores.unsent.get(id)).toMatchObject({ confirmedFileIds: [], refusals: [] });
   });
@@ -201,13 +201,13 @@ describe.concurrent("an inspection that a manager deleted", () => {
     phone.goOnline();
     await phone.app.sync();
     expect([historyRows(phone), filesOf(phone, record)]).toEqual([[], []]);
-    expect(recall(phone).reading.previousMileage).toBeNull();
+    expect(getCached(phone).reading.previousMileage).toBeNull();
   });
 
   test("is dropped while its files are on their way", async () => {
     const { store, phone } = await newStore();
     const record = await inspect(phone);
-    phone.fateOf = async (call) => {
+    phone.outcomeOf = async (call) => {
       if (isFile(call)) await store.manager.delete(`/inspections/${record.id}`);
       return "delivered";
     };

@@ -35,7 +35,7 @@ test("killed after shot 5, the app reopens at 6/8 and stamps each shutter's time
   await phone.restart();
   phone.hardware.images.stamp = stamp;
   expect(stepCounter(nextOpenStep(latest(phone, draft)))).toBe("6/8");
-  await phone.app.walkAround.resumeShots();
+  await phone.app.walkAround.resumePending();
   await eventually(() => expect(latest(phone, draft).shots).toEqual([]));
 
   const stamps = latest(phone, draft).photos.map(async ({ id }) =>

@@ -84,7 +84,7 @@ export function createDisk(limits = ANDROID_LIMITS) {
       claimSpace(path);
       keep(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), DOCUMENTS + path);
     },
-    async adopt(uri, path) {
+    async moveIn(uri, path) {
       await files.write(path, bytesAt(uri));
       blobs.delete(uri);
     },

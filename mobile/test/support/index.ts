@@ -9,7 +9,7 @@ export {
   locationOf,
   pin,
   pressShutter,
-  recall,
+  getCached,
   shoot,
   signInOn,
   start,

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { STEP_IDS, type Damage, type InspectionKind, type PhotoStep } from "@onceover/core";
-import { withPin, type ShotPurpose } from "@/services/walkAround";
+import { withPin, type CapturePurpose } from "@/services/walkAround";
 import type { Draft } from "@/stores/draft";
 import { currentLocation } from "@/stores/session";
 import type { Reachable } from "../../../backend/test/support";
@@ -19,13 +19,13 @@ export const locationOf = ({ app }: Phone) => currentLocation(app.stores.session
 
 export const latest = ({ app }: Phone, { id }: { id: string }) => app.stores.drafts.get(id);
 
-export const recall = (phone: Phone, mva = "A12345") =>
-  phone.app.fleet.recall({ locationId: locationOf(phone).id, mva });
+export const getCached = (phone: Phone, mva = "A12345") =>
+  phone.app.fleet.getCached({ locationId: locationOf(phone).id, mva });
 
 export const start = (phone: Phone, mva = "A12345", kind: InspectionKind = "checkout") =>
-  phone.app.walkAround.start(locationOf(phone), kind, recall(phone, mva));
+  phone.app.walkAround.start(locationOf(phone), kind, getCached(phone, mva));
 
-type ShotOptions = Partial<ShotPurpose> & { bytes?: Buffer; words?: string[]; takenAt?: Date };
+type ShotOptions = Partial<CapturePurpose> & { bytes?: Buffer; words?: string[]; takenAt?: Date };
 
 /** Comes back when the step would advance, which is before the photo is stamped. */
 export async function pressShutter(
@@ -35,13 +35,13 @@ export async function pressShutter(
   { bytes, words, takenAt = new Date(), ...purpose }: ShotOptions = {},
 ) {
   const uri = phone.disk.temporary(bytes ?? (await photograph({ words })));
-  await phone.app.walkAround.keepShot(draft, { ...purpose, step }, { uri, takenAt });
+  await phone.app.walkAround.saveCapture(draft, { ...purpose, step }, { uri, takenAt });
 }
 
 /** Takes a photo, and gives it once it is stamped. */
 export async function shoot(phone: Phone, draft: Draft, step: PhotoStep, options?: ShotOptions) {
   await pressShutter(phone, draft, step, options);
-  await phone.app.walkAround.developAll(draft.id);
+  await phone.app.walkAround.processPending(draft.id);
   return latest(phone, draft).photos.findLast((photo) => photo.step === step);
 }
 

@@ -9,7 +9,7 @@ export interface Call {
 }
 
 /** What becomes of one request. A number is the status of a proxy's or a Wi-Fi portal's page. */
-export type Fate =
+export type Outcome =
   | "delivered"
   | "lostRequest"
   | "lostReply"
@@ -20,7 +20,7 @@ export type Fate =
 
 /** One phone's way to the server. */
 export interface Link {
-  fateOf: (call: Call) => Fate | Promise<Fate>;
+  outcomeOf: (call: Call) => Outcome | Promise<Outcome>;
   /** Both ways, headers included. */
   bytesMoved: number;
 }
@@ -45,18 +45,20 @@ export async function startNetwork(serverUrl: string) {
     const [, index, path] = /^\/(\d+)(.*)$/.exec(incoming.url);
     const link = links[Number(index)];
     const body = await buffer(incoming);
-    const fate = await link.fateOf({ route: `${method} ${path.split("?")[0]}`, body });
+    const outcome = await link.outcomeOf({ route: `${method} ${path.split("?")[0]}`, body });
 
-    if (fate === "lostRequest") return outgoing.destroy();
-    if (fate === "emptyPage") return outgoing.end();
-    if (typeof fate === "number")
-      return outgoing.writeHead(fate, { "Content-Type": "text/html" }).end("<h1>Guest Wi-Fi</h1>");
-    if (fate === "lapsedSession") headers.authorization = "Bearer lapsed";
+    if (outcome === "lostRequest") return outgoing.destroy();
+    if (outcome === "emptyPage") return outgoing.end();
+    if (typeof outcome === "number")
+      return outgoing
+        .writeHead(outcome, { "Content-Type": "text/html" })
+        .end("<h1>Guest Wi-Fi</h1>");
+    if (outcome === "lapsedSession") headers.authorization = "Bearer lapsed";
 
     const reply = await forward(path, { method, headers }, body);
     const replyBody = await buffer(reply);
-    if (fate === "lostReply") return outgoing.destroy();
-    if (typeof fate === "object") await fate.holdReply();
+    if (outcome === "lostReply") return outgoing.destroy();
+    if (typeof outcome === "object") await outcome.holdReply();
     outgoing.writeHead(reply.statusCode, reply.headers).end(replyBody);
 
     const total = socket.bytesRead + socket.bytesWritten;

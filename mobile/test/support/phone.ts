@@ -4,7 +4,7 @@ import { createServices, type Services } from "@/services";
 import { newPdf, sha256 } from "../../../backend/test/support";
 import { recognized } from "../../../core/test/support/recognized";
 import { createDisk, type Disk } from "./disk";
-import type { Call, Fate, Link, Network } from "./network";
+import type { Call, Outcome, Link, Network } from "./network";
 import { createImages, photograph, wordsOn } from "./pictures";
 
 function createHardware(disk: Disk, shared: { path: string; bytes: Buffer }[]) {
@@ -16,7 +16,7 @@ function createHardware(disk: Disk, shared: { path: string; bytes: Buffer }[]) {
     keychain: {
       readToken: async () => token,
       saveToken: async (saved: string) => void (token = saved),
-      forgetToken: async () => void (token = null),
+      deleteToken: async () => void (token = null),
     },
     crypto: { randomId: () => randomUUID(), sha256: async (bytes: Buffer) => sha256(bytes) },
     camera: { askPermission: async () => true },
@@ -63,11 +63,11 @@ export async function createPhone(network: Network, disk = createDisk()) {
     killed: null as Promise<void>,
     /** Every request so far, delivered or not. */
     calls: [] as Call[],
-    fateOf: ((_call) => "delivered") as Link["fateOf"],
+    outcomeOf: ((_call) => "delivered") as Link["fateOf"],
 
-    /** From now on, the requests that match meet this fate and all others are delivered. */
-    interfere(fate: Fate, matches = (_call: Call) => true) {
-      phone.fateOf = (call) => (matches(call) ? fate : "delivered");
+    /** From now on, the requests that match have this outcome and all others are delivered. */
+    interfere(outcome: Outcome, matches = (_call: Call) => true) {
+      phone.outcomeOf = (call) => (matches(call) ? outcome : "delivered");
     },
     goOffline: () => phone.interfere("lostRequest"),
     goOnline: () => phone.interfere("delivered"),
@@ -77,10 +77,10 @@ export async function createPhone(network: Network, disk = createDisk()) {
       const isAlive = () => phone.link === link;
       const link: Link = {
         bytesMoved: 0,
-        fateOf(call) {
+        outcomeOf(call) {
           if (!isAlive()) return "lostRequest";
           phone.calls.push(call);
-          return phone.fateOf(call);
+          return phone.outcomeOf(call);
         },
       };
       phone.link = link;

@@ -62,7 +62,7 @@ export function createPhone(apiUrl: string) {
     keychain: {
       readToken: async () => token,
       saveToken: async (saved) => void (token = saved),
-      forgetToken: async () => void (token = null),
+      deleteToken: async () => void (token = null),
     },
     crypto: {
       randomId: () => randomUUID(),

@@ -22,16 +22,16 @@ timeoutManager.setTimeoutProvider({
 installNetworking();
 configure({ asyncUtilTimeout: 60_000 });
 
-const complaints = [jest.spyOn(console, "error"), jest.spyOn(console, "warn")];
+const errors = [jest.spyOn(console, "error"), jest.spyOn(console, "warn")];
 
 beforeEach(() => {
   signal.isOn = true;
-  for (const spy of complaints) spy.mockClear();
+  for (const spy of errors) spy.mockClear();
   // A real server answers in its own time, outside any act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
 afterEach(() => {
   abandonRequests();
-  expect(complaints.flatMap((spy) => spy.mock.calls)).toEqual([]);
+  expect(errors.flatMap((spy) => spy.mock.calls)).toEqual([]);
 });
