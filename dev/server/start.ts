@@ -1,4 +1,3 @@
-import "dotenv/config";
 import { createLogger } from "../../backend/src/config/logger";
 import { LOGINS } from "../sample/logins";
 import { seed } from "../sample/seed";
@@ -7,6 +6,7 @@ import { startMetro } from "./metro";
 
 export const logger = Object.assign(createLogger(), { level: "warn" });
 
+// Never from .env: in a deployed checkout that names the live database.
 export const setting = (name: string) => (process.env[name] as string | undefined) || undefined;
 
 export function stop(advice: string): never {
