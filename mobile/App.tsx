@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { QueryClientProvider } from "@tanstack/react-query";
 import { useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
@@ -7,6 +7,7 @@ import { Toasts } from "@/components/ui";
 import { ServicesContext } from "@/contexts/ServicesContext";
 import { ThemeProvider } from "@/contexts/ThemeContext";
 import type { Device } from "@/device/types";
+import { createQueryClient } from "@/hooks/queries/client";
 import { Launch } from "@/navigation/Launch";
 import { Navigation } from "@/navigation/Navigation";
 import { servicesFor } from "@/services";
@@ -30,12 +31,9 @@ export function App({ device }: { device: Device }) {
   );
 }
 
-// A failed read shows the phone's own copy at once, so it is neither paused nor repeated.
-const QUERY_DEFAULTS = { queries: { networkMode: "always", retry: false } } as const;
-
 /** Each sign-in gets new screens and an empty cache, so nothing of the last user remains. */
 function Session({ token }: { token: string | null }) {
-  const [queries] = useState(() => new QueryClient({ defaultOptions: QUERY_DEFAULTS }));
+  const [queries] = useState(createQueryClient);
   return (
     <QueryClientProvider client={queries}>
       <Navigation token={token} />

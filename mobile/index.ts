@@ -6,6 +6,8 @@ import { runInBackground } from "./device/backgroundTask";
 import { phone } from "./device/phone";
 import { servicesFor } from "./services";
 
+const { sync, log } = servicesFor(phone);
+
 void preventAutoHideAsync();
-runInBackground(servicesFor(phone).sync);
+runInBackground(sync, log.failed("Syncing in the background"));
 registerRootComponent(() => createElement(App, { device: phone }));

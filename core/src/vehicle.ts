@@ -1,6 +1,8 @@
 import type { Inspection } from "./schemas/inspections";
 import type { Vehicle } from "./schemas/vehicles";
 
+export type VehicleRef = Pick<Vehicle, "locationId" | "mva">;
+
 export const vehicleId = (locationId: string, mva: string): string => `${locationId}_${mva}`;
 
 export const unseenVehicle = (locationId: string, mva: string): Vehicle => ({

@@ -15,7 +15,8 @@ export type CameraControl = ReturnType<typeof useCamera>;
 
 /** The permission, state, flashlight and shutter of one screen's camera. */
 export function useCamera() {
-  const { camera } = useServices().device;
+  const { device, log } = useServices();
+  const { camera } = device;
   const shutterRef = useRef<Shutter>(null);
   const [isAllowed, setIsAllowed] = useState<boolean | null>(null);
   const [state, setState] = useState<"off" | "starting" | "ready" | "failed">("off");
@@ -23,8 +24,11 @@ export function useCamera() {
   const [isFlashlightOn, setIsTorchOn] = useState(false);
 
   useEffect(() => {
-    camera.askPermission().then(setIsAllowed, () => setIsAllowed(false));
-  }, [camera]);
+    camera.askPermission().then(setIsAllowed, (error: unknown) => {
+      log.add("Asking for the camera", error);
+      setIsAllowed(false);
+    });
+  }, [camera, log]);
   // The user may be coming back from Settings.
   useOnForeground(() => void (isAllowed === false && camera.isAllowed().then(setIsAllowed)));
 

@@ -12,17 +12,16 @@ import {
   type PageStart,
   type InspectionListItem,
 } from "@/services/history";
+import { inspectionListQuery, inspectionQuery } from "./queries/inspections";
 import { useLocation } from "./useSession";
 
 /** The current location's inspections: the server's pages, merged with what the phone holds. */
 export function useInspections(filter: Omit<ListQuery, "locationId"> = {}) {
-  const { history, stores } = useServices();
+  const services = useServices();
+  const { stores } = services;
   const query = { ...filter, locationId: useLocation().id };
   const request = useInfiniteQuery({
-    queryKey: ["inspections", query],
-    queryFn: ({ pageParam }) => history.fetchPage(query, pageParam),
-    initialPageParam: null as PageStart | null,
-    getNextPageParam: ({ next }) => next,
+    ...inspectionListQuery(services, query),
     // Coming back to a screen fetches its list again.
     enabled: useIsFocused(),
   });
@@ -51,12 +50,12 @@ export function useInspectionOnPhone(id: string): InspectionListItem | undefined
 
 /** One inspection: the phone's copy at once, then the server's. */
 export function useInspection(id: string) {
-  const { history, stores } = useServices();
+  const services = useServices();
+  const { stores } = services;
   const onPhone = useInspectionOnPhone(id);
   const isUnsent = stores.unsent.get(id) !== undefined;
   const request = useQuery({
-    queryKey: ["inspection", id],
-    queryFn: () => history.fetchOne(id),
+    ...inspectionQuery(services, id),
     enabled: !isUnsent,
   });
   return {

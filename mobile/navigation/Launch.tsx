@@ -10,13 +10,15 @@ import { View } from "react-native";
 import { showIfFails, Button, EmptyState, layout, showFailure } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
 import { usePalette } from "@/contexts/ThemeContext";
+import { useShareDiagnostics } from "@/hooks/useShareDiagnostics";
 
 const FONT_FILES = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };
 
 /** Holds the splash screen until the fonts and the stored work are loaded. */
 export function Launch({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
-  const { open, stores, walkAround } = useServices();
+  const { open, stores, walkAround, log } = useServices();
+  const shareDiagnostics = useShareDiagnostics();
   const { background } = usePalette();
   const [state, setState] = useState<"opening" | "open" | "failed">("opening");
 
@@ -25,10 +27,13 @@ export function Launch({ children }: { children: ReactNode }) {
       Promise.all([open(), loadAsync(FONT_FILES)])
         .then(
           () => setState("open"),
-          () => setState("failed"),
+          (error: unknown) => {
+            log.add("Opening the app", error);
+            setState("failed");
+          },
         )
         .finally(hide),
-    [open],
+    [open, log],
   );
   useEffect(() => void launch(), [launch]);
 
@@ -51,6 +56,7 @@ export function Launch({ children }: { children: ReactNode }) {
           body={t("launch.failedBody")}
         >
           <Button label={t("action.tryAgain")} onPress={launch} />
+          <Button variant="plain" label={t("diagnostics.share")} onPress={shareDiagnostics} />
         </EmptyState>
       )}
     </View>

@@ -5,14 +5,16 @@ import {
   type NavigationState,
 } from "@react-navigation/native";
 import { useState } from "react";
+import { ErrorBoundary } from "react-error-boundary";
 import { useStore } from "zustand";
 import { useServices } from "@/contexts/ServicesContext";
 import { useScheme } from "@/contexts/ThemeContext";
 import { useSync } from "@/hooks/useSync";
+import { ErrorScreen } from "@/screens/ErrorScreen";
 import { isStale } from "@/services/walkAround";
 import type { Stores } from "@/stores";
 import { RootStack } from "./RootStack";
-import { routesForDraft } from "./routes";
+import { routesForDraft } from "@/hooks/useStack";
 import { accessStateOf } from "./accessState";
 
 /** If the app was killed in the middle of a walk-around, it opens there again. */
@@ -30,22 +32,30 @@ function openDraftIn(state: NavigationState | undefined): string | null {
 }
 
 export function Navigation({ token }: { token: string | null }) {
-  const { stores } = useServices();
+  const { stores, log } = useServices();
   const accessState = useStore(stores.session, (session) => accessStateOf(session, token));
-  const [initialState] = useState(() => interruptedStack(stores));
+  const [initialState, setInitialState] = useState(() => interruptedStack(stores));
   useSync();
 
   return (
-    <NavigationContainer
-      theme={useScheme() === "dark" ? DarkTheme : DefaultTheme}
-      documentTitle={{ enabled: false }}
-      initialState={initialState}
-      // If this cannot be saved, the draft is still on Home.
-      onStateChange={(state) =>
-        void stores.preferences.update({ openDraftId: openDraftIn(state) }).catch(() => {})
-      }
+    <ErrorBoundary
+      FallbackComponent={ErrorScreen}
+      onError={log.failed("Showing a screen")}
+      onReset={() => setInitialState(undefined)}
     >
-      <RootStack accessState={accessState} />
-    </NavigationContainer>
+      <NavigationContainer
+        theme={useScheme() === "dark" ? DarkTheme : DefaultTheme}
+        documentTitle={{ enabled: false }}
+        initialState={initialState}
+        // If this cannot be saved, the draft is still on Home.
+        onStateChange={(state) =>
+          void stores.preferences
+            .update({ openDraftId: openDraftIn(state) })
+            .catch(log.failed("Saving the open draft"))
+        }
+      >
+        <RootStack accessState={accessState} />
+      </NavigationContainer>
+    </ErrorBoundary>
   );
 }

@@ -34,7 +34,7 @@ import {
   ScannerScreen,
   SinglePhotoScreen,
 } from "@/screens/walkAround";
-import type { Routes } from "./routes";
+import type { Routes } from "@/constants/routes";
 import type { AccessState } from "./accessState";
 
 const { Navigator, Group, Screen } = createStackNavigator<Routes>();

@@ -10,7 +10,7 @@ export type Account = ReturnType<typeof createAccount>;
 
 /** Who is signed in on this phone, and where they work. */
 export function createAccount(
-  { device, stores, api }: Context,
+  { device, stores, api, log }: Context,
   { storageCleanup, logos }: { storageCleanup: StorageCleanup; logos: Logos },
 ) {
   const { session, runtime } = stores;
@@ -65,9 +65,10 @@ export function createAccount(
     async signIn(email: string, code: string) {
       const { token, user } = await api.verifyCode(email, code);
       // The code is spent, so neither of these may fail the sign-in; both are tried again later.
-      await clearSession().catch(() => {});
+      await clearSession().catch(log.failed("Clearing the last session"));
       const isMember = user.locationIds.length > 0;
-      const locations = isMember ? await api.ownLocations(token).catch(() => []) : [];
+      const locations =
+        (isMember && (await api.ownLocations(token).catch(log.failed("Fetching locations")))) || [];
       await session.update({ user, locations, chosenLocationId: user.currentLocationId });
       await device.keychain.saveToken(token);
       runtime.setState({ token });
@@ -75,7 +76,7 @@ export function createAccount(
 
     async signOut() {
       // With no signal the server's session is left to lapse; the phone forgets it either way.
-      api.signOut().catch(() => {});
+      api.signOut().catch(log.failed("Ending the session"));
       await clearSession();
     },
 
@@ -92,7 +93,9 @@ export function createAccount(
     async switchLocation(locationId: string) {
       await session.update({ chosenLocationId: locationId });
       // The server's copy is only the default for the next sign-in.
-      api.changeProfile({ currentLocationId: locationId }).catch(() => {});
+      api
+        .changeProfile({ currentLocationId: locationId })
+        .catch(log.failed("Saving the default location"));
     },
   };
 }

@@ -1,5 +1,6 @@
 import type { Device } from "@/device/types";
 import type { Stores } from "@/stores";
+import type { Log } from "@/stores/log";
 import type { Api } from "./api";
 
 /** What every service is built on. */
@@ -7,4 +8,5 @@ export interface Context {
   device: Device;
   stores: Stores;
   api: Api;
+  log: Log;
 }

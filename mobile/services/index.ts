@@ -16,10 +16,15 @@ export type Services = ReturnType<typeof createServices>;
 
 export function createServices(device: Device) {
   const stores = createStores(device.storage);
+  const { log } = stores;
   const api = createApi(
-    createClient(device.apiUrl, stores, (code) => void followUp(code).catch(() => {})),
+    createClient(
+      device.apiUrl,
+      stores,
+      (code) => void followUp(code).catch(log.failed("Checking access")),
+    ),
   );
-  const context = { device, stores, api };
+  const context = { device, stores, api, log };
 
   const logos = createLogos(context);
   const storageCleanup = createStorageCleanup(context, logos);
@@ -48,20 +53,23 @@ export function createServices(device: Device) {
       if (stores.unsent.get(id) ?? stores.cached.get(id)) await stores.drafts.removeAfter(id);
     }
     // No tidying up may keep the app shut on a full disk.
-    await fleet.resetBrokenSyncs().catch(() => {});
+    await fleet.resetBrokenSyncs().catch(log.failed("Resetting unreadable cars"));
     // A token alone outlived the app in the iOS keychain; a user alone is a sign-out cut short.
     const { user } = stores.session.getState();
     if (user && token) stores.runtime.setState({ token });
-    else if (user) await account.clearSession().catch(() => {});
+    else if (user) await account.clearSession().catch(log.failed("Clearing the last session"));
     isOpen = true;
   });
 
   async function refresh() {
-    await account.refresh().catch(() => {});
+    await account.refresh().catch(log.failed("Refreshing the account"));
     const drafts = stores.drafts.all().filter(({ locationId }) => stores.hasAccessTo(locationId));
-    await Promise.allSettled([
-      ...drafts.map(walkAround.confirmPrevious),
-      ...stores.session.getState().locations.map(({ id }) => fleet.refresh(id)),
+    const { locations } = stores.session.getState();
+    await Promise.all([
+      ...drafts.map((draft) =>
+        walkAround.confirmPrevious(draft).catch(log.failed("Confirming a car's history")),
+      ),
+      ...locations.map(({ id }) => fleet.refresh(id).catch(log.failed("Refreshing the cars"))),
     ]);
   }
 

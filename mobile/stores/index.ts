@@ -3,6 +3,7 @@ import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import type { KeyValueStorage } from "@/device/types";
 import { draftSchema } from "./draft";
+import { createLog } from "./log";
 import { createRecordStore, createValueStore } from "./persisted";
 import { isMemberOf, sessionSchema, SIGNED_OUT } from "./session";
 import { createVersionedStorage } from "./versionedStorage";
@@ -40,7 +41,8 @@ interface RuntimeState {
 export type Stores = ReturnType<typeof createStores>;
 
 export function createStores(storage: KeyValueStorage) {
-  const versionedStorage = createVersionedStorage(storage);
+  const log = createLog(storage, privateTexts);
+  const versionedStorage = createVersionedStorage(storage, log);
   const persisted = {
     session: createValueStore(versionedStorage, "session", sessionSchema, SIGNED_OUT),
     preferences: createValueStore(versionedStorage, "preferences", preferencesSchema, {
@@ -63,13 +65,23 @@ export function createStores(storage: KeyValueStorage) {
     backgroundFailure: null,
   }));
 
+  function privateTexts(): string[] {
+    const records = [
+      ...persisted.drafts.all(),
+      ...persisted.unsent.all().map(({ record }) => record),
+    ];
+    const notes = records.flatMap(({ damages }) => damages.map(({ note }) => note));
+    return [runtime.getState().token, ...notes].flatMap((text) => text || []);
+  }
+
   return {
     ...persisted,
     runtime,
+    log,
     /** Whether someone on this location's team is signed in. */
     hasAccessTo: (locationId: string) =>
       runtime.getState().token !== null && isMemberOf(persisted.session.getState(), locationId),
     unreadableKeys: versionedStorage.unreadableKeys,
-    load: () => Promise.all(Object.values(persisted).map((store) => store.load())),
+    load: () => Promise.all([log, ...Object.values(persisted)].map((store) => store.load())),
   };
 }

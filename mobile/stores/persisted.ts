@@ -64,7 +64,10 @@ export function createRecordStore<Value>(
         const last = get(id);
         if (!last) return;
         await saveElsewhere?.(last);
-        await erase(id).catch(() => drop(id));
+        await versionedStorage
+          .remove(prefix + id)
+          .catch(versionedStorage.log.failed(`Removing a ${name}`));
+        drop(id);
       }),
   };
 }

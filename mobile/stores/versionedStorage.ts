@@ -1,15 +1,14 @@
-import { z } from "zod";
+import type { z } from "zod";
 import type { KeyValueStorage } from "@/device/types";
-
-/** Raise it, with a migration and a test, whenever a stored shape changes. */
-export const FORMAT_VERSION = 1;
+import type { Log } from "./log";
+import { FORMAT_VERSION, migrate } from "./migrations";
 
 const UNREADABLE_PREFIX = "unreadable:";
 
 export type VersionedStorage = ReturnType<typeof createVersionedStorage>;
 
 /** The phone's storage, with a version on every value. What cannot be read is never lost. */
-export function createVersionedStorage(storage: KeyValueStorage) {
+export function createVersionedStorage(storage: KeyValueStorage, log: Log) {
   const unreadable = new Map<string, string>();
   const backupKeys = new Set<string>();
 
@@ -23,9 +22,11 @@ export function createVersionedStorage(storage: KeyValueStorage) {
   }
 
   return {
+    log,
+
     /** Every readable value whose key starts with `prefix`, by the rest of its key. */
     async read<Value>(prefix: string, schema: z.ZodType<Value>): Promise<Record<string, Value>> {
-      const envelope = z.object({ version: z.literal(FORMAT_VERSION), value: schema });
+      const store = prefix.replace(":", "");
       const keys = await storage.getAllKeys();
       for (const key of keys) if (key.startsWith(UNREADABLE_PREFIX)) backupKeys.add(key);
 
@@ -34,8 +35,9 @@ export function createVersionedStorage(storage: KeyValueStorage) {
         keys.filter((key) => key.startsWith(prefix)),
       )) {
         try {
-          values[key.slice(prefix.length)] = envelope.parse(JSON.parse(text ?? "")).value;
-        } catch {
+          values[key.slice(prefix.length)] = schema.parse(migrate(store, JSON.parse(text ?? "")));
+        } catch (error) {
+          log.add(`Reading a stored ${store}`, error);
           unreadable.set(key, text ?? "");
         }
       }

@@ -20,11 +20,16 @@ export function pickMileage(
     .filter((number) => isPlausible(number, context))
     .sort((a, b) => compareLikelihood(a, b, context));
   const winner = clearWinner(ranked, context);
-  const others = ranked.map(({ value }) => value).filter((value) => value !== winner?.value);
+  const others = ranked.filter(
+    ({ value }, index) =>
+      value !== winner?.value && ranked.findIndex((each) => each.value === value) === index,
+  );
   return {
     value: winner?.value ?? null,
     frame: winner?.frame ?? null,
-    alternatives: [...new Set(others)].slice(0, MAX_ALTERNATIVES),
+    alternatives: others
+      .slice(0, MAX_ALTERNATIVES)
+      .map(({ value, frame }) => ({ value, frame: frame ?? null })),
   };
 }
 

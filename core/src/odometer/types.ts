@@ -25,5 +25,5 @@ export interface MileagePick {
   value: number | null;
   frame: Frame | null;
   /** Other numbers that may be the odometer, the likeliest first. */
-  alternatives: number[];
+  alternatives: { value: number; frame: Frame | null }[];
 }

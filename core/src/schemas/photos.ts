@@ -13,6 +13,14 @@ const indexSchema = z.int().min(0).max(9999);
 const sideSchema = z.int().min(1).max(65_535);
 const fractionSchema = z.number().min(0).max(1);
 
+/** A box on a photo, in pixels. */
+export const frameSchema = z.object({
+  left: z.number(),
+  top: z.number(),
+  width: z.number(),
+  height: z.number(),
+});
+
 export const takenPhotoSchema = z.object({
   id: idSchema,
   step: photoStepSchema,

@@ -27,5 +27,8 @@ export const recognized = (lines: Line[]): RecognizedText => ({
   })),
 });
 
-export const pick = (lines: Line[], previousMileage?: number | null) =>
-  pickMileage(recognized(lines), { previousMileage });
+/** The pick, with its alternatives as plain numbers. */
+export function pick(lines: Line[], previousMileage?: number | null) {
+  const { alternatives, ...best } = pickMileage(recognized(lines), { previousMileage });
+  return { ...best, alternatives: alternatives.map(({ value }) => value) };
+}

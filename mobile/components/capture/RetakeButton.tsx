@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { IconButton } from "@/components/ui";
-import { useStack } from "@/navigation/routes";
+import { useStack } from "@/hooks/useStack";
 import type { Picture } from "@/services/walkAround";
 import type { Draft } from "@/stores/draft";
 import { useRetake } from "./useRetake";

@@ -6,7 +6,7 @@ import { Thumbnail } from "@/components/photos";
 import { IconButton, Inline, layout, Row, Segments, Sheet, Touchable } from "@/components/ui";
 import { SIZE } from "@/constants/theme";
 import { stepName, stepTitle } from "@/locales/wording";
-import { useStack } from "@/navigation/routes";
+import { useStack } from "@/hooks/useStack";
 import { pictureOf, stepState } from "@/services/walkAround";
 import type { Draft } from "@/stores/draft";
 import { STEP_COLORS } from "./PositionMap";

@@ -3,7 +3,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { IconButton, showSuccess, useConfirm } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
-import { useStack } from "@/navigation/routes";
+import { useStack } from "@/hooks/useStack";
 
 export function DeleteInspection({ record }: { record: InspectionRecord }) {
   const { t } = useTranslation();

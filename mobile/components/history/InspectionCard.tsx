@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { Thumbnail } from "@/components/photos";
 import { Badge, Icon, Inline, layout, Stack, Text, TouchableCard } from "@/components/ui";
 import { dayText, joined, mileageWording, timeText, whenText } from "@/locales/wording";
-import { useStack } from "@/navigation/routes";
+import { useStack } from "@/hooks/useStack";
 import type { InspectionListItem } from "@/services/history";
 
 const STATUS_STYLES = {

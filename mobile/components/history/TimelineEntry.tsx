@@ -6,7 +6,7 @@ import { Badge, IconTile, Inline, layout, Stack, Text, TouchableCard } from "@/c
 import { KIND_STYLES } from "@/constants/kinds";
 import { usePalette } from "@/contexts/ThemeContext";
 import { dayAndTimeText, dayText, joined, mileageWording } from "@/locales/wording";
-import { useStack } from "@/navigation/routes";
+import { useStack } from "@/hooks/useStack";
 import type { InspectionListItem } from "@/services/history";
 
 const TILE = 40;

@@ -8,7 +8,7 @@ import { Button, Card, IconButton, layout, Row, Sheet, Text } from "@/components
 import { useDrafts } from "@/hooks/useDraft";
 import { t as translate } from "@/locales";
 import { dayAndTimeText, inspectionTitle, stepName } from "@/locales/wording";
-import { routesForDraft, useResetAboveHome } from "@/navigation/routes";
+import { routesForDraft, useResetAboveHome } from "@/hooks/useStack";
 import { isStale, nextOpenStep } from "@/services/walkAround";
 import type { Draft } from "@/stores/draft";
 

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { TrialBadge } from "@/components/locations";
 import { Avatar, HeaderBackground, Icon, Inline, layout, Text, Touchable } from "@/components/ui";
 import { useLocation, useUser } from "@/hooks/useSession";
-import { useStack } from "@/navigation/routes";
+import { useStack } from "@/hooks/useStack";
 import { LocationMenu } from "./LocationMenu";
 
 function partOfDay(hour: number) {

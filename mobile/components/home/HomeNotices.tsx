@@ -3,7 +3,7 @@ import { Notice } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
 import { useStartBlock } from "@/hooks/useSession";
 import { useUnsent } from "@/hooks/useUnsent";
-import { useStack } from "@/navigation/routes";
+import { useStack } from "@/hooks/useStack";
 
 export function HomeNotices() {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { Button, Icon, Row, Sheet } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
 import { useOwnRequests } from "@/hooks/useOwnRequests";
 import { useLocation, useSession } from "@/hooks/useSession";
-import { useStack } from "@/navigation/routes";
+import { useStack } from "@/hooks/useStack";
 
 export function LocationMenu({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();

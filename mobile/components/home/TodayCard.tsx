@@ -5,7 +5,7 @@ import { Card, Figures } from "@/components/ui";
 import type { InspectionList } from "@/hooks/useInspections";
 import { useUnsent } from "@/hooks/useUnsent";
 import { today } from "@/locales/wording";
-import { useStack } from "@/navigation/routes";
+import { useStack } from "@/hooks/useStack";
 
 export function TodayCard({ list: { rows, request } }: { list: InspectionList }) {
   const { t } = useTranslation();

@@ -5,6 +5,7 @@ import {
   type Location,
   type LocationChange,
 } from "@onceover/core";
+import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
@@ -16,12 +17,12 @@ import {
   Inline,
   layout,
   Sheet,
+  showSuccess,
   SubmitButton,
   Text,
   useConfirm,
 } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
-import { useAfterChange } from "@/hooks/useAfterChange";
 import { useServerForm } from "@/hooks/useServerForm";
 import { useServerNow } from "@/hooks/useSession";
 import { joined } from "@/locales/wording";
@@ -32,15 +33,16 @@ const managerSchema = z.object({ managerEmail: emailSchema });
 export function ManagedLocation({ location }: { location: Location }) {
   const { t } = useTranslation();
   const { api } = useServices();
-  const afterChange = useAfterChange();
   const now = useServerNow();
   const { ask, sheet } = useConfirm();
   const [editing, setEditing] = useState<"trial" | "manager">();
   const close = () => setEditing(undefined);
   const { id, name, manager, trialEndsAt } = location;
 
-  const change = (fields: LocationChange) =>
-    afterChange(api.changeLocation(id, fields), t("operator.changed", { name }));
+  const { mutateAsync: change } = useMutation({
+    mutationFn: (fields: LocationChange) => api.changeLocation(id, fields),
+    onSuccess: () => showSuccess(t("operator.changed", { name })),
+  });
   const suspend = () =>
     ask({
       title: t("operator.suspendTitle", { name }),

@@ -1,4 +1,5 @@
 import { rejectionSchema, toInstant, type LocationRequest } from "@onceover/core";
+import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RequestBadge, StoreCard } from "@/components/locations";
@@ -9,11 +10,11 @@ import {
   Inline,
   layout,
   Sheet,
+  showSuccess,
   SubmitButton,
   Text,
 } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
-import { useAfterChange } from "@/hooks/useAfterChange";
 import { useServerForm } from "@/hooks/useServerForm";
 import { dayAndTimeText, joined } from "@/locales/wording";
 import { TrialSheet } from "./TrialSheet";
@@ -21,10 +22,13 @@ import { TrialSheet } from "./TrialSheet";
 export function PendingRequest({ request }: { request: LocationRequest }) {
   const { t } = useTranslation();
   const { api } = useServices();
-  const afterChange = useAfterChange();
   const [answer, setAnswer] = useState<"approve" | "reject">();
   const close = () => setAnswer(undefined);
   const { id, name, requester } = request;
+  const approval = useMutation({
+    mutationFn: (trialEndsAt: string) => api.approveRequest(id, trialEndsAt),
+    onSuccess: () => showSuccess(t("operator.approved", { name })),
+  });
 
   return (
     <StoreCard store={request} badge={<RequestBadge status={request.status} />}>
@@ -48,9 +52,7 @@ export function PendingRequest({ request }: { request: LocationRequest }) {
         <TrialSheet
           title={t("operator.approveTitle", { name })}
           submitLabel={t("operator.approveConfirm")}
-          onSubmit={(trialEndsAt) =>
-            afterChange(api.approveRequest(id, trialEndsAt), t("operator.approved", { name }))
-          }
+          onSubmit={approval.mutateAsync}
           onClose={close}
         />
       )}
@@ -68,12 +70,14 @@ function RejectionSheet({
 }) {
   const { t } = useTranslation();
   const { api } = useServices();
-  const afterChange = useAfterChange();
+  const rejection = useMutation({
+    mutationFn: (reason: string) => api.rejectRequest(id, reason),
+    onSuccess: () => showSuccess(t("operator.rejected", { name })),
+  });
   const form = useServerForm({
     schema: rejectionSchema,
     initial: { reason: "" },
-    send: ({ reason }) =>
-      afterChange(api.rejectRequest(id, reason), t("operator.rejected", { name })).then(onClose),
+    send: ({ reason }) => rejection.mutateAsync(reason).then(onClose),
   });
   return (
     <Sheet title={t("operator.rejectTitle", { name })} onClose={onClose}>

@@ -5,7 +5,7 @@ import { Caveat, MileageConcern } from "@/components/mileage";
 import { Card, Chip, Field, Figures, Icon, Inline, Inset, layout, Text } from "@/components/ui";
 import { FONTS } from "@/constants/theme";
 import { useIsNarrow } from "@/hooks/useIsNarrow";
-import type { MileageEntry } from "@/hooks/useMileageEntry";
+import type { MileageEntry } from "./useMileageEntry";
 import { dayAndTimeText, mileageWording } from "@/locales/wording";
 import { draftMileage } from "@/services/walkAround";
 import type { Draft } from "@/stores/draft";
@@ -17,7 +17,7 @@ export function MileageCard({ draft, entry }: { draft: Draft; entry: MileageEntr
   const { odometer, mileage, mileageSource } = draft;
   const comparison = draftMileage(draft);
   const { previous, difference, caveat } = mileageWording(comparison, dayAndTimeText);
-  const others = [odometer?.value ?? [], odometer?.alternatives ?? []]
+  const others = [odometer?.value ?? [], odometer?.alternatives.map(({ value }) => value) ?? []]
     .flat()
     .filter((value) => value !== mileage);
   const source = mileage !== null && mileageSource === "ocr" && (

@@ -15,7 +15,7 @@ import { layout } from "@/components/ui";
 import { RADIUS, CAMERA_COLORS } from "@/constants/theme";
 import type { Size } from "@/device/types";
 import { stepName } from "@/locales/wording";
-import { useStack } from "@/navigation/routes";
+import { useStack } from "@/hooks/useStack";
 import { isStamped, pictureOf } from "@/services/walkAround";
 import type { Draft } from "@/stores/draft";
 

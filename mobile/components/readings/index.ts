@@ -2,3 +2,4 @@ export * from "./ConditionCard";
 export * from "./FuelGauge";
 export * from "./MileageCard";
 export * from "./OdometerPhoto";
+export * from "./useMileageEntry";

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { EmptyTile, Thumbnail, TileGrid } from "@/components/photos";
 import { layout, Touchable } from "@/components/ui";
 import { photoName, stepName } from "@/locales/wording";
-import { useStack } from "@/navigation/routes";
+import { useStack } from "@/hooks/useStack";
 import { pictureOf, pictures, type Picture } from "@/services/walkAround";
 import type { Draft } from "@/stores/draft";
 

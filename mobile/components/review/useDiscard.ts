@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useConfirm } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
-import { useStack } from "@/navigation/routes";
+import { useStack } from "@/hooks/useStack";
 import type { Draft } from "@/stores/draft";
 
 export function useDiscard() {

@@ -6,7 +6,7 @@ import { Button, Figures, IconTile, Inline, Inset, layout, Notice, Text } from "
 import { useServices } from "@/contexts/ServicesContext";
 import { useVehicle } from "@/hooks/useVehicle";
 import { dayAndTimeText, mileageWording, NO_VALUE } from "@/locales/wording";
-import { useStack } from "@/navigation/routes";
+import { useStack } from "@/hooks/useStack";
 import { StartButtons } from "./StartButtons";
 
 /** What is known of a car just scanned, and what can be done with it. */

@@ -6,7 +6,7 @@ import { KIND_STYLES } from "@/constants/kinds";
 import { useServices } from "@/contexts/ServicesContext";
 import { useDrafts } from "@/hooks/useDraft";
 import { useLocation, useStartBlock } from "@/hooks/useSession";
-import { useResetAboveHome, routesForDraft } from "@/navigation/routes";
+import { useResetAboveHome, routesForDraft } from "@/hooks/useStack";
 import { errorMessage } from "@/services/errors";
 import type { KnownVehicle } from "@/services/fleet";
 

@@ -27,4 +27,5 @@ export * from "./toasts";
 export * from "./Toggle";
 export * from "./Touchable";
 export * from "./useConfirm";
+export * from "./useLeaveGuard";
 export * from "./usePullToRefresh";

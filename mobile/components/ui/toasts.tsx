@@ -1,26 +1,36 @@
+import { useEffect } from "react";
 import { AccessibilityInfo, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfigParams } from "react-native-toast-message";
 import { RADIUS, SIZE } from "@/constants/theme";
+import { useServices } from "@/contexts/ServicesContext";
 import { SchemeContext, usePalette, useScheme } from "@/contexts/ThemeContext";
 import { errorMessage } from "@/services/errors";
 import { Icon } from "./Icon";
 import { Inline } from "./layout";
 import { Text } from "./Text";
 
-function show(type: "success" | "error", message: string, visibilityTime: number) {
-  Toast.show({ type, text1: message, visibilityTime });
+const VISIBLE_MS = { success: 2500, error: 5000 };
+
+function show(type: "success" | "error", message: string, error?: unknown) {
+  Toast.show({ type, text1: message, visibilityTime: VISIBLE_MS[type], props: { error } });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-export const showSuccess = (message: string) => show("success", message, 2500);
-export const showWarning = (message: string) => show("error", message, 5000);
-export const showFailure = (error: unknown) => showWarning(errorMessage(error));
+export const showSuccess = (message: string) => show("success", message);
+export const showWarning = (message: string) => show("error", message);
+export const showFailure = (error: unknown) => show("error", errorMessage(error), error);
 
 /** Lets work run on, and shows its failure if it has one. */
 export const showIfFails = (work: unknown): void => void Promise.resolve(work).catch(showFailure);
 
-function ToastCard({ type, text1, isVisible }: ToastConfigParams<unknown>) {
+type ToastProps = ToastConfigParams<{ error?: unknown }>;
+
+function ToastCard({ type, text1, isVisible, props: { error } }: ToastProps) {
+  const { log } = useServices();
+  useEffect(() => {
+    if (error) log.add("An action on a screen", error);
+  }, [error, log]);
   const { card, border } = usePalette();
   const tone = type === "error" ? "error" : "success";
   return (
@@ -41,7 +51,7 @@ function ToastCard({ type, text1, isVisible }: ToastConfigParams<unknown>) {
   );
 }
 
-const renderToast = (toast: ToastConfigParams<unknown>) => <ToastCard {...toast} />;
+const renderToast = (toast: ToastProps) => <ToastCard {...toast} />;
 
 export function Toasts() {
   // Below the header, whose buttons stay in reach.

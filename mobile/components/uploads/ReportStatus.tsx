@@ -3,18 +3,14 @@ import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { Row, Spinner } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
+import { reportQuery } from "@/hooks/queries/reports";
 import { joined, photographedText } from "@/locales/wording";
 import { errorMessage } from "@/services/errors";
 
 /** Has the report made as soon as it shows, so that Share rarely waits. */
 export function ReportStatus({ record: { id, photos, damages } }: { record: InspectionRecord }) {
   const { t } = useTranslation();
-  const { reports } = useServices();
-  const { error, isPending } = useQuery({
-    queryKey: ["report", id],
-    queryFn: () => reports.make(id).then(() => id),
-    gcTime: 0,
-  });
+  const { error, isPending } = useQuery(reportQuery(useServices(), id));
   if (error)
     return (
       <Row

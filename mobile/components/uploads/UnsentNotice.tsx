@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/ui";
 import { useUnsent } from "@/hooks/useUnsent";
-import { useStack } from "@/navigation/routes";
+import { useStack } from "@/hooks/useStack";
 
 /** Leads someone without a location to the reports that they made and that never left the phone. */
 export function UnsentNotice() {

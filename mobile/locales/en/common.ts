@@ -36,6 +36,12 @@ export const common = {
     failedBody:
       "Nothing has been changed or deleted. Make sure the phone is unlocked, then try again.",
   },
+  crash: {
+    title: "Something went wrong",
+    body: "That screen could not be shown. Your drafts and inspections are safe.",
+    home: "Back to Home",
+  },
+  diagnostics: { share: "Share diagnostics", about: "Recent errors, with no photos or notes" },
   trial: {
     left_zero: "Trial ended",
     left_one: "Trial: 1 day left",
@@ -54,6 +60,7 @@ export const common = {
     refused: "The server turned this down (error {{status}}).",
     diskFull:
       "This phone's storage is full. Free some space and try again. Your earlier work is safe.",
+    needsUpdate: "Update the app to see this.",
     unexpected: "That did not work, and nothing was lost. Try again.",
     notAnImage: "{{step}}: that picture could not be read. Take it again.",
     logoNotAnImage: "That file is not a picture. Choose a PNG, JPEG or WebP image.",

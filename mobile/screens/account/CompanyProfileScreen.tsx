@@ -9,12 +9,12 @@ import {
   SectionTitle,
   showSuccess,
   SubmitButton,
+  useLeaveGuard,
 } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
-import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useServerForm } from "@/hooks/useServerForm";
 import { useLocation } from "@/hooks/useSession";
-import type { ScreenProps } from "@/navigation/routes";
+import type { ScreenProps } from "@/constants/routes";
 
 export function CompanyProfileScreen({ navigation }: ScreenProps<"CompanyProfile">) {
   const { t } = useTranslation();

@@ -1,4 +1,5 @@
 import type { Location, LocationRequest } from "@onceover/core";
+import { useInfiniteQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ManagedLocation, PendingRequest } from "@/components/operator";
@@ -14,8 +15,8 @@ import {
   QueryFallback,
 } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
-import { usePages } from "@/hooks/usePages";
-import type { ScreenProps } from "@/navigation/routes";
+import { operatorListQuery } from "@/hooks/queries/accounts";
+import type { ScreenProps } from "@/constants/routes";
 import { errorMessage } from "@/services/errors";
 
 const LISTS = ["requests", "locations"] as const;
@@ -25,10 +26,13 @@ export function OperatorReviewScreen({ navigation }: ScreenProps<"OperatorReview
   const { t } = useTranslation();
   const { api } = useServices();
   const [shown, setShown] = useState<(typeof LISTS)[number]>("requests");
-  const { items, request } = usePages<LocationRequest | Location>(
-    shown,
-    shown === "requests" ? api.pendingRequests : api.allLocations,
+  const request = useInfiniteQuery(
+    operatorListQuery<LocationRequest | Location>(
+      shown,
+      shown === "requests" ? api.pendingRequests : api.allLocations,
+    ),
   );
+  const items = request.data ?? [];
 
   return (
     <Screen>

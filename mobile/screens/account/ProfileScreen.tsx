@@ -2,12 +2,14 @@ import { useTranslation } from "react-i18next";
 import { IdentityCard, SignOutCard, ThemeChoice, useOpenLegalPage } from "@/components/account";
 import { Body, Card, Header, Row, Screen, SectionTitle } from "@/components/ui";
 import { useSession, useUser } from "@/hooks/useSession";
-import type { ScreenProps } from "@/navigation/routes";
+import { useShareDiagnostics } from "@/hooks/useShareDiagnostics";
+import type { ScreenProps } from "@/constants/routes";
 import { currentLocation } from "@/stores/session";
 
 export function ProfileScreen({ navigation }: ScreenProps<"Profile">) {
   const { t } = useTranslation();
   const openLegalPage = useOpenLegalPage();
+  const shareDiagnostics = useShareDiagnostics();
   const location = currentLocation(useSession());
   const isManager = useUser().role === "manager";
 
@@ -58,6 +60,13 @@ export function ProfileScreen({ navigation }: ScreenProps<"Profile">) {
             tone="secondary"
             title={t("legal.terms")}
             onPress={() => openLegalPage("terms")}
+          />
+          <Row
+            icon="pulse-outline"
+            tone="success"
+            title={t("diagnostics.share")}
+            detail={t("diagnostics.about")}
+            onPress={shareDiagnostics}
           />
         </Card>
         <SignOutCard />

@@ -1,5 +1,5 @@
 import { LIMITS } from "@onceover/core";
-import { useQuery } from "@tanstack/react-query";
+import { useMutation, useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { InviteCard, MembersCard } from "@/components/team";
 import {
@@ -13,19 +13,19 @@ import {
   QueryFallback,
 } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
-import { useAfterChange } from "@/hooks/useAfterChange";
+import { teamQuery } from "@/hooks/queries/accounts";
 import { useLocation } from "@/hooks/useSession";
 import { errorMessage } from "@/services/errors";
 
 export function TeamScreen() {
   const { t } = useTranslation();
-  const { api } = useServices();
-  const afterChange = useAfterChange();
+  const services = useServices();
+  const { api } = services;
   const { id, name } = useLocation();
-  const request = useQuery({
-    queryKey: ["team", id],
-    queryFn: () => Promise.all([api.members(id), api.invites(id)]),
-  });
+  const request = useQuery(teamQuery(services, id));
+  const newInvite = useMutation({ mutationFn: () => api.createInvite(id) });
+  const revocation = useMutation({ mutationFn: (code: string) => api.revokeInvite(id, code) });
+  const removal = useMutation({ mutationFn: (userId: string) => api.removeMember(id, userId) });
   const [members, invites = []] = request.data ?? [];
 
   return (
@@ -35,7 +35,7 @@ export function TeamScreen() {
           <Button
             icon="person-add-outline"
             label={t("team.newInvite")}
-            onPress={() => afterChange(api.createInvite(id))}
+            onPress={() => newInvite.mutateAsync()}
           />
         )
       }
@@ -46,17 +46,14 @@ export function TeamScreen() {
           {request.isError && (
             <Notice icon="cloud-offline-outline" text={errorMessage(request.error)} />
           )}
-          <MembersCard
-            members={members}
-            onRemove={(member) => afterChange(api.removeMember(id, member.id))}
-          />
+          <MembersCard members={members} onRemove={(member) => removal.mutateAsync(member.id)} />
           <SectionTitle title={t("team.invites")} />
           {members.length >= LIMITS.seats && <Notice icon="people-outline" text={t("team.full")} />}
           {invites.map((invite) => (
             <InviteCard
               key={invite.code}
               invite={invite}
-              onRevoke={() => afterChange(api.revokeInvite(id, invite.code))}
+              onRevoke={() => revocation.mutateAsync(invite.code)}
             />
           ))}
           {invites.length === 0 && (

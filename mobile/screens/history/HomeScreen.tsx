@@ -12,7 +12,7 @@ import {
 } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
 import { useInspections } from "@/hooks/useInspections";
-import type { ScreenProps } from "@/navigation/routes";
+import type { ScreenProps } from "@/constants/routes";
 
 const RECENT_COUNT = 5;
 

@@ -15,7 +15,7 @@ import { ShareButton, UploadStatus } from "@/components/uploads";
 import { useInspection } from "@/hooks/useInspections";
 import { useIsOnline, useUser } from "@/hooks/useSession";
 import { dayAndTimeText, joined, NO_VALUE, photographedText, skippedText } from "@/locales/wording";
-import type { ScreenProps } from "@/navigation/routes";
+import type { ScreenProps } from "@/constants/routes";
 import { isGone } from "@/services/history";
 
 export function InspectionDetailScreen({

@@ -15,7 +15,7 @@ import { useInspections } from "@/hooks/useInspections";
 import { useVehicle } from "@/hooks/useVehicle";
 import { useLocation } from "@/hooks/useSession";
 import { NO_VALUE } from "@/locales/wording";
-import type { ScreenProps } from "@/navigation/routes";
+import type { ScreenProps } from "@/constants/routes";
 
 export function VehicleHistoryScreen({ route: { params } }: ScreenProps<"VehicleHistory">) {
   const { t } = useTranslation();

@@ -13,7 +13,7 @@ import {
 import { CODE_TYPE } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
 import { useServerForm } from "@/hooks/useServerForm";
-import type { ScreenProps } from "@/navigation/routes";
+import type { ScreenProps } from "@/constants/routes";
 import { signInErrorMessage } from "@/services/errors";
 
 const codeSchema = verificationSchema.pick({ code: true });

@@ -1,13 +1,23 @@
 import { storeDetailsSchema } from "@onceover/core";
+import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { CompanyFields, LogoField, useLogoChoice } from "@/components/locations";
-import { Body, Card, FormField, Header, Notice, Screen, SubmitButton, Text } from "@/components/ui";
+import {
+  Body,
+  Card,
+  FormField,
+  Header,
+  Notice,
+  Screen,
+  showSuccess,
+  SubmitButton,
+  Text,
+  useLeaveGuard,
+} from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
-import { useAfterChange } from "@/hooks/useAfterChange";
-import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useServerForm } from "@/hooks/useServerForm";
 import { useSession } from "@/hooks/useSession";
-import type { ScreenProps } from "@/navigation/routes";
+import type { ScreenProps } from "@/constants/routes";
 import { currentLocation } from "@/stores/session";
 
 export function LocationRequestScreen({
@@ -18,7 +28,10 @@ export function LocationRequestScreen({
 }: ScreenProps<"LocationRequest">) {
   const { t } = useTranslation();
   const { api } = useServices();
-  const afterChange = useAfterChange();
+  const request = useMutation({
+    mutationFn: api.requestLocation,
+    onSuccess: () => showSuccess(t("request.sent")),
+  });
   const ownCompany = currentLocation(useSession())?.company.name ?? "";
   const {
     name = "",
@@ -33,10 +46,7 @@ export function LocationRequestScreen({
     initial: { name, companyName, address, phone },
     async send(details) {
       const logoFromRequestId = logoPath && !logo.isChanged ? rejected?.id : undefined;
-      await afterChange(
-        api.requestLocation({ ...details, logo: logo.formPart(), logoFromRequestId }),
-        t("request.sent"),
-      );
+      await request.mutateAsync({ ...details, logo: logo.formPart(), logoFromRequestId });
       navigation.goBack();
     },
   });

@@ -4,7 +4,7 @@ import { LegalLinks } from "@/components/account";
 import { OnboardingLayout, Card, FormField, Logo, SubmitButton, Text } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
 import { useServerForm } from "@/hooks/useServerForm";
-import type { ScreenProps } from "@/navigation/routes";
+import type { ScreenProps } from "@/constants/routes";
 import { signInErrorMessage } from "@/services/errors";
 
 export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {

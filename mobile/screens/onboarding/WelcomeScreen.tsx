@@ -16,7 +16,7 @@ import {
 } from "@/components/ui";
 import { UnsentNotice } from "@/components/uploads";
 import { useOwnRequests } from "@/hooks/useOwnRequests";
-import type { ScreenProps } from "@/navigation/routes";
+import type { ScreenProps } from "@/constants/routes";
 import { errorMessage } from "@/services/errors";
 
 /** For a user with no location: the two ways in, or where their request stands. */

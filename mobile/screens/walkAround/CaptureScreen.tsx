@@ -7,7 +7,7 @@ import { useServices } from "@/contexts/ServicesContext";
 import { useCamera } from "@/hooks/useCamera";
 import { useDraft } from "@/hooks/useDraft";
 import { stepTitle } from "@/locales/wording";
-import type { ScreenProps } from "@/navigation/routes";
+import type { ScreenProps } from "@/constants/routes";
 import { nextOpenStep, pictureOf } from "@/services/walkAround";
 
 export function CaptureScreen({ navigation, route: { params } }: ScreenProps<"Capture">) {

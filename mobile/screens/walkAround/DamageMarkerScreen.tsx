@@ -7,7 +7,7 @@ import { clamp, Pager, pinsOn } from "@/components/photos";
 import { Button, layout, Panel, Spinner, CameraLayout } from "@/components/ui";
 import { useDraft } from "@/hooks/useDraft";
 import { photoName } from "@/locales/wording";
-import type { ScreenProps } from "@/navigation/routes";
+import type { ScreenProps } from "@/constants/routes";
 import { isStamped, pictures } from "@/services/walkAround";
 
 export function DamageMarkerScreen({ navigation, route: { params } }: ScreenProps<"DamageMarker">) {

@@ -15,7 +15,7 @@ import {
 } from "@/components/ui";
 import { CAMERA_COLORS } from "@/constants/theme";
 import { useDraft, useEditDraft } from "@/hooks/useDraft";
-import type { ScreenProps } from "@/navigation/routes";
+import type { ScreenProps } from "@/constants/routes";
 import { picturesOf, withoutPicture } from "@/services/walkAround";
 
 const MAX = { most: LIMITS.extraPhotos };

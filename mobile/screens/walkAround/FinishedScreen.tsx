@@ -4,7 +4,7 @@ import { Body, Button, Card, Screen } from "@/components/ui";
 import { FinishedHeader, ReportStatus, ShareButton, UploadStatus } from "@/components/uploads";
 import { useInspectionOnPhone } from "@/hooks/useInspections";
 import { useLastKnown } from "@/hooks/useLastKnown";
-import type { ScreenProps } from "@/navigation/routes";
+import type { ScreenProps } from "@/constants/routes";
 
 export function FinishedScreen({ navigation, route: { params } }: ScreenProps<"Finished">) {
   const { t } = useTranslation();

@@ -4,12 +4,11 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, type ScrollView } from "react-native";
 import { RetakeButton } from "@/components/capture";
 import { useMileageConfirmation } from "@/components/mileage";
-import { ConditionCard, MileageCard } from "@/components/readings";
+import { ConditionCard, MileageCard, useMileageEntry } from "@/components/readings";
 import { Body, Button, Header, Screen } from "@/components/ui";
 import { useDraft } from "@/hooks/useDraft";
-import { useMileageEntry } from "@/hooks/useMileageEntry";
 import { inspectionTitle } from "@/locales/wording";
-import type { ScreenProps } from "@/navigation/routes";
+import type { ScreenProps } from "@/constants/routes";
 import { pictureOf } from "@/services/walkAround";
 
 export function ReadingsScreen({ navigation, route: { params } }: ScreenProps<"Readings">) {

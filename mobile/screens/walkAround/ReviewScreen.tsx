@@ -21,7 +21,8 @@ import {
 import { useServices } from "@/contexts/ServicesContext";
 import { useDraft } from "@/hooks/useDraft";
 import { inspectionTitle } from "@/locales/wording";
-import { useResetAboveHome, type ScreenProps } from "@/navigation/routes";
+import type { ScreenProps } from "@/constants/routes";
+import { useResetAboveHome } from "@/hooks/useStack";
 import { draftMileage, picturesOf, whatIsMissing } from "@/services/walkAround";
 
 export function ReviewScreen({ navigation, route: { params } }: ScreenProps<"Review">) {

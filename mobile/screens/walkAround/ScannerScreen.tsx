@@ -5,7 +5,7 @@ import { FlashlightButton } from "@/components/camera";
 import { BarcodeFinder, ScannedCar, TypeMva } from "@/components/scanner";
 import { Button, Panel, Sheet, CameraLayout } from "@/components/ui";
 import { useCamera } from "@/hooks/useCamera";
-import type { ScreenProps } from "@/navigation/routes";
+import type { ScreenProps } from "@/constants/routes";
 
 export function ScannerScreen({ navigation }: ScreenProps<"Scanner">) {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useServices } from "@/contexts/ServicesContext";
 import { useCamera } from "@/hooks/useCamera";
 import { useDraft } from "@/hooks/useDraft";
 import { stepName } from "@/locales/wording";
-import type { ScreenProps } from "@/navigation/routes";
+import type { ScreenProps } from "@/constants/routes";
 
 /** One photo outside the walk: an extra, a retake, or a step that was skipped. */
 export function SinglePhotoScreen({ navigation, route: { params } }: ScreenProps<"SinglePhoto">) {

@@ -30,7 +30,7 @@ export const authorization = (token: string | null): Record<string, string> =>
 
 export function createClient(
   apiUrl: string,
-  { runtime, session }: Stores,
+  { runtime, session, log }: Stores,
   onProblem: (code: string) => void,
 ): Send {
   // Expo's fetch cannot send a file by its address, so that adapter is left out.
@@ -46,7 +46,9 @@ export function createClient(
     const serverMs = Date.parse(String(serverTime));
     if (clockCorrection(Date.now() + clockCorrectionMs, serverMs) === 0) return;
     // The next answer brings the time again, should this write fail.
-    session.update({ clockCorrectionMs: clockCorrection(Date.now(), serverMs) }).catch(() => {});
+    session
+      .update({ clockCorrectionMs: clockCorrection(Date.now(), serverMs) })
+      .catch(log.failed("Saving the clock's error"));
   }
 
   // Neither a request nor its retries outlive the session that made it.

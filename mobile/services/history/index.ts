@@ -18,10 +18,10 @@ export const isGone = (error: unknown) => isDeleted(error) || problemCode(error)
 export type History = ReturnType<typeof createHistory>;
 
 /** Reads inspections from the server, and keeps the phone's copies in step with what it reads. */
-export function createHistory({ device, stores, api }: Context) {
+export function createHistory({ device, stores, api, log }: Context) {
   // A full disk costs the offline copy, not the list on screen.
   const cache = (inspections: Inspection[]) =>
-    cacheInspections(stores, inspections).catch(() => {});
+    cacheInspections(stores, inspections).catch(log.failed("Saving inspections for offline use"));
 
   async function removeFromPhone(deleted: InspectionRef) {
     await stores.cached.remove(deleted.id);
@@ -32,7 +32,8 @@ export function createHistory({ device, stores, api }: Context) {
   /** For one that the server no longer shows. Unsent work goes only when its upload is told so. */
   async function dropCopy(id: string) {
     const saved = stores.cached.get(id)?.inspection;
-    if (saved && !stores.unsent.get(id)) await removeFromPhone(saved).catch(() => {});
+    if (saved && !stores.unsent.get(id))
+      await removeFromPhone(saved).catch(log.failed("Removing a deleted inspection"));
   }
 
   return {
@@ -55,7 +56,9 @@ export function createHistory({ device, stores, api }: Context) {
         !items.some(({ id }) => id === saved.id);
       await Promise.all(expected.filter(isMissing).map(({ id }) => dropCopy(id)));
       await cache(items);
-      await stores.listSavedAt.put(query.locationId, toInstant(new Date())).catch(() => {});
+      await stores.listSavedAt
+        .put(query.locationId, toInstant(new Date()))
+        .catch(log.failed("Saving the list's time"));
       return { items, next };
     },
 

@@ -20,7 +20,7 @@ class NotAnImage extends UserFacingError {}
 export type PhotoProcessor = ReturnType<typeof createPhotoProcessor>;
 
 /** Turns raw shots into stamped photos, one at a time, while the inspector walks on. */
-export function createPhotoProcessor({ device, stores }: Context, edit: EditDraft) {
+export function createPhotoProcessor({ device, stores, log }: Context, edit: EditDraft) {
   const { files, images } = device;
   const serially = pLimit(1);
   const report = (error: unknown) => stores.runtime.setState({ backgroundFailure: { error } });
@@ -28,7 +28,10 @@ export function createPhotoProcessor({ device, stores }: Context, edit: EditDraf
   // A dashboard that cannot be read is still a good photo; the mileage is then typed.
   const recognize = (path: string) =>
     pTimeout(device.recognizeText(files.uri(path)), { milliseconds: RECOGNITION_TIMEOUT_MS }).catch(
-      () => ({ blocks: [] }),
+      (error: unknown) => {
+        log.add("Recognizing text", error);
+        return { blocks: [] };
+      },
     );
 
   async function makeSmallCopy(paths: { stamped: string; small: string }, knownSize: Size) {
@@ -60,7 +63,10 @@ export function createPhotoProcessor({ device, stores }: Context, edit: EditDraf
 
     const { width, height } = upright;
     const sha256 = await device.crypto.sha256(stamped);
-    await edit(draft.id, withPhoto({ id, step, takenAt, stampText: label, width, height, sha256 }));
+    await edit(
+      draft.id,
+      withPhoto({ id, step, takenAt, stampText: label, width, height, sha256, problem: null }),
+    );
     await Promise.all([paths.raw, paths.upright].map(files.remove));
   }
 

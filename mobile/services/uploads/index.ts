@@ -29,7 +29,7 @@ export function createUploads(
   context: Context,
   others: Collaborators & { account: Account; storageCleanup: StorageCleanup },
 ) {
-  const { unsent, hasAccessTo } = context.stores;
+  const { unsent, hasAccessTo, log } = context.stores;
   const lanes = createLanes(context.stores, others.account);
   const send = createSender(context, others, lanes);
 
@@ -46,9 +46,10 @@ export function createUploads(
       .sort((a, b) => Date.parse(a.orderedAt) - Date.parse(b.orderedAt))
       .map(({ record }) => record.id);
     lanes.reopen();
-    await Promise.allSettled(ids.map(sendOnce));
+    await Promise.all(ids.map((id) => sendOnce(id).catch(log.failed("Uploading an inspection"))));
     const hasUploadedSome = ids.some((id) => !unsent.get(id));
-    if (hasUploadedSome) await others.storageCleanup.trimUploadedFiles().catch(() => {});
+    if (hasUploadedSome)
+      await others.storageCleanup.trimUploadedFiles().catch(log.failed("Trimming uploaded files"));
   }
 
   return {

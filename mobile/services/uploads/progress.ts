@@ -8,10 +8,10 @@ import type { History } from "../history";
 import { filesOnServer } from "./parts";
 
 /** Keeps the phone's account of how far each upload has come. */
-export function createProgress({ unsent, runtime }: Stores, fleet: Fleet, history: History) {
+export function createProgress({ unsent, runtime, log }: Stores, fleet: Fleet, history: History) {
   // The server knows what it has, so a full disk must not stop the uploads that would free it.
   const note = (id: string, change: (current: Unsent) => Partial<Unsent>) =>
-    unsent.update(id, change).catch(() => {});
+    unsent.update(id, change).catch(log.failed("Saving an upload's progress"));
   const isCounted = ({ id }: Inspection) => unsent.get(id)?.isRecordConfirmed !== false;
 
   return {
@@ -25,7 +25,8 @@ export function createProgress({ unsent, runtime }: Stores, fleet: Fleet, histor
     async recordArrived(inspection: Inspection) {
       try {
         if (!isCounted(inspection)) await fleet.applyInspection(inspection);
-      } catch {
+      } catch (error) {
+        log.add("Saving a car", error);
         // Left unconfirmed, its reading goes on counting as one of this phone's own.
         return;
       }

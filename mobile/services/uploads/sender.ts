@@ -19,7 +19,7 @@ export interface Collaborators {
 
 /** Sends one inspection: the record, then whichever files the server says it lacks. */
 export function createSender(
-  { device, stores, api }: Context,
+  { device, stores, api, log }: Context,
   { fleet, history, reports }: Collaborators,
   lanes: Lanes,
 ) {
@@ -53,7 +53,7 @@ export function createSender(
         await sendFile(inspection, part).catch(progress.failed(inspection.id, part.photoId));
       });
     // A file that failed is still missing from the server's next answer.
-    await Promise.allSettled(sendings);
+    await Promise.all(sendings.map((sending) => sending.catch(log.failed("Uploading a file"))));
   }
 
   async function complete(record: InspectionRecord, justTaken: Inspection | null) {

@@ -9,7 +9,7 @@ const pictureIds = ({ shots, photos }: Draft) => [...shots, ...photos].map(({ id
 
 /** Saves a change to a draft, and only then deletes the files of pictures that it dropped. */
 export const createEditDraft =
-  ({ device, stores }: Context): EditDraft =>
+  ({ device, stores, log }: Context): EditDraft =>
   async (draftId, change) => {
     let droppedFiles: string[] = [];
     await stores.drafts.update(draftId, (before) => {
@@ -20,5 +20,5 @@ export const createEditDraft =
       return after;
     });
     // The change is saved either way, and Finish clears away what is left.
-    await Promise.allSettled(droppedFiles.map(device.files.remove));
+    await Promise.all(droppedFiles.map(device.files.remove)).catch(log.failed("Removing a photo"));
   };

@@ -27,7 +27,7 @@ const letterheadOf = ({ name, address, company }: Location): Letterhead => ({
 
 /** Freezes a draft into the record that is reported and uploaded. A second tap joins the first. */
 export function createFinish(
-  { device, stores }: Context,
+  { device, stores, log }: Context,
   { photoProcessor, fleet }: { photoProcessor: PhotoProcessor; fleet: Fleet },
 ) {
   const { files } = device;
@@ -70,7 +70,8 @@ export function createFinish(
       .map(({ id }) => photoPaths(draft, id))
       .flatMap(({ stamped, small }) => [stamped, small]);
     const present = files.list(folderOf(draft)).map(({ name }) => `${folderOf(draft)}/${name}`);
-    await Promise.allSettled(present.filter((path) => !needed.includes(path)).map(files.remove));
+    const strays = present.filter((path) => !needed.includes(path));
+    await Promise.all(strays.map(files.remove)).catch(log.failed("Removing stray files"));
   }
 
   async function freeze(draft: Draft, seenMileage: Draft["mileage"] | undefined) {

@@ -38,7 +38,7 @@ const previousOf = ({ vehicle, reading }: KnownVehicle) => ({
 
 /** A draft's life, from Start to Finish or Discard. */
 export function createWalkAround(context: Context, fleet: Fleet) {
-  const { device, stores } = context;
+  const { device, stores, log } = context;
   const edit = createEditDraft(context);
   const photoProcessor = createPhotoProcessor(context, edit);
 
@@ -70,7 +70,7 @@ export function createWalkAround(context: Context, fleet: Fleet) {
       };
       await stores.drafts.put(draft.id, draft);
       // With no answer the draft stays marked "as of last sync", and every sync asks again.
-      confirmPrevious(draft).catch(() => {});
+      confirmPrevious(draft).catch(log.failed("Confirming a car's history"));
       return draft;
     },
 

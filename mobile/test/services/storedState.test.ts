@@ -1,5 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { createStores } from "@/stores";
+import { FORMAT_VERSION } from "@/stores/migrations";
 import { createDisk, createPhone, inspect, latest, getCached, shoot, start } from "../support";
 import STORED_V1 from "./fixtures/storedV1.json";
 import { filesOf, historyRows, suiteWorld, unsentIds } from "./suite";
@@ -7,27 +8,73 @@ import { filesOf, historyRows, suiteWorld, unsentIds } from "./suite";
 const { network, newStore } = await suiteWorld();
 
 // Phones in the field hold this, so the fixture never changes. A new format needs a migration.
-test("what format version 1 stored opens whole", async () => {
-  const phone = await createPhone(network);
-  for (const [key, stored] of Object.entries(STORED_V1)) {
-    await phone.disk.storage.setItem(key, JSON.stringify(stored));
-  }
-  await phone.hardware.keychain.saveToken("a token from back then");
-  phone.goOffline();
-  await phone.restart();
+describe("what format version 1 stored", () => {
+  const [[draftKey, { value: oldDraft }]] = Object.entries(STORED_V1).filter(([key]) =>
+    key.startsWith("draft:"),
+  );
 
-  const { session, preferences, unreadableKeys, ...others } = phone.app.stores;
-  const records = Object.values(others).flatMap((store) => store.all?.() ?? []);
-  const opened = [session.getState(), preferences.getState(), ...records];
-  expect(unreadableKeys()).toEqual([]);
-  expect(opened).toMatchObject(Object.values(STORED_V1).map(({ value }) => value));
-  expect(historyRows(phone)).toMatchObject([{ mileage: 48500 }, { mileage: 48213 }]);
-  expect(getCached(phone).reading.previousMileage).toBe(48500);
+  async function updatedPhone() {
+    const phone = await createPhone(network);
+    for (const [key, stored] of Object.entries(STORED_V1)) {
+      await phone.disk.storage.setItem(key, JSON.stringify(stored));
+    }
+    await phone.hardware.keychain.saveToken("a token from back then");
+    phone.goOffline();
+    return phone;
+  }
+
+  function expectWhole(phone) {
+    const { session, preferences, drafts, unsent, cached, unreadableKeys } = phone.app.stores;
+    const stored = (name) =>
+      Object.entries(STORED_V1).find(([key]) => key.startsWith(name))[1].value;
+    const { closeUpFor, odometer, ...unchanged } = oldDraft;
+    expect(unreadableKeys()).toEqual([]);
+    expect(session.getState()).toMatchObject(stored("session"));
+    expect(preferences.getState()).toMatchObject(stored("preferences"));
+    expect(drafts.all()).toMatchObject([
+      { ...unchanged, odometer: { ...odometer, alternatives: [{ value: 1204 }] } },
+    ]);
+    expect(unsent.all()).toMatchObject([stored("unsent")]);
+    expect(cached.all()).toMatchObject([stored("cached")]);
+    expect(historyRows(phone)).toMatchObject([{ mileage: 48500 }, { mileage: 48213 }]);
+    expect(getCached(phone).reading.previousMileage).toBe(48500);
+  }
+
+  test("opens whole on a full disk, and again after a kill", async () => {
+    const phone = await updatedPhone();
+    const before = new Map(phone.disk.values);
+    phone.disk.isFullFor = () => true;
+    await phone.restart();
+    expectWhole(phone);
+    expect(phone.disk.values).toEqual(before);
+
+    phone.disk.isFullFor = () => false;
+    await phone.restart();
+    expectWhole(phone);
+  });
+
+  test("is saved in today's format when it next changes", async () => {
+    const phone = await updatedPhone();
+    await phone.restart();
+    await phone.app.walkAround.edit(oldDraft.id, { fuel: oldDraft.fuel });
+    await phone.restart();
+
+    expect(JSON.parse(phone.disk.values.get(draftKey)).version).toBe(FORMAT_VERSION);
+    expectWhole(phone);
+  });
+
+  test("has all its cars fetched again, for their known damage", async () => {
+    const phone = await updatedPhone();
+    await phone.restart();
+    expect(phone.app.stores.fleetSyncs.all()).toMatchObject([
+      { since: "1970-01-01T00:00:00.000Z" },
+    ]);
+  });
 });
 
 describe.for([
   ["cut off", (text) => text.slice(0, 20)],
-  ["from a newer version", (text) => text.replace('"version":1', '"version":99')],
+  ["from a newer version", (text) => text.replace(/"version":\d+/, '"version":99')],
   ["of another shape", () => '{"version":1,"value":{}}'],
 ])("a stored value that is %s", ([, spoil]) => {
   test("is kept and reported, with its files, while the rest goes on", async () => {

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useConfirm } from "@/components/ui";
+import { useConfirm } from "./useConfirm";
 
 /** Asks before going back from a form whose changes are not saved. Render the returned sheet. */
 export function useLeaveGuard(hasChanges: boolean) {

@@ -1,39 +1,8 @@
-import type { LocationRequest, PhotoStep } from "@onceover/core";
 import { useNavigation } from "@react-navigation/native";
-import type { StackNavigationProp, StackScreenProps } from "@react-navigation/stack";
+import type { StackNavigationProp } from "@react-navigation/stack";
+import type { Routes } from "@/constants/routes";
 import { nextOpenStep } from "@/services/walkAround";
 import type { Draft } from "@/stores/draft";
-
-export type Routes = {
-  SignIn: undefined;
-  Code: { email: string };
-  Name: undefined;
-  Welcome: undefined;
-  Join: undefined;
-  LocationRequest: { rejected?: LocationRequest };
-
-  Home: undefined;
-  Scanner: undefined;
-  Capture: { draftId: string };
-  SinglePhoto: { draftId: string; step: PhotoStep; replacesId?: string };
-  Readings: { draftId: string };
-  Review: { draftId: string };
-  DamageMarker: { draftId: string; pictureId: string };
-  Extras: { draftId: string };
-  Finished: { inspectionId: string };
-
-  History: undefined;
-  VehicleHistory: { mva: string };
-  InspectionDetail: { inspectionId: string };
-  Uploads: undefined;
-
-  Profile: undefined;
-  Team: undefined;
-  CompanyProfile: undefined;
-  OperatorReview: undefined;
-};
-
-export type ScreenProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;
 
 export const useStack = () => useNavigation<StackNavigationProp<Routes>>();
 

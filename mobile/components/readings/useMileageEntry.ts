@@ -2,7 +2,7 @@ import { formatMileage, parseTypedMileage } from "@onceover/core";
 import { useState } from "react";
 import { showFailure } from "@/components/ui";
 import type { Draft } from "@/stores/draft";
-import { useEditDraft } from "./useDraft";
+import { useEditDraft } from "@/hooks/useDraft";
 
 export type MileageEntry = ReturnType<typeof useMileageEntry>;
 
