@@ -1,6 +1,7 @@
 import type { ProblemBody } from "@onceover/core";
 
 interface Details {
+  reason?: string;
   errors?: ProblemBody["errors"];
   retryAfterSeconds?: number;
   /** What went wrong underneath. It is logged, and never sent. */
@@ -52,6 +53,8 @@ export const problems = {
   alreadyOnTeam: refusal(403, "forbidden", "You already belong to a location."),
 
   notFound: (thing: string) => new Problem(404, "not_found", `That ${thing} was not found.`),
+  newVehicle: () =>
+    new Problem(404, "not_found", "That vehicle was not found.", { reason: "new_vehicle" }),
   unknownInvite: refusal(
     404,
     "not_found",
@@ -70,6 +73,7 @@ export const problems = {
   alreadyDecided: (status: string) =>
     new Problem(409, "already_decided", `This request was already ${status}.`),
   recordChanged: refusal(409, "record_changed", "A finished inspection cannot be changed."),
+  noMileage: refusal(409, "no_mileage", "This inspection has no mileage to void."),
   fileMismatch: refusal(409, "file_mismatch", "This is not the file that the inspection recorded."),
 
   inspectionDeleted: refusal(410, "inspection_deleted", "A manager deleted this inspection."),

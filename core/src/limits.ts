@@ -8,6 +8,9 @@ export const LIMITS = {
   pdfBytes: 25 * MEGABYTE,
   extraPhotos: 10,
   pins: 50,
+  /** How much of a car's known damage one record lists. */
+  existingDamage: 100,
+  agreementLength: 40,
   noteLength: 500,
   nameLength: 120,
   addressLength: 300,

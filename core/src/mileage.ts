@@ -1,10 +1,13 @@
 import { millisecondsInDay } from "date-fns/constants";
-import { LIMITS } from "./limits";
+import type { Inspection } from "./schemas/inspections";
+import type { KnownHistory, PreviousReading } from "./schemas/previous";
 import { recordedDate, type Instant } from "./time";
-import { tidyTyping } from "./typing";
 
 /** A longer distance between two inspections is more often a typo than a trip. */
 export const LARGE_DIFFERENCE = 5000;
+
+export const isPlausibleTrip = (distance: number): boolean =>
+  distance >= 0 && distance <= LARGE_DIFFERENCE;
 
 export const formatMileage = (value: number): string =>
   String(value).replace(/\B(?=(\d{3})+$)/g, ",");
@@ -14,68 +17,59 @@ export function formatDifference(value: number): string {
   return `${value < 0 ? "−" : "+"}${formatMileage(Math.abs(value))}`;
 }
 
-export type TypedMileage =
-  | { value: number | null; problem?: undefined }
-  | { value: null; problem: "notANumber" | "tooLarge" };
-
-// Plain digits or groups of three, then an odometer's tenths and unit, which are dropped.
-const TYPED_MILEAGE =
-  /^(\d+|\d{1,3}(, |[,.'’ ])\d{3}(?:\2\d{3})*)(?:[.,]\d?)?(?: ?(?:mi|miles?|kms?)\.?)?$/i;
-
-/** Reads a mileage as people type it. An empty field is no reading, and no mistake. */
-export function parseTypedMileage(typed: string): TypedMileage {
-  const text = tidyTyping(typed);
-  if (text === "") return { value: null };
-  const wholePart = TYPED_MILEAGE.exec(text)?.[1];
-  if (wholePart === undefined) return { value: null, problem: "notANumber" };
-  const value = Number(wholePart.replace(/\D/g, ""));
-  return value > LIMITS.mileage ? { value: null, problem: "tooLarge" } : { value };
-}
-
-/** What a phone knew of a car's earlier reading. */
-export interface PreviousReading {
-  previousMileage: number | null;
-  previousMileageAt: Instant | null;
-  /** The server had not answered, so a teammate may have had a newer reading. */
-  previousMileageOffline: boolean;
-  lastSyncAt: Instant | null;
-}
+/** The mileage of a draft, a record, or an inspection that the server may have revised. */
+export type Reading = PreviousReading &
+  Pick<KnownHistory, "previousMileageOffline" | "lastSyncAt"> &
+  Pick<Inspection, "mileage"> &
+  Partial<Pick<Inspection, "mileageVoid" | "revised">>;
 
 export interface MileageComparison {
+  /** How far the previous reading, or the lack of one, can be trusted. */
+  certainty: "confirmed" | "asOfLastSync" | "revised";
+  syncedAt: Instant | null;
   previous:
-    | { state: "none" | "unavailable" }
-    | { state: "confirmed"; text: string; at: Instant | null }
-    | { state: "asOfLastSync"; text: string; at: Instant | null; syncedAt: Instant | null };
+    ({ text: string; at: Instant | null } & Partial<PreviousReading["previousReading"]>) | null;
   current: string | null;
+  /** A voided mileage is shown struck through, and gives no difference. */
+  isVoid: boolean;
   difference: { value: number; text: string; days: number | null } | null;
   concern: "lower" | "large" | null;
 }
 
 /** Decides what every screen, list row and report says about a reading and the one before it. */
-export function compareMileage(
-  reading: PreviousReading & { mileage: number | null },
-  readAt: Instant,
-): MileageComparison {
-  const { mileage, previousMileage, previousMileageAt } = reading;
-  const previous = describePrevious(reading);
-  const current = mileage === null ? null : formatMileage(mileage);
-  if (mileage === null || previousMileage === null) {
-    return { previous, current, difference: null, concern: null };
-  }
-  const value = mileage - previousMileage;
-  const days = previousMileageAt === null ? null : calendarDays(previousMileageAt, readAt);
-  const difference = { value, text: formatDifference(value), days };
-  return { previous, current, difference, concern: concernAbout(value) };
+export function compareMileage(reading: Reading, readAt: Instant): MileageComparison {
+  const { mileage, mileageVoid, revised } = reading;
+  const { previousMileage, previousMileageAt: at, previousReading } = revised ?? reading;
+  const printedCertainty = reading.previousMileageOffline ? "asOfLastSync" : "confirmed";
+  const value =
+    mileage === null || mileageVoid || previousMileage === null ? null : mileage - previousMileage;
+  return {
+    certainty: revised ? "revised" : printedCertainty,
+    syncedAt: reading.lastSyncAt,
+    previous:
+      previousMileage === null
+        ? null
+        : { text: formatMileage(previousMileage), at, ...previousReading },
+    current: mileage === null ? null : formatMileage(mileage),
+    isVoid: Boolean(mileageVoid),
+    difference:
+      value === null
+        ? null
+        : {
+            value,
+            text: formatDifference(value),
+            days: at === null ? null : calendarDays(at, readAt),
+          },
+    concern: value === null ? null : concernAbout(value),
+  };
 }
 
-function describePrevious(reading: PreviousReading): MileageComparison["previous"] {
-  const { previousMileage, previousMileageOffline } = reading;
-  if (previousMileage === null) return { state: previousMileageOffline ? "unavailable" : "none" };
-  const shown = { text: formatMileage(previousMileage), at: reading.previousMileageAt };
-  return previousMileageOffline
-    ? { state: "asOfLastSync", ...shown, syncedAt: reading.lastSyncAt }
-    : { state: "confirmed", ...shown };
-}
+/** The inspection as its report has it, whatever has been voided or revised since. */
+export const asPrinted = <Entry extends Reading>(reading: Entry): Entry => ({
+  ...reading,
+  mileageVoid: null,
+  revised: null,
+});
 
 function concernAbout(difference: number): MileageComparison["concern"] {
   if (difference < 0) return "lower";

@@ -19,10 +19,12 @@ export function mvaFromScan(scanned: string): string | null {
 export const compactCode = (typed: string): string =>
   tidyTyping(typed).replace(/[ -]/g, "").toUpperCase();
 
-export const mvaFromTyping = (typed: string): string | null => mvaFromScan(compactCode(typed));
-
-/** Fleets write one MVA with and without a zero before it; these are its other spellings. */
-export function otherSpellings(mva: string): string[] {
-  const spellings = mva.startsWith("0") ? [mva.slice(1), `0${mva}`] : [`0${mva}`];
-  return spellings.filter(isMva);
+/** A typed "MVA" in front is dropped where it cannot be part of the number. */
+export function mvaFromTyping(typed: string): string | null {
+  const code = compactCode(typed);
+  return mvaFromScan(code) ?? mvaFromScan(code.replace(/^MVA[:#]?/, ""));
 }
+
+/** What an MVA's spellings share: with zeros or "MVA" in front, and with O for 0 or I for 1. */
+export const mvaSpellingKey = (mva: string): string =>
+  mva.replace(/^MVA/, "").replaceAll("O", "0").replaceAll("I", "1").replace(/^0+/, "");

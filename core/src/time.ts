@@ -31,10 +31,16 @@ export const stampText = (mva: string, takenAt: Instant): string =>
   `${mva} · ${printedTime(takenAt)}`;
 
 // A smaller gap cannot be told from the time that a request spends on a weak signal.
-const CLOCK_TOLERANCE_MS = 30_000;
+export const CLOCK_TOLERANCE_MS = 30_000;
 
 /** The milliseconds to add to a phone's clock to get the server's. */
 export function clockCorrection(deviceMs: number, serverMs: number): number {
   const gap = serverMs - deviceMs;
   return Math.abs(gap) > CLOCK_TOLERANCE_MS ? gap : 0;
 }
+
+const WRONG_CLOCK_MS = 5 * 60_000;
+
+/** Whether a phone's clock is far enough off to tell the inspector, and the report's reader. */
+export const isClockWrong = (correctionMs: number): boolean =>
+  Math.abs(correctionMs) > WRONG_CLOCK_MS;

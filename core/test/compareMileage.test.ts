@@ -1,11 +1,11 @@
 import { describe, expect, test } from "vitest";
-import { compareMileage, type PreviousReading } from "../src";
+import { asPrinted, compareMileage } from "../src";
 
 const CHECKED_OUT = "2026-03-05T09:12:40-08:00";
 const LAST_SYNC = "2026-03-08T08:00:00-07:00";
 const CHECKED_IN = "2026-03-08T14:30:02-07:00";
 
-const compare = (mileage: number | null, known: Partial<PreviousReading> = {}) =>
+const compare = (mileage: number | null, known = {}) =>
   compareMileage(
     {
       mileage,
@@ -21,7 +21,10 @@ const compare = (mileage: number | null, known: Partial<PreviousReading> = {}) =
 describe("from 48213", () => {
   test("48500 is 287 further, three days later", () => {
     expect(compare(48500)).toEqual({
-      previous: { state: "confirmed", text: "48,213", at: CHECKED_OUT },
+      certainty: "confirmed",
+      syncedAt: LAST_SYNC,
+      isVoid: false,
+      previous: { text: "48,213", at: CHECKED_OUT },
       current: "48,500",
       difference: { value: 287, text: "+287", days: 3 },
       concern: null,
@@ -58,7 +61,9 @@ test("zero is a previous reading", () => {
 
 test("without the server's answer the previous reading is as of the last sync", () => {
   expect(compare(48500, { previousMileageOffline: true })).toMatchObject({
-    previous: { state: "asOfLastSync", text: "48,213", syncedAt: LAST_SYNC },
+    certainty: "asOfLastSync",
+    syncedAt: LAST_SYNC,
+    previous: { text: "48,213" },
     difference: { value: 287 },
   });
 });
@@ -66,8 +71,12 @@ test("without the server's answer the previous reading is as of the last sync", 
 test("only the server can say that there is no previous reading", () => {
   const unknown = { previousMileage: null, previousMileageAt: null };
   const offline = { ...unknown, previousMileageOffline: true };
-  expect(compare(48500, unknown)).toMatchObject({ previous: { state: "none" }, difference: null });
-  expect(compare(48500, offline).previous).toEqual({ state: "unavailable" });
+  expect(compare(48500, unknown)).toMatchObject({
+    certainty: "confirmed",
+    previous: null,
+    difference: null,
+  });
+  expect(compare(48500, offline)).toMatchObject({ certainty: "asOfLastSync", previous: null });
 });
 
 test.each([
@@ -77,4 +86,22 @@ test.each([
   ["an unknown day", null, null],
 ])("days since a reading from %s are counted by the calendar", (_when, previousMileageAt, days) => {
   expect(compare(48500, { previousMileageAt }).difference).toMatchObject({ value: 287, days });
+});
+
+test("a revised reading gives the distance that now holds, and its report's is still there", () => {
+  const revised = { previousMileage: 48500, previousMileageAt: LAST_SYNC };
+  expect(compare(48620, { revised })).toMatchObject({
+    certainty: "revised",
+    difference: { value: 120 },
+  });
+  expect(compare(48620, asPrinted({ revised })).difference.value).toBe(407);
+});
+
+test("a voided mileage still shows, and gives no difference", () => {
+  expect(compare(485000, { mileageVoid: { reason: "Typo" } })).toMatchObject({
+    current: "485,000",
+    isVoid: true,
+    difference: null,
+    concern: null,
+  });
 });

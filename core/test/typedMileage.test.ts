@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { formatMileage, LIMITS, parseTypedMileage } from "../src";
+import { formatMileage, LIMITS, parseTypedMileage, withoutOwnCommas } from "../src";
 
 test.each([
   ...["48500", "48,500", "48 500", "48.500", "48'500", "48, 500", "048500", " 48  500 "],
@@ -34,4 +34,16 @@ test("any mileage can be typed as it is shown", () => {
       expect(parseTypedMileage(formatMileage(value))).toEqual({ value });
     }),
   );
+});
+
+test.each([
+  [2692, "2,6921", 26921],
+  [2692, "12,692", 12692],
+  [149028, "149,02", 14902],
+  [149028, "149,0", 1490],
+  [149028, "149,128", 149128],
+  [48213, "48500,6", 48500],
+  [null, "48500,6", 48500],
+])("the app's own commas never get in the way: %s edited to %j", (shown, edited, value) => {
+  expect(parseTypedMileage(withoutOwnCommas(shown, edited))).toEqual({ value });
 });

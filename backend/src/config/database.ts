@@ -4,6 +4,7 @@ import type { Logger } from "winston";
 import { createModels, type Models } from "../models";
 import { databaseOn } from "../models/database";
 import { MIGRATIONS_FOLDER } from "../paths";
+import { rebuildOutdatedVehicles } from "../services/vehicleHistory";
 import { describeFailure } from "./logger";
 
 const CONNECT_TIMEOUT_MS = 5000;
@@ -14,7 +15,7 @@ export interface OpenDatabase {
   close: () => Promise<void>;
 }
 
-/** Connects to PostgreSQL and brings its tables up to date. */
+/** Connects to PostgreSQL and brings its tables and their data up to date. */
 export async function openDatabase(url: string, logger: Logger): Promise<OpenDatabase> {
   const connection = { connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS };
   const noteLoss = (error: Error) =>
@@ -32,7 +33,9 @@ export async function openDatabase(url: string, logger: Logger): Promise<OpenDat
   // An error that nobody hears ends the process. The pool only repeats those of idle connections.
   pool.on("connect", (client) => client.on("error", noteLoss));
   pool.on("error", () => undefined);
-  return { models: createModels(pool), close: () => pool.end() };
+  const models = createModels(pool);
+  await rebuildOutdatedVehicles(models);
+  return { models, close: () => pool.end() };
 }
 
 /** Servers that start together take turns. The lock ends with the connection. */

@@ -1,7 +1,8 @@
-import { inspectionQuerySchema, recordSchema } from "@onceover/core";
+import { inspectionQuerySchema, recordSchema, voidRequestSchema } from "@onceover/core";
 import type { RequestHandler } from "express";
 import { deleteInspection } from "../services/deletion";
 import { findInspection, listInspections, presentInspection } from "../services/inspections";
+import { setMileageVoid } from "../services/mileageVoids";
 import { receiveRecord } from "../services/records";
 import { clockCorrectionOf, parse, pathId } from "./input";
 
@@ -22,4 +23,13 @@ export const show: RequestHandler = async (req, res) => {
 export const remove: RequestHandler = async (req, res) => {
   await deleteInspection(req.authenticated, pathId(req));
   res.sendStatus(204);
+};
+
+export const voidMileage: RequestHandler = async (req, res) => {
+  const { reason } = parse(voidRequestSchema, req.body);
+  res.json(await setMileageVoid(req.authenticated, pathId(req), reason));
+};
+
+export const restoreMileage: RequestHandler = async (req, res) => {
+  res.json(await setMileageVoid(req.authenticated, pathId(req), null));
 };

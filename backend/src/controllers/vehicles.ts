@@ -5,9 +5,10 @@ import { clockCorrectionOf, parse, pathPart } from "./input";
 
 export const show: RequestHandler = async (req, res) => {
   const [locationId, mva] = pathPart(req, "id", vehicleIdSchema);
-  const { asOf } = parse(vehicleQuerySchema, req.query);
-  const onServerClock = asOf ? new Date(Date.parse(asOf) + clockCorrectionOf(req)) : undefined;
-  res.json(await readVehicle(req.authenticated, { locationId, mva }, onServerClock));
+  const query = parse(vehicleQuerySchema, req.query);
+  res.json(
+    await readVehicle(req.authenticated, { locationId, mva }, query, clockCorrectionOf(req)),
+  );
 };
 
 export const listChanges: RequestHandler = async (req, res) => {

@@ -19,7 +19,8 @@ export const errorHandler: ErrorRequestHandler = async (error, req, res, _next) 
 
   await drain(req);
   if (!req.complete) res.set("Connection", "close");
-  res.status(status).json({ code, message, errors: details.errors } satisfies ProblemBody);
+  const { reason, errors } = details;
+  res.status(status).json({ code, reason, message, errors } satisfies ProblemBody);
 };
 
 function asProblem(error: unknown): Problem {

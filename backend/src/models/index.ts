@@ -15,6 +15,7 @@ import { signInModel } from "./signIns";
 import { userModel } from "./users";
 import { vehicleModel } from "./vehicles";
 
+export type { HistoryRow } from "./inspections";
 export type { StoredInspection } from "./inspectionSearch";
 export type { RequestWithRequester } from "./locationRequests";
 export type { LocationOverview } from "./locations";

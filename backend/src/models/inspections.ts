@@ -10,6 +10,9 @@ import {
 
 const { printedDate, printedMonthDay, printedTime, ...rowColumns } = getTableColumns(inspections);
 
+/** A deleted inspection has no content. */
+export type HistoryRow = InspectionRow & { content: ContentRow | null };
+
 const inspectionById = preparedOnce((db) =>
   db
     .select({
@@ -48,15 +51,20 @@ export const inspectionModel = (db: Database) => ({
   },
 
   /** All of one car's inspections, the deleted ones included, in no order. */
-  async historyOf(locationId: string, mva: string): Promise<InspectionRow[]> {
+  async historyOf(locationId: string, mva: string): Promise<HistoryRow[]> {
     return db
-      .select(rowColumns)
+      .select({ ...rowColumns, content: contents })
       .from(inspections)
+      .leftJoin(contents, eq(contents.id, inspections.id))
       .where(and(eq(inspections.locationId, locationId), eq(inspections.mva, mva)));
   },
 
-  async move(id: string, orderedAt: Date) {
-    await db.update(inspections).set({ orderedAt }).where(eq(inspections.id, id));
+  async update(id: string, change: Partial<InspectionRow>) {
+    await db.update(inspections).set(change).where(eq(inspections.id, id));
+  },
+
+  async updateContent(id: string, change: Partial<Omit<ContentRow, "files">>) {
+    await db.update(contents).set(change).where(eq(contents.id, id));
   },
 
   /** Notes a file's hash unless it has one. Gives every hash, or nothing after a deletion. */

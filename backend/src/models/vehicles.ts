@@ -1,4 +1,4 @@
-import type { Vehicle } from "@onceover/core";
+import type { Vehicle, VehicleRef } from "@onceover/core";
 import { and, desc, eq, gt, lt, max, sql } from "drizzle-orm";
 import type { Database } from "./database";
 import type { Slice } from "./slice";
@@ -20,6 +20,14 @@ export const vehicleModel = (db: Database) => ({
         target: [vehicles.locationId, vehicles.mva],
         set: { summary, changedAt },
       });
+  },
+
+  /** The cars that an earlier release summed up. */
+  async listOutdated(): Promise<VehicleRef[]> {
+    return db
+      .select({ locationId: vehicles.locationId, mva: vehicles.mva })
+      .from(vehicles)
+      .where(sql`${vehicles.summary} -> 'knownDamage' is null`);
   },
 
   async listChanged(locationId: string, since: Date, slice: Slice): Promise<VehicleRow[]> {

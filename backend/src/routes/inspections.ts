@@ -11,6 +11,8 @@ export const inspectionRoutes = ({ signedIn }: Guards) =>
     .post("/inspections", signedIn, inspections.receive)
     .get("/inspections/:id", signedIn, inspections.show)
     .delete("/inspections/:id", signedIn, inspections.remove)
+    .put("/inspections/:id/mileage-void", signedIn, inspections.voidMileage)
+    .delete("/inspections/:id/mileage-void", signedIn, inspections.restoreMileage)
 
     .post("/inspections/:id/files", signedIn, files.receive)
     .get("/inspections/:id/files/:fileId", signedIn, documentHeaders, files.show)

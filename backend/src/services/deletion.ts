@@ -1,8 +1,7 @@
-import { vehicleId } from "@onceover/core";
 import type { AuthenticatedContext } from "../context";
 import { requireManager } from "./access";
 import { inspectionFolder, removeFiles } from "./files";
-import { refreshVehicle } from "./vehicles";
+import { changeHistory } from "./vehicleHistory";
 
 /** Removes an inspection's record and files, and leaves a marker for phones that still hold it. */
 export async function deleteInspection(context: AuthenticatedContext, id: string): Promise<void> {
@@ -12,12 +11,9 @@ export async function deleteInspection(context: AuthenticatedContext, id: string
   if (!found?.content) return;
 
   const { record } = found.content;
-  const { locationId, mva } = record;
   await models.transaction(async (tx) => {
-    await tx.lock(vehicleId(locationId, mva));
-    await tx.inspections.markDeleted(id, clock());
+    await changeHistory(tx, record, clock(), () => tx.inspections.markDeleted(id, clock()));
     await tx.discards.add({ folder: inspectionFolder(record), createdAt: clock() });
-    await refreshVehicle(tx, record, await tx.inspections.historyOf(locationId, mva), clock());
   });
   await removeFiles(context, record);
 }

@@ -1,5 +1,6 @@
 import { Readable } from "node:stream";
 import { buffer } from "node:stream/consumers";
+import type { PhotoSize } from "@onceover/core";
 import sharp from "sharp";
 import { describeFailure } from "../config/logger";
 import type { Context } from "../context";
@@ -11,7 +12,7 @@ export interface Download extends StoredFile {
   fileName?: string;
 }
 
-const THUMBNAIL_SIDE = 480;
+const LONG_SIDES: Record<PhotoSize, number> = { thumb: 480, medium: 1000 };
 
 /** The database vouches for this file, so its absence is the store's fault and no 404. */
 export async function openStored({ media }: Context, key: string): Promise<StoredFile> {
@@ -21,21 +22,25 @@ export async function openStored({ media }: Context, key: string): Promise<Store
 }
 
 /** Made when first asked for, so that uploads stay quick, and then kept beside its photo. */
-export async function openThumbnail(context: Context, photoKey: string): Promise<StoredFile> {
+export async function openResized(
+  context: Context,
+  photoKey: string,
+  size: PhotoSize,
+): Promise<StoredFile> {
   const { media, logger } = context;
-  const key = photoKey.replace(/\.jpg$/, ".thumb.jpg");
+  const key = photoKey.replace(/\.jpg$/, `.${size}.jpg`);
   const kept = await orUnavailable(media.open(key));
   if (kept) return kept;
 
   const photo = await orUnavailable(buffer((await openStored(context, photoKey)).stream));
-  const thumbnail = await sharp(photo, { autoOrient: true })
-    .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { fit: "inside", withoutEnlargement: true })
+  const resized = await sharp(photo, { autoOrient: true })
+    .resize(LONG_SIDES[size], LONG_SIDES[size], { fit: "inside", withoutEnlargement: true })
     .jpeg()
     .toBuffer()
     // Only its header was checked on arrival. A phone can still show part of a damaged photo.
     .catch(() => photo);
-  await putBytes(media, key, thumbnail).catch((error: unknown) =>
-    logger.warn("Could not keep a thumbnail", describeFailure(error)),
+  await putBytes(media, key, resized).catch((error: unknown) =>
+    logger.warn("Could not keep a resized photo", describeFailure(error)),
   );
-  return { stream: Readable.from(thumbnail), size: thumbnail.length };
+  return { stream: Readable.from(resized), size: resized.length };
 }

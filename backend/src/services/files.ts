@@ -1,24 +1,31 @@
+import { extname } from "node:path";
 import {
-  reportFileName,
-  takenPhotos,
+  filesOf,
   type FileReceipt,
   type FileUpload,
+  type InspectionFile,
   type InspectionRecord,
+  type PhotoSize,
 } from "@onceover/core";
 import { describeFailure } from "../config/logger";
 import type { Context } from "../context";
 import type { ContentRow } from "../models";
 import { orUnavailable, problems } from "../problems";
-import { openStored, openThumbnail, type Download } from "./downloads";
+import { openResized, openStored, type Download } from "./downloads";
 import { statusOf } from "./inspections";
 import { checkUpload, PHOTO, REPORT, type Upload } from "./uploads";
+
+const FILE_KINDS = { "image/jpeg": PHOTO, "application/pdf": REPORT };
 
 export const inspectionFolder = ({ locationId, id }: InspectionRecord) =>
   `inspections/${locationId}/${id}`;
 
 // A file is named by its hash, so other bytes can never overwrite a confirmed one.
-const fileKey = (record: InspectionRecord, fileId: string, sha256: string) =>
-  `${inspectionFolder(record)}/${sha256}.${fileId === record.id ? "pdf" : "jpg"}`;
+const fileKey = (record: InspectionRecord, { name }: InspectionFile, sha256: string) =>
+  `${inspectionFolder(record)}/${sha256}${extname(name)}`;
+
+const findFile = (record: InspectionRecord, id: string) =>
+  filesOf(record).find(({ photoId }) => photoId === id);
 
 /** Confirms a file only once its bytes match their hash and are durably stored. */
 export async function receiveFile(
@@ -29,11 +36,12 @@ export async function receiveFile(
 ): Promise<FileReceipt> {
   const { photoId: id } = form;
   const { sha256 } = upload;
-  const expectedHashes = [recordedHash(record, form), form.sha256, files[id]];
-  await checkUpload(upload, form.step === "report" ? REPORT : PHOTO);
+  const file = expectedFile(record, form);
+  const expectedHashes = [file.sha256, form.sha256, files[id]];
+  await checkUpload(upload, FILE_KINDS[file.type]);
   if (expectedHashes.some((hash) => hash && hash !== sha256)) throw problems.fileMismatch();
 
-  await orUnavailable(context.media.put(fileKey(record, id, sha256), upload.path));
+  await orUnavailable(context.media.put(fileKey(record, file, sha256), upload.path));
   const confirmed = await context.models.inspections.addFile(record.id, id, sha256);
   if (!confirmed) {
     await removeFiles(context, record);
@@ -43,34 +51,30 @@ export async function receiveFile(
   return { id, sha256, status: statusOf({ record, files: confirmed }) };
 }
 
-/** The report has none, because it is made after the record is frozen. */
-function recordedHash(record: InspectionRecord, { photoId, step }: FileUpload) {
-  const report = { id: record.id, step: "report", sha256: null };
-  const entry = [report, ...takenPhotos(record.photos)].find(({ id }) => id === photoId);
+function expectedFile(record: InspectionRecord, { photoId, step }: FileUpload) {
+  const entry = findFile(record, photoId);
   if (!entry) {
     throw problems.invalidInput({ path: "photoId", message: "The inspection has no such photo" });
   }
   if (entry.step !== step) {
     throw problems.invalidInput({ path: "step", message: `This file's step is ${entry.step}` });
   }
-  return entry.sha256;
+  return entry;
 }
 
 export async function openFile(
   context: Context,
   { record, files }: ContentRow,
   fileId: string,
-  size?: "thumb",
+  size?: PhotoSize,
 ): Promise<Download> {
-  const sha256 = files[fileId];
-  if (!sha256) throw problems.notFound("file");
-  const key = fileKey(record, fileId, sha256);
-  if (fileId === record.id) {
-    const report = await openStored(context, key);
-    return { ...report, type: "application/pdf", fileName: reportFileName(record) };
-  }
-  const open = size === "thumb" ? openThumbnail : openStored;
-  return { ...(await open(context, key)), type: "image/jpeg" };
+  const [file, sha256] = [findFile(record, fileId), files[fileId]];
+  if (!file || !sha256) throw problems.notFound("file");
+  const { type, name } = file;
+  const key = fileKey(record, file, sha256);
+  if (type === "application/pdf")
+    return { ...(await openStored(context, key)), type, fileName: name };
+  return { ...(await (size ? openResized(context, key, size) : openStored(context, key))), type };
 }
 
 /** Removes a deleted inspection's files. Whatever this misses, the clean-up removes later. */

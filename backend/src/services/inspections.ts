@@ -1,29 +1,38 @@
 import {
+  filesOf,
+  OPTIONAL_RECORD_FIELDS,
   parseSearch,
-  takenPhotos,
   type Inspection,
   type InspectionQuery,
+  type InspectionRecord,
   type Page,
 } from "@onceover/core";
-import type { AuthenticatedContext } from "../context";
-import type { ContentRow, StoredInspection } from "../models";
+import type { AuthenticatedContext, Caller } from "../context";
+import type { ContentRow, Queries, StoredInspection } from "../models";
 import { problems } from "../problems";
 import { listedLocation, requireMember } from "./access";
 import { readPage } from "./paging";
 
-/** The report's file id is the inspection's own. */
+/** The stored record, with the fields that records have gained since. */
+export const recordOf = ({ record }: ContentRow): InspectionRecord => ({
+  ...OPTIONAL_RECORD_FIELDS,
+  ...record,
+});
+
 export function statusOf({ record, files }: Pick<ContentRow, "record" | "files">) {
-  const isWhole = [record, ...takenPhotos(record.photos)].every(({ id }) => id in files);
+  const isWhole = filesOf(record).every(({ photoId }) => photoId in files);
   return isWhole ? "uploaded" : "completed";
 }
 
 export function presentInspection({ content, orderedAt }: StoredInspection): Inspection {
-  const { record, files, inspectorName, sentBy } = content;
+  const { record, files, inspectorName, sentBy, mileageVoid, revised } = content;
   const pathOf = (id: string) => (id in files ? `/inspections/${record.id}/files/${id}` : null);
   return {
-    ...record,
+    ...recordOf(content),
     inspectorName,
     sentBy,
+    mileageVoid,
+    revised,
     status: statusOf(content),
     orderedAt: orderedAt.toISOString(),
     pdfPath: pathOf(record.id),
@@ -34,7 +43,7 @@ export function presentInspection({ content, orderedAt }: StoredInspection): Ins
 }
 
 export async function findInspection(
-  { models, caller }: AuthenticatedContext,
+  { models, caller }: { models: Queries; caller: Caller },
   id: string,
 ): Promise<StoredInspection> {
   const found = await models.inspections.find(id);

@@ -1,71 +1,71 @@
-import { recordSchema, vehicleId, type Inspection, type InspectionRecord } from "@onceover/core";
-import { isEqual } from "date-fns";
+import type { Inspection, InspectionRecord } from "@onceover/core";
 import type { AuthenticatedContext } from "../context";
-import type { ContentRow, InspectionRow, Transaction } from "../models";
+import type { ContentRow, Transaction } from "../models";
 import { problems } from "../problems";
 import { requireMember } from "./access";
-import { orderHistory } from "./historyOrder";
-import { presentInspection } from "./inspections";
-import { refreshVehicle } from "./vehicles";
-
-type Arrival = Pick<InspectionRow, "receivedAt" | "clockCorrectionMs">;
+import { findInspection, presentInspection, recordOf } from "./inspections";
+import { changeHistory, searchColumnsOf } from "./vehicleHistory";
 
 /** Takes a finished inspection, once. An ended trial or a suspension never refuses one. */
 export function receiveRecord(
-  { models, clock, caller }: AuthenticatedContext,
+  context: AuthenticatedContext,
   record: InspectionRecord,
   clockCorrectionMs: number,
 ): Promise<Inspection> {
-  const { id, locationId, createdBy } = record;
-  requireMember(caller, locationId);
-  const arrival = { receivedAt: clock(), clockCorrectionMs };
+  const { models, clock, caller } = context;
+  requireMember(caller, record.locationId);
 
   return models.transaction(async (tx) => {
-    await tx.lock(id);
-    const known = await tx.inspections.find(id);
-    if (known) {
-      const { content, orderedAt } = known;
-      if (!content && known.locationId === locationId) throw problems.inspectionDeleted();
-      if (!content || !isSameRecord(content.record, record)) throw problems.recordChanged();
-      return presentInspection({ content, orderedAt });
-    }
-
-    const inspector = await tx.memberships.findPresentOrPast(locationId, createdBy);
-    if (!inspector) {
-      const message = "The inspector has never been on this location's team";
-      throw problems.invalidInput({ path: "createdBy", message });
-    }
-    const inspectorName = record.inspectorName || inspector.displayName;
-    const content = { id, record, inspectorName, sentBy: caller.id, files: {} };
-    const orderedAt = await addToHistory(tx, rowOf(record, arrival), content);
-    return presentInspection({ content, orderedAt });
+    await tx.lock(record.id);
+    const known = await tx.inspections.find(record.id);
+    if (!known) await addRecord(context, tx, record, clockCorrectionMs);
+    else if (known.locationId !== record.locationId) throw problems.recordChanged();
+    else if (known.content) await receiveAgain(tx, known.content, record, clock());
+    return presentInspection(await findInspection({ models: tx, caller }, record.id));
   });
 }
 
-// Parsing again fills in any field that the schema has gained since the first copy was stored.
-const isSameRecord = (stored: InspectionRecord, sent: InspectionRecord) =>
-  JSON.stringify(recordSchema.parse(stored)) === JSON.stringify(sent);
-
-function rowOf(record: InspectionRecord, arrival: Arrival): InspectionRow {
+async function addRecord(
+  { clock, caller }: AuthenticatedContext,
+  tx: Transaction,
+  record: InspectionRecord,
+  clockCorrectionMs: number,
+) {
   const { id, locationId, mva, completedAt, mileage, previousMileage, previousMileageAt } = record;
+  const inspector = await tx.memberships.findPresentOrPast(locationId, record.createdBy);
+  if (!inspector) {
+    const message = "The inspector has never been on this location's team";
+    throw problems.invalidInput({ path: "createdBy", message });
+  }
+  const now = clock();
   const readings = { completedAt, mileage, previousMileage, previousMileageAt };
-  const place = { orderedAt: arrival.receivedAt, deletedAt: null };
-  return { id, locationId, mva, ...readings, ...arrival, ...place };
+  const arrival = { receivedAt: now, clockCorrectionMs, orderedAt: now, deletedAt: null };
+  const inspectorName = record.inspectorName || inspector.displayName;
+  await changeHistory(tx, record, now, () =>
+    tx.inspections.add(
+      { id, locationId, mva, ...readings, ...arrival, ...searchColumnsOf(record) },
+      { id, record, inspectorName, sentBy: caller.id, files: {}, mileageVoid: null, revised: null },
+    ),
+  );
 }
 
-/** Stores an inspection, moves any that its arrival puts elsewhere, and gives its own place. */
-async function addToHistory(tx: Transaction, arrived: InspectionRow, content: ContentRow) {
-  const { locationId, mva, receivedAt } = arrived;
-  await tx.lock(vehicleId(locationId, mva));
-  const earlier = await tx.inspections.historyOf(locationId, mva);
-  const history = [...earlier, arrived];
-  const placed = orderHistory(history);
+/** Keeps the fields that the server did not know when it stored the first copy. */
+async function receiveAgain(
+  tx: Transaction,
+  stored: ContentRow,
+  record: InspectionRecord,
+  now: Date,
+) {
+  if (!isPartOf(stored.record, record)) throw problems.recordChanged();
+  if (isPartOf(record, recordOf(stored))) return;
+  await changeHistory(tx, record, now, () => tx.inspections.updateContent(record.id, { record }));
+}
 
-  await tx.inspections.add(placed(arrived), content);
-  for (const row of earlier) {
-    const { orderedAt } = placed(row);
-    if (!isEqual(orderedAt, row.orderedAt)) await tx.inspections.move(row.id, orderedAt);
-  }
-  await refreshVehicle(tx, arrived, history.map(placed), receivedAt);
-  return placed(arrived).orderedAt;
+/** Whether two JSON values are the same, but for keys that only `whole` has. */
+function isPartOf(part: unknown, whole: unknown): boolean {
+  if (!(part instanceof Object && whole instanceof Object)) return part === whole;
+  // An array's own keys include its length.
+  return Reflect.ownKeys(part).every((key) =>
+    isPartOf(Reflect.get(part, key), Reflect.get(whole, key)),
+  );
 }

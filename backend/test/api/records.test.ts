@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import { inspectionSchema, LIMITS } from "@onceover/core";
 import { expect, test } from "vitest";
 import { idsOf, invalid, onBothStorages, refusal } from "../suite";
@@ -9,18 +8,10 @@ import {
   hire,
   ok,
   openStore,
+  pinOn,
   sendFile,
   sendInspection,
 } from "../support";
-
-const pinOn = ({ photos }, details = {}) => ({
-  id: randomUUID(),
-  photoId: photos[0].id,
-  x: 0.25,
-  y: 0.75,
-  type: "dent",
-  ...details,
-});
 
 onBothStorages((server) => {
   async function storeWithRecord(overrides = {}) {

@@ -46,6 +46,8 @@ export const ANSWERS = {
   "POST /inspections":                     [401, 404, 404, 404, 404, 200, 200],
   "GET /inspections/:id":                  [401, 404, 404, 404, 404, 200, 200],
   "DELETE /inspections/:id":               [401, 404, 404, 404, 404, 403, 204],
+  "PUT /inspections/:id/mileage-void":     [401, 404, 404, 404, 404, 403, 200],
+  "DELETE /inspections/:id/mileage-void":  [401, 404, 404, 404, 404, 403, 200],
   "POST /inspections/:id/files":           [401, 404, 404, 404, 404, 200, 200],
   "GET /inspections/:id/files/:fileId":    [401, 404, 404, 404, 404, 200, 200],
   "GET /vehicles":                         [401, 404, 404, 404, 404, 200, 200],
@@ -68,6 +70,7 @@ const bodies = ({ store, code, photos }) => ({
   "POST /invites/redeem": { code },
   "PATCH /companies/:id": { ...STORE_DETAILS, removeLogo: false },
   "POST /inspections": buildRecord(store),
+  "PUT /inspections/:id/mileage-void": { reason: "Mistyped" },
   "POST /inspections/:id/files": photos[0],
 });
 

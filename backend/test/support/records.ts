@@ -1,5 +1,11 @@
 import { createHash, randomUUID } from "node:crypto";
-import { stampText, STEP_IDS, type InspectionRecord, type Photo } from "@onceover/core";
+import {
+  OPTIONAL_RECORD_FIELDS,
+  stampText,
+  STEP_IDS,
+  type InspectionRecord,
+  type Photo,
+} from "@onceover/core";
 import sharp from "sharp";
 import { formOf, ok, type Client } from "./client";
 
@@ -32,6 +38,7 @@ export function buildRecord(
     return { ...entry, skipped: false, ...stamp, width: 2000, height: 1500, sha256: sha256(bytes) };
   });
   return {
+    ...OPTIONAL_RECORD_FIELDS,
     id: randomUUID(),
     locationId: store.id,
     mva,
@@ -54,6 +61,19 @@ export function buildRecord(
     ...overrides,
   };
 }
+
+/** A dent on a record's first photo. */
+export const pinOn = ({ photos }, details = {}) => ({
+  id: randomUUID(),
+  photoId: photos[0].id,
+  x: 0.25,
+  y: 0.75,
+  type: "dent" as const,
+  isNew: false,
+  note: null,
+  closeUpPhotoId: null,
+  ...details,
+});
 
 /** A record with its files: two small photos unless others are given, and then the PDF. */
 export async function buildInspection(

@@ -4,6 +4,8 @@ import { LIMITS } from "../limits";
 export const problemSchema = z.object({
   code: z.string(),
   message: z.string(),
+  /** Tells apart problems that share a code. */
+  reason: z.string().optional(),
   errors: z.array(z.object({ path: z.string(), message: z.string() })).optional(),
 });
 

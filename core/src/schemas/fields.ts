@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { FUEL_LEVELS } from "../fuel";
 import { LIMITS } from "../limits";
 import { compactCode, isMva } from "../mva";
 import { tidyPasted } from "../typing";
@@ -51,6 +52,12 @@ export const mvaSchema = z
   .string("Enter the MVA")
   .overwrite(compactCode)
   .refine(isMva, "An MVA is 4 to 12 letters and digits");
+
+export const kindSchema = z.enum(["checkout", "checkin"]);
+
+export const fuelSchema = z.enum(FUEL_LEVELS, "Choose the fuel level");
+
+export const agreementSchema = textSchema(LIMITS.agreementLength);
 
 export const mileageSchema = z.int().min(0).max(LIMITS.mileage);
 

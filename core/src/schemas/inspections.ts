@@ -1,11 +1,14 @@
 import { z } from "zod";
-import { FUEL_LEVELS } from "../fuel";
 import { LIMITS } from "../limits";
 import { pageQuerySchema } from "./envelopes";
 import {
+  agreementSchema,
   dateSchema,
+  fuelSchema,
   idSchema,
   instantSchema,
+  kindSchema,
+  lineSchema,
   mileageSchema,
   mvaSchema,
   orNull,
@@ -14,24 +17,17 @@ import {
 } from "./fields";
 import {
   damageSchema,
+  frameSchema,
   MAX_PHOTOS,
   photoSchema,
   photoStepSchema,
   skippedPhotoSchema,
   takenPhotoSchema,
 } from "./photos";
+import { knownHistorySchema, previousReadingSchema } from "./previous";
 import { RECORD_RULES } from "./recordRules";
 
-export const kindSchema = z.enum(["checkout", "checkin"]);
-export const fuelSchema = z.enum(FUEL_LEVELS, "Choose the fuel level");
 export const mileageSourceSchema = z.enum(["ocr", "manual"]);
-
-export const previousReadingSchema = z.object({
-  previousMileage: orNull(mileageSchema),
-  previousMileageAt: orNull(instantSchema),
-  previousMileageOffline: z.boolean().nullish().transform(Boolean),
-  lastSyncAt: orNull(instantSchema),
-});
 
 const recordFields = z.object({
   id: idSchema,
@@ -41,17 +37,28 @@ const recordFields = z.object({
   createdBy: idSchema,
   /** The inspector's name as the report prints it. */
   inspectorName: orNull(textSchema(LIMITS.nameLength)),
+  /** Who started it, when a teammate finished it. */
+  startedByName: orNull(textSchema(LIMITS.nameLength)),
+  agreement: orNull(agreementSchema),
   startedAt: instantSchema,
   completedAt: instantSchema,
+  /** The completion time by the server's clock, when the phone's was known to be wrong. */
+  correctedCompletedAt: orNull(instantSchema),
   mileage: orNull(mileageSchema),
   mileageSource: orNull(mileageSourceSchema),
-  ...previousReadingSchema.shape,
+  /** Where the mileage was read on the dashboard photo. */
+  odometerFrame: orNull(frameSchema),
+  ...knownHistorySchema.shape,
   fuel: fuelSchema,
   warningLights: z.boolean(),
   lowTire: z.boolean(),
   photos: z.array(photoSchema).max(MAX_PHOTOS),
   damages: z.array(damageSchema).max(LIMITS.pins, `At most ${LIMITS.pins} pins are allowed`),
+  clearedDamageIds: orNull(z.array(idSchema).max(LIMITS.existingDamage)),
 });
+
+/** The fields that a record may leave out, with the values that they then have. */
+export const OPTIONAL_RECORD_FIELDS: Partial<InspectionRecord> = recordFields.partial().parse({});
 
 /** A finished inspection as the phone freezes and sends it. */
 export const recordSchema = recordFields.superRefine((record, context) => {
@@ -60,21 +67,31 @@ export const recordSchema = recordFields.superRefine((record, context) => {
   }
 });
 
+export const voidRequestSchema = z.object({
+  reason: lineSchema("Say why the mileage is wrong", LIMITS.noteLength),
+});
+
+const mileageVoidSchema = voidRequestSchema.extend({
+  voidedBy: idSchema,
+  voidedByName: z.string(),
+  voidedAt: instantSchema,
+});
+
 const statusSchema = z.enum(["completed", "uploaded"]);
+
+export const remotePhotoSchema = takenPhotoSchema.extend({ remotePath: z.string().nullable() });
 
 /** A record with what the server knows of it. A path is null until that file has arrived. */
 export const inspectionSchema = recordFields.extend({
   status: statusSchema,
-  /** Its place in the car's history, in UTC; see `placeInHistory`. */
+  /** Its place in the car's history, in UTC; see `orderHistory`. */
   orderedAt: instantSchema,
   sentBy: idSchema,
+  mileageVoid: orNull(mileageVoidSchema),
+  /** The reading that now comes before it, when that is not the one that its report printed. */
+  revised: orNull(previousReadingSchema),
   pdfPath: z.string().nullable(),
-  photos: z.array(
-    z.discriminatedUnion("skipped", [
-      takenPhotoSchema.extend({ remotePath: z.string().nullable() }),
-      skippedPhotoSchema,
-    ]),
-  ),
+  photos: z.array(z.discriminatedUnion("skipped", [remotePhotoSchema, skippedPhotoSchema])),
 });
 
 export const inspectionQuerySchema = pageQuerySchema
@@ -84,6 +101,7 @@ export const inspectionQuerySchema = pageQuerySchema
     /** Whether 3/8 in `q` is the 3rd of August. */
     dayFirst: z.stringbool().optional(),
     mva: mvaSchema.optional(),
+    newDamage: z.stringbool().optional(),
     from: dateSchema.optional(),
     to: dateSchema.optional(),
   })
@@ -98,7 +116,7 @@ export const fileUploadSchema = z.object({
   sha256: sha256Schema.optional(),
 });
 
-export const fileQuerySchema = z.object({ size: z.literal("thumb").optional() });
+export const fileQuerySchema = z.object({ size: z.enum(["thumb", "medium"]).optional() });
 
 export const fileReceiptSchema = z.object({
   id: idSchema,
@@ -110,5 +128,7 @@ export type InspectionKind = z.infer<typeof kindSchema>;
 export type InspectionRecord = z.infer<typeof recordSchema>;
 export type Inspection = z.infer<typeof inspectionSchema>;
 export type InspectionQuery = z.infer<typeof inspectionQuerySchema>;
+export type MileageVoid = z.infer<typeof mileageVoidSchema>;
+export type PhotoSize = NonNullable<z.infer<typeof fileQuerySchema>["size"]>;
 export type FileUpload = z.infer<typeof fileUploadSchema>;
 export type FileReceipt = z.infer<typeof fileReceiptSchema>;

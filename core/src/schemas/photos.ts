@@ -54,9 +54,15 @@ export const damageSchema = z.object({
   closeUpPhotoId: orNull(idSchema),
 });
 
+/** A mark as it was first made, with where and when that was. */
+export const knownDamageSchema = damageSchema
+  .omit({ isNew: true })
+  .extend({ inspectionId: idSchema, step: photoStepSchema, recordedAt: instantSchema });
+
 export type Photo = z.infer<typeof photoSchema>;
 export type TakenPhoto = z.infer<typeof takenPhotoSchema>;
 export type Damage = z.infer<typeof damageSchema>;
+export type KnownDamage = z.infer<typeof knownDamageSchema>;
 
 export const takenPhotos = <Entry extends Photo>(photos: readonly Entry[]) =>
   photos.filter((photo): photo is Extract<Entry, { skipped: false }> => !photo.skipped);

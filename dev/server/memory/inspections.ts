@@ -18,15 +18,16 @@ export function inspectionModels(
     inspections: {
       add: (row, content) => inspections.push({ ...row, content }),
       find: (id) => inspections.find(having({ id })),
-      historyOf: (locationId, mva) =>
-        inspections.filter(having({ locationId, mva })).map(({ content, ...row }) => row),
+      historyOf: (locationId, mva) => inspections.filter(having({ locationId, mva })),
       search(locationId, filter, slice) {
         const matching = inspections
           .filter((row) => row.locationId === locationId && matchesFilter(row, filter))
           .flatMap(({ id, orderedAt, content }) => (content ? [{ id, orderedAt, content }] : []));
         return sliceBy("orderedAt", slice, matching);
       },
-      move: (id, orderedAt) => update(inspections, { id }, { orderedAt }),
+      update: (id, change) => update(inspections, { id }, change),
+      updateContent: (id, change) =>
+        void Object.assign(byId(inspections, id).content ?? {}, change),
       addFile(id, fileId, sha256) {
         const { content } = byId(inspections, id);
         if (content) content.files[fileId] ??= sha256;
@@ -43,6 +44,8 @@ export function inspectionModels(
         const changedAt = new Date(Math.max(now.getTime(), latest + 1));
         replace(vehicles, { locationId, mva }, { locationId, mva, summary, changedAt });
       },
+      // Memory does not outlive a release.
+      listOutdated: () => [],
       listChanged: (locationId, since, { after, limit }) =>
         vehicles
           .filter(having({ locationId }))

@@ -1,7 +1,8 @@
-import type { InspectionRecord, Vehicle } from "@onceover/core";
+import type { InspectionRecord, MileageVoid, PreviousReading, Vehicle } from "@onceover/core";
 import { sql } from "drizzle-orm";
 import {
   bigint,
+  boolean,
   index,
   integer,
   json,
@@ -37,6 +38,9 @@ export const inspections = pgTable(
     receivedAt: moment().notNull(),
     orderedAt: moment().notNull(),
     deletedAt: moment(),
+    /** The agreement number as it is searched: in capitals, with no spaces or hyphens. */
+    agreementCode: text(),
+    hasNewDamage: boolean().notNull().default(false),
     printedDate: text().generatedAlwaysAs(sql`substr(completed_at, 1, 10)`),
     printedMonthDay: text().generatedAlwaysAs(sql`substr(completed_at, 6, 5)`),
     printedTime: text().generatedAlwaysAs(sql`substr(completed_at, 12, 5)`),
@@ -55,11 +59,12 @@ export const inspections = pgTable(
   },
 );
 
-/** What an inspection says. With its photos and damages it is one document, never edited. */
+/** What an inspection says, which is never edited, and what has happened to it since. */
 export const inspectionContents = pgTable("inspection_contents", {
   id: uuid()
     .primaryKey()
     .references(() => inspections.id),
+  /** As it was stored: an older one lacks the fields that records have gained since. */
   record: json().$type<InspectionRecord>().notNull(),
   inspectorName: text().notNull(),
   sentBy: uuid()
@@ -67,6 +72,8 @@ export const inspectionContents = pgTable("inspection_contents", {
     .references(() => users.id),
   /** The SHA-256 of each file that is safely stored, by file id. */
   files: jsonb().$type<Record<string, string>>().notNull(),
+  mileageVoid: json().$type<MileageVoid>(),
+  revised: json().$type<PreviousReading>(),
 });
 
 /** Each car's history summed up, for phones to keep. */

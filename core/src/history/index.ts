@@ -1,0 +1,4 @@
+export * from "./knownDamage";
+export * from "./order";
+export * from "./vehicle";
+export * from "./visit";
