@@ -36,7 +36,7 @@ for (const { look, title } of LOOKS) {
     await phone.choose("Fuel 3/4");
     await inspect(phone, "fuel");
 
-    await phone.tap("Continue");
+    await phone.tap(/^(Continue|Confirm \d)/);
     await visit(phone, "Mark damage: Passenger side", "marker");
     await phone.dropPin("Passenger side", 0.6, 0.52, "Dent");
     await phone.field("Note").fill("Front door, the size of a coin, with the paint unbroken");

@@ -112,7 +112,7 @@ export class Phone {
   async enterReadings({ mileage = "", fuel = "3/4" } = {}) {
     if (mileage) await this.field("Mileage").fill(mileage);
     await this.choose(`Fuel ${fuel}`);
-    await this.tap("Continue");
+    await this.tap(/^(Continue|Confirm [\d,]+)$/);
   }
 
   /** From Home to Review, with one photo and a typed mileage. */
@@ -141,7 +141,7 @@ export class Phone {
   }
 
   async finish() {
-    await this.tap("Finish");
+    await this.tap(/^Finish check-/);
     await this.heading(/complete$/).waitFor();
   }
 

@@ -32,8 +32,8 @@ test("a double tap takes one photo, never finishes by accident, and makes one re
 
   await phone.walk([], { from: "Front" });
   await phone.choose("Fuel F");
-  await phone.button("Continue").dblclick();
-  await phone.button("Finish").dblclick();
+  await phone.button(/^(Continue|Confirm \d)/).dblclick();
+  await phone.button(/^Finish check-/).dblclick();
   await expect(phone.text(/^Uploaded$/)).toBeVisible();
   await expect(phone.heading("Check-out complete")).toBeVisible();
   expect(await inspectionsOnServer(store)).toHaveLength(1);
@@ -60,7 +60,7 @@ test("buttons say what is missing, and the kind can be changed until Finish", as
   await expect(phone.page.getByRole("radio", { checked: true })).toHaveCount(0);
   await expect(phone.button("Choose the fuel level")).toBeVisible();
   await phone.role("radio", "Fuel E").dragTo(phone.role("radio", "Fuel 5/8"), { steps: 8 });
-  await phone.tap("Continue");
+  await phone.tap(/^(Continue|Confirm \d)/);
   await expect(phone.button("Take at least one photo")).toBeVisible();
 
   await phone.tap("Trunk skipped");

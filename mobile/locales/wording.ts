@@ -7,7 +7,6 @@ import {
   stepsWithoutPhoto,
   type InspectionKind,
   type Instant,
-  type MileageComparison,
   type PhotoStep,
   type StepId,
 } from "@onceover/core";
@@ -67,40 +66,4 @@ export function skippedText(photos: Parameters<typeof stepsWithoutPhoto>[0]): st
     .map(({ id }) => stepName(id))
     .join(", ");
   return steps && t("report.skippedSteps", { steps });
-}
-
-/** Puts core's comparison into words. `caveat` says why there is no previous reading, or how sure it is. */
-export function mileageWording(
-  comparison: MileageComparison,
-  formatTime: (instant: Instant) => string,
-) {
-  const { previous, current, difference, concern } = comparison;
-  const known = "text" in previous ? previous : null;
-  return {
-    previous: {
-      value: known?.text ?? NO_VALUE,
-      note: known?.at ? formatTime(known.at) : undefined,
-    },
-    current: current ?? NO_VALUE,
-    difference: {
-      value: difference?.text ?? NO_VALUE,
-      note:
-        typeof difference?.days === "number"
-          ? t("mileage.inDays", { count: difference.days })
-          : undefined,
-      tone: difference ? (concern ? ("warning" as const) : ("primary" as const)) : undefined,
-    },
-    caveat: caveatOf(previous, formatTime),
-  };
-}
-
-function caveatOf(
-  previous: MileageComparison["previous"],
-  formatTime: (instant: Instant) => string,
-) {
-  if (previous.state === "confirmed") return undefined;
-  if (previous.state !== "asOfLastSync") return t(`mileage.${previous.state}`);
-  return previous.syncedAt
-    ? t("mileage.asOfLastSync", { time: formatTime(previous.syncedAt) })
-    : t("mileage.neverSynced");
 }

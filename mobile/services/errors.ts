@@ -1,5 +1,5 @@
 import { t } from "@/locales";
-import { ApiError, isRetryable } from "./api";
+import { ApiError, isRetryable, UnreadableAnswer } from "./api";
 
 /** A failure whose message is already fit to show. */
 export class UserFacingError extends Error {}
@@ -19,6 +19,7 @@ export function signInErrorMessage({ problem, retryAfterSeconds }: ApiError): st
 /** Says what went wrong, and what to do next, in the user's words. */
 export function errorMessage(error: unknown): string {
   if (error instanceof UserFacingError) return error.message;
+  if (error instanceof UnreadableAnswer) return t("failure.needsUpdate");
   if (!(error instanceof ApiError))
     return t(isDiskFull(error) ? "failure.diskFull" : "failure.unexpected");
   if (error.status === null) return t("failure.offline");

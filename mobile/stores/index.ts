@@ -1,4 +1,4 @@
-import { idSchema, inspectionSchema, instantSchema } from "@onceover/core";
+import { idSchema, instantSchema, readableInspectionSchema } from "@onceover/core";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import type { KeyValueStorage } from "@/device/types";
@@ -18,7 +18,7 @@ const preferencesSchema = z.object({
 });
 
 const cachedSchema = z.object({
-  inspection: inspectionSchema,
+  inspection: readableInspectionSchema,
   savedAt: z.number(),
   size: z.number(),
 });

@@ -4,14 +4,16 @@ import { z } from "zod";
 type Migration = Partial<Record<string, z.ZodType>>;
 
 const FROM_VERSION_1: Migration = {
-  // The other numbers in a dashboard photo now keep their place in it.
-  draft: z.looseObject({
-    odometer: z
-      .looseObject({
-        alternatives: z.array(z.number().transform((value) => ({ value, frame: null }))),
-      })
-      .nullable(),
-  }),
+  draft: z
+    .looseObject({
+      previousInspectionId: z.unknown(),
+      odometer: z
+        .looseObject({
+          alternatives: z.array(z.number().transform((value) => ({ value, frame: null }))),
+        })
+        .nullable(),
+    })
+    .transform((draft) => ({ ...draft, lastAtStartId: draft.previousInspectionId })),
   // The saved cars lack their known damage, so all of them are fetched again.
   fleetSync: z.looseObject({ since: z.string().transform(() => new Date(0).toISOString()) }),
 };

@@ -1,13 +1,6 @@
-import { idSchema, instantSchema, recordSchema } from "@onceover/core";
+import { idSchema, instantSchema, recordSchema, type InspectionRecord } from "@onceover/core";
 import { z } from "zod";
-
-const letterheadSchema = z.object({
-  companyName: z.string(),
-  companyAddress: z.string(),
-  companyPhone: z.string(),
-  locationName: z.string(),
-  locationAddress: z.string(),
-});
+import { letterheadSchema, type Letterhead } from "./letterhead";
 
 /** A finished inspection, from Finish until the server has confirmed all of it. */
 export const unsentSchema = z.object({
@@ -23,4 +16,16 @@ export const unsentSchema = z.object({
 });
 
 export type Unsent = z.infer<typeof unsentSchema>;
-export type Letterhead = z.infer<typeof letterheadSchema>;
+
+export const newUnsent = (
+  record: InspectionRecord,
+  letterhead: Letterhead,
+  orderedAt: string,
+): Unsent => ({
+  record,
+  letterhead,
+  orderedAt,
+  isRecordConfirmed: false,
+  confirmedFileIds: [],
+  refusals: [],
+});

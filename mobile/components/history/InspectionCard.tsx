@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Thumbnail } from "@/components/photos";
 import { Badge, Icon, Inline, layout, Stack, Text, TouchableCard } from "@/components/ui";
-import { dayText, joined, mileageWording, timeText, whenText } from "@/locales/wording";
+import { mileageWording } from "@/locales/mileageWording";
+import { dayText, joined, timeText, whenText } from "@/locales/wording";
 import { useStack } from "@/hooks/useStack";
 import type { InspectionListItem } from "@/services/history";
 

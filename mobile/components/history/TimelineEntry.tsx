@@ -5,7 +5,8 @@ import { Pin } from "@/components/photos";
 import { Badge, IconTile, Inline, layout, Stack, Text, TouchableCard } from "@/components/ui";
 import { KIND_STYLES } from "@/constants/kinds";
 import { usePalette } from "@/contexts/ThemeContext";
-import { dayAndTimeText, dayText, joined, mileageWording } from "@/locales/wording";
+import { mileageWording } from "@/locales/mileageWording";
+import { dayAndTimeText, dayText, joined } from "@/locales/wording";
 import { useStack } from "@/hooks/useStack";
 import type { InspectionListItem } from "@/services/history";
 

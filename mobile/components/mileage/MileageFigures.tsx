@@ -1,7 +1,8 @@
 import { compareMileage, type Instant } from "@onceover/core";
 import { useTranslation } from "react-i18next";
 import { Figures, Text } from "@/components/ui";
-import { dayAndTimeText, dayText, mileageWording } from "@/locales/wording";
+import { mileageWording } from "@/locales/mileageWording";
+import { dayAndTimeText, dayText } from "@/locales/wording";
 
 export function Caveat({ text }: { text?: string }) {
   return (
@@ -28,7 +29,7 @@ export function MileageFigures({ reading, readAt }: MileageFiguresProps) {
       <Figures
         figures={[
           { label: t("mileage.previousShort"), ...previous },
-          { label: t("mileage.now"), value: current, note: dayText(readAt) },
+          { label: t("mileage.label"), value: current, note: dayText(readAt) },
           { label: t("mileage.difference"), ...difference },
         ]}
       />

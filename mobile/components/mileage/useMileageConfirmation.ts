@@ -1,7 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { useConfirm } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
-import { dayText, mileageWording } from "@/locales/wording";
+import { mileageWording } from "@/locales/mileageWording";
+import { dayText } from "@/locales/wording";
 import { draftMileage, needsMileageConfirmed } from "@/services/walkAround";
 
 /** Goes on at once, unless the mileage is below the previous one and nobody has vouched for it. */

@@ -30,12 +30,12 @@ export function StoredImage({
     [uri, isRemote, imageSources],
   );
   // A picture that failed is tried again when the signal returns.
-  const showIfFails = `${useIsOnline()} ${uri}`;
+  const attempt = `${useIsOnline()} ${uri}`;
   const [failedAttempt, setFailedAttempt] = useState<string>();
 
   return (
     <View style={[layout.centered, { overflow: "hidden" }, style]}>
-      {failedAttempt === showIfFails ? (
+      {failedAttempt === attempt ? (
         <Icon name="image-outline" color="quiet" size={28} />
       ) : (
         <Image
@@ -45,7 +45,7 @@ export function StoredImage({
           contentFit={fit}
           allowDownscaling={!isZoomable}
           style={layout.overlay}
-          onError={() => setFailedAttempt(showIfFails)}
+          onError={() => setFailedAttempt(attempt)}
         />
       )}
     </View>

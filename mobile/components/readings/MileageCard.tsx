@@ -6,7 +6,8 @@ import { Card, Chip, Field, Figures, Icon, Inline, Inset, layout, Text } from "@
 import { FONTS } from "@/constants/theme";
 import { useIsNarrow } from "@/hooks/useIsNarrow";
 import type { MileageEntry } from "./useMileageEntry";
-import { dayAndTimeText, mileageWording } from "@/locales/wording";
+import { mileageWording } from "@/locales/mileageWording";
+import { dayAndTimeText } from "@/locales/wording";
 import { draftMileage } from "@/services/walkAround";
 import type { Draft } from "@/stores/draft";
 import { OdometerPhoto } from "./OdometerPhoto";

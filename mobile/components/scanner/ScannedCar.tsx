@@ -5,7 +5,8 @@ import { Caveat } from "@/components/mileage";
 import { Button, Figures, IconTile, Inline, Inset, layout, Notice, Text } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
 import { useVehicle } from "@/hooks/useVehicle";
-import { dayAndTimeText, mileageWording, NO_VALUE } from "@/locales/wording";
+import { mileageWording } from "@/locales/mileageWording";
+import { dayAndTimeText, NO_VALUE } from "@/locales/wording";
 import { useStack } from "@/hooks/useStack";
 import { StartButtons } from "./StartButtons";
 
@@ -19,10 +20,10 @@ export function ScannedCar({
 }) {
   const { t } = useTranslation();
   const stack = useStack();
-  const { known, isAsking } = useVehicle(mva);
+  const { known, isChecking } = useVehicle(mva);
   const { lastInspection: last, lastInspectionAt } = known.vehicle;
   const knownSpelling = useServices().fleet.knownSpelling(known.vehicle);
-  const comparison = compareMileage({ ...known.reading, mileage: null }, toInstant(new Date()));
+  const comparison = compareMileage({ ...known.history, mileage: null }, toInstant(new Date()));
   const { previous, caveat } = mileageWording(comparison, dayAndTimeText);
 
   return (
@@ -34,7 +35,7 @@ export function ScannedCar({
             {mva}
           </Text>
           <Text variant="caption" color="quiet">
-            {last && lastInspectionAt
+            {last?.kind && lastInspectionAt
               ? t(`scanner.last.${last.kind}`, { time: dayAndTimeText(lastInspectionAt) })
               : t("scanner.last.none")}
           </Text>
@@ -56,7 +57,7 @@ export function ScannedCar({
             { label: t("damage.marks"), value: last?.damageCount ?? NO_VALUE },
           ]}
         />
-        {!isAsking && <Caveat text={caveat} />}
+        {!isChecking && <Caveat text={caveat} />}
       </Inset>
       <StartButtons known={known} offersBothKinds />
       <Button

@@ -3,7 +3,7 @@ export const mileage = {
     label: "Mileage",
     previous: "Previous mileage",
     previousShort: "Previous",
-    now: "Now",
+
     difference: "Difference",
     from: "from {{previous}}",
     inDays_zero: "same day",
@@ -13,7 +13,37 @@ export const mileage = {
     unavailable: "Previous mileage unavailable (offline)",
     asOfLastSync: "Previous mileage as of last sync, {{time}}",
     neverSynced: "Previous mileage from this phone alone, before its first sync",
-    source: { ocr: "Read from the photo", manual: "Typed in", none: "Not recorded" },
+    revised: "Revised: the reading before this one has changed since the report was made",
+    revisedToNone: "Revised: the reading before this one no longer counts",
+    marks: {
+      revised: "revised",
+      asOfLastSync: "as of last sync, {{time}}",
+      neverSynced: "before first sync",
+    },
+    origin: {
+      checkout: "Counted from the check-out of {{when}}",
+      checkout_agreement: "Counted from the check-out of {{when}}, agreement {{agreement}}",
+      checkin: "Counted from the check-in of {{when}}",
+      checkin_agreement: "Counted from the check-in of {{when}}, agreement {{agreement}}",
+    },
+    inspectedSince: {
+      checkout: "This car was checked out {{time}}, after this inspection was started.",
+      checkin: "This car was checked in {{time}}, after this inspection was started.",
+      unknown: "This car was inspected {{time}}, after this inspection was started.",
+    },
+    twoInARow: {
+      checkin: {
+        confirmed: "No check-out was recorded here since the last check-in.",
+        unconfirmed: "This phone knew of no check-out since the last check-in.",
+      },
+      checkout: {
+        confirmed: "No check-in was recorded here since the last check-out.",
+        unconfirmed: "This phone knew of no check-in since the last check-out.",
+      },
+    },
+    anotherRental:
+      "The check-out was for another rental, {{agreement}}, so the difference is not this rental's alone.",
+    source: { ocr: "Read from the photo", manual: "Typed", none: "Not recorded" },
     notANumber: "Enter the odometer's whole number, like 48500",
     tooLarge: "A mileage has at most seven digits",
     concern: {

@@ -36,6 +36,8 @@ export const walkAround = {
     mileage: "Correct the mileage",
     photo: "Take at least one photo",
     confirmation: "The mileage is lower than last time. Check it, then tap Finish again.",
+    historyChanged:
+      "This car's history has just changed. Check the figures, then tap Finish again.",
     glance: "The odometer was read just now. Check the mileage, then tap Finish again.",
   },
   review: {
@@ -46,7 +48,7 @@ export const walkAround = {
     tapToMark: "Tap one to mark damage",
     stepSkipped: "{{step}} skipped",
     changeTo: { checkout: "Change to check-out", checkin: "Change to check-in" },
-    finish: "Finish",
+    finish: { checkout: "Finish check-out", checkin: "Finish check-in" },
   },
   draft: {
     stoppedAt: "Draft · stopped at {{step}}",

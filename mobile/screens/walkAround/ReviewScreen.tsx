@@ -56,7 +56,7 @@ export function ReviewScreen({ navigation, route: { params } }: ScreenProps<"Rev
         ) : (
           <Button
             icon="checkmark"
-            label={t("review.finish")}
+            label={t(`review.finish.${draft.kind}`)}
             onPress={() => onceConfirmed(finish)}
           />
         )

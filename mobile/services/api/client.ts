@@ -1,9 +1,9 @@
 import { clockCorrection, toInstant } from "@onceover/core";
-import axios, { isAxiosError, type AxiosRequestConfig } from "axios";
+import axios, { isAxiosError, type AxiosRequestConfig, type AxiosResponse } from "axios";
 import axiosRetry, { exponentialDelay, type IAxiosRetryConfig } from "axios-retry";
 import type { z } from "zod";
 import type { Stores } from "@/stores";
-import { ApiError, isRetryable } from "./errors";
+import { ApiError, isNewVehicle, isRetryable, UnreadableAnswer } from "./errors";
 
 const TIMEOUT_MS = 15_000;
 const FIRST_BACKOFF_MS = 200;
@@ -41,12 +41,14 @@ export function createClient(
     return request;
   });
 
-  function followServerClock(serverTime: unknown) {
+  async function followServerClock({ headers, config }: AxiosResponse, sentAt: number) {
+    // The time in a slow answer is long past, and a file may come from the HTTP cache.
+    if (Math.abs(Date.now() - sentAt) >= TIMEOUT_MS || config.responseType) return;
     const { clockCorrectionMs } = session.getState();
-    const serverMs = Date.parse(String(serverTime));
+    const serverMs = Date.parse(String(headers["x-server-time"]));
     if (clockCorrection(Date.now() + clockCorrectionMs, serverMs) === 0) return;
     // The next answer brings the time again, should this write fail.
-    session
+    await session
       .update({ clockCorrectionMs: clockCorrection(Date.now(), serverMs) })
       .catch(log.failed("Saving the clock's error"));
   }
@@ -65,20 +67,23 @@ export function createClient(
     underWay.add(call);
     try {
       const response = await http.request({ signal: call.signal, ...request, headers });
-      // A Wi-Fi portal answers 200 too, but not in our shapes.
-      const body = reply.parse(response.status === 204 ? undefined : response.data);
-      if (call.signal.aborted) throw new ApiError();
+      const body = reply.safeParse(response.status === 204 ? undefined : response.data);
+      // A Wi-Fi portal answers 200 too, but not in our shapes, nor with our headers.
+      const isFromServer = body.success || "x-server-time" in response.headers;
+      if (call.signal.aborted || !isFromServer) throw new ApiError();
       runtime.setState({ isOnline: true });
-      // The time in a slow answer is long past, and a file may come from the HTTP cache.
-      const isFresh = Date.now() - sentAt < TIMEOUT_MS && !request.responseType;
-      if (isFresh) followServerClock(response.headers["x-server-time"]);
-      return body;
+      await followServerClock(response, sentAt);
+      if (!body.success) throw new UnreadableAnswer(request.url, { cause: body.error });
+      return body.data;
     } catch (cause) {
+      if (cause instanceof UnreadableAnswer) throw cause;
       // What the server told the last user means nothing for the next.
       if (call.signal.aborted) throw new ApiError();
-      const error = new ApiError(isAxiosError(cause) ? cause.response : undefined);
+      const response = isAxiosError(cause) ? cause.response : undefined;
+      const error = new ApiError(response);
       runtime.setState({ isOnline: error.status !== null });
-      if (token && error.problem) onProblem(error.problem.code);
+      if (response) await followServerClock(response, sentAt);
+      if (token && error.problem && !isNewVehicle(error)) onProblem(error.problem.code);
       throw error;
     } finally {
       underWay.delete(call);

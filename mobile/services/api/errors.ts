@@ -17,10 +17,17 @@ export class ApiError extends Error {
   }
 }
 
+/** The server's own answer, in a shape that only a newer app can read. */
+export class UnreadableAnswer extends Error {}
+
 export const problemCode = (error: unknown): string | undefined =>
   error instanceof ApiError ? error.problem?.code : undefined;
 
 export const isDeleted = (error: unknown): boolean => problemCode(error) === "inspection_deleted";
+
+/** The server confirmed to a member that it has never seen this car. */
+export const isNewVehicle = (error: unknown): boolean =>
+  error instanceof ApiError && error.problem?.reason === "new_vehicle";
 
 export const isUnreachable = (error: unknown): boolean =>
   error instanceof ApiError && error.status === null;

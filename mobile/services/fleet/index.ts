@@ -1,30 +1,32 @@
 import {
-  newestFirst,
-  otherSpellings,
+  knownHistoryOf,
+  mvaSpellingKey,
   toInstant,
-  withInspection,
-  type Inspection,
-  type PreviousReading,
+  unseenVehicle,
+  withRecords,
+  type InspectionRecord,
+  type KnownHistory,
   type Vehicle,
+  type VehicleRef,
 } from "@onceover/core";
 import pLimit from "p-limit";
-import type { Draft } from "@/stores/draft";
-import type { Unsent } from "@/stores/unsent";
-import { isDeleted, problemCode } from "../api";
+import { serverNow } from "@/stores/session";
+import { isNewVehicle } from "../api";
+import type { HistoryQuery } from "../api/vehicles";
 import type { Context } from "../context";
-import { unsentListItem, type InspectionListItem } from "../history";
 import { singleFlight } from "../singleFlight";
-import { MAX_CARS, savedVehicles, type VehicleRef } from "./savedVehicles";
+import { MAX_CARS, savedVehicles } from "./savedVehicles";
 
 /** A car's state with this phone's unsent inspections counted, and how sure that is. */
 export interface KnownVehicle {
   vehicle: Vehicle;
-  reading: PreviousReading;
+  history: KnownHistory;
 }
 
-// The server may have counted a record whose confirmation never reached the phone.
-const counting = (vehicle: Vehicle, inspection: InspectionListItem) =>
-  vehicle.lastInspection?.id === inspection.id ? vehicle : withInspection(vehicle, inspection);
+const orUnseen = (car: VehicleRef) => (error: unknown) => {
+  if (isNewVehicle(error)) return { ...unseenVehicle(car), laterInspection: null };
+  throw error;
+};
 
 export type Fleet = ReturnType<typeof createFleet>;
 
@@ -38,55 +40,29 @@ export function createFleet({ stores, api }: Context) {
   const unknownToServer = ({ locationId, mva }: VehicleRef) =>
     stores.unsent
       .all()
-      .filter(
-        ({ record, isRecordConfirmed }) =>
-          !isRecordConfirmed && record.mva === mva && record.locationId === locationId,
-      );
+      .flatMap(({ record, isRecordConfirmed }) => (isRecordConfirmed ? [] : record))
+      .filter((record) => record.mva === mva && record.locationId === locationId);
 
-  function combine(
-    fromServer: Vehicle,
-    own: Unsent[],
-    { isOffline }: { isOffline: boolean },
-  ): KnownVehicle {
-    const vehicle = own.map(unsentListItem).reduce(counting, fromServer);
+  function counting(vehicle: Vehicle, records: InspectionRecord[]) {
+    const session = stores.session.getState();
+    const { clockCorrectionMs } = session;
+    return withRecords(vehicle, records, { receivedAt: serverNow(session), clockCorrectionMs });
+  }
+
+  function describe(vehicle: Vehicle, { isConfirmed }: { isConfirmed: boolean }): KnownVehicle {
     const syncedAt = stores.fleetSyncs.get(vehicle.locationId)?.syncedAt ?? null;
-    const reading = {
-      previousMileage: vehicle.lastMileage,
-      previousMileageAt: vehicle.lastMileageAt,
-      previousMileageOffline: isOffline,
-      lastSyncAt: isOffline ? syncedAt : null,
+    const history = {
+      ...knownHistoryOf(vehicle),
+      laterInspection: null,
+      previousMileageOffline: !isConfirmed,
+      lastSyncAt: isConfirmed ? toInstant(new Date()) : syncedAt,
     };
-    return { vehicle, reading };
+    return { vehicle, history };
   }
 
-  /** At once, from the phone. It counts as offline knowledge unless `fetch` has just succeeded. */
-  const getCached = (car: VehicleRef, certainty = { isOffline: true }) =>
-    combine(saved.find(car), unknownToServer(car), certainty);
-
-  function fetchVehicle(car: VehicleRef, asOf?: string) {
-    const known = saved.find(car);
-    return api.vehicle(known.id, asOf).catch((error: unknown) => {
-      // The server forgets no car. One that it told of before is "not found" only to an ex-member.
-      if (problemCode(error) === "not_found" && !known.lastInspection) return known;
-      throw error;
-    });
-  }
-
-  async function fetchAsOfStart(draft: Draft, own: Unsent[]) {
-    const vehicle = await fetchVehicle(draft, draft.startedAt);
-    const last = vehicle.lastInspection;
-    const shownId = draft.previousInspectionId;
-    const accountedFor = [last?.id, ...own.map(({ record }) => record.id)];
-    if (!shownId || accountedFor.includes(shownId)) return vehicle;
-    // The inspection that the scan showed came before Start, whatever a slow clock says.
-    try {
-      const shown = await api.inspection(shownId);
-      return last && newestFirst(last, shown) < 0 ? vehicle : await api.vehicleAfter(shown);
-    } catch (error) {
-      if (isDeleted(error)) return vehicle;
-      throw error;
-    }
-  }
+  /** At once, from the phone. It is confirmed only when `fetch` has just succeeded. */
+  const getCached = (car: VehicleRef, certainty = { isConfirmed: false }) =>
+    describe(counting(saved.find(car), unknownToServer(car)), certainty);
 
   const fetchChanges = (query: Parameters<typeof api.vehicleChanges>[0]) =>
     serially(async () => {
@@ -99,36 +75,55 @@ export function createFleet({ stores, api }: Context) {
   return {
     getCached,
     unknownToServer,
+    /** A location's cars as the server last told of them. */
+    allAt: saved.allAt,
     resetBrokenSyncs: saved.resetBrokenSyncs,
 
     /** Brings the phone's copy of one car up to date. */
     fetch(car: VehicleRef) {
       mvaOnScreen = car.mva;
       return serially(async () => {
-        const vehicle = await fetchVehicle(car);
+        const vehicle = await api.vehicle(car).catch(orUnseen(car));
         await saved.save([vehicle]);
         return vehicle;
       });
     },
 
-    /** The car as it stood when the draft was started, as the server confirms it. */
-    async askAsOfStart(draft: Draft) {
-      const own = unknownToServer(draft).filter(({ record }) =>
-        draft.unsentAtStart.includes(record.id),
-      );
-      return combine(await fetchAsOfStart(draft, own), own, { isOffline: false });
+    /** The car's history up to some point, as the server confirms it, with these records added. */
+    async fetchHistory(
+      car: VehicleRef,
+      until: HistoryQuery,
+      unsent: InspectionRecord[],
+    ): Promise<KnownHistory> {
+      const { laterInspection, ...vehicle } = await api
+        .earlierVehicle(car, until)
+        .catch(orUnseen(car));
+      return {
+        ...describe(counting(vehicle, unsent), { isConfirmed: true }).history,
+        laterInspection,
+      };
     },
 
-    /** For an MVA that is new here, a known one that differs only by a leading zero. */
+    /** For an MVA that is new here, a known one that differs only in how it is written. */
     knownSpelling({ locationId, mva }: VehicleRef): string | undefined {
-      const isKnown = (spelling: string) =>
-        getCached({ locationId, mva: spelling }).vehicle.lastInspection !== null;
-      return isKnown(mva) ? undefined : otherSpellings(mva).find(isKnown);
+      const mvasOf = (cars: VehicleRef[]) =>
+        cars.flatMap((car) => (car.locationId === locationId ? car.mva : []));
+      const onPhone = mvasOf([
+        ...stores.drafts.all(),
+        ...stores.unsent.all().map(({ record }) => record),
+      ]);
+      const isKnown = (each: string) =>
+        onPhone.includes(each) || saved.find({ locationId, mva: each }).lastInspection;
+      if (isKnown(mva)) return undefined;
+      const key = mvaSpellingKey(mva);
+      return [...onPhone, ...saved.mvasAt(locationId)].find(
+        (each) => mvaSpellingKey(each) === key && isKnown(each),
+      );
     },
 
     /** Counts a record that the server just took, in case the signal goes before a refresh. */
-    applyInspection: (inspection: Inspection) =>
-      serially(() => saved.save([counting(saved.find(inspection), inspection)])),
+    applyInspection: (record: InspectionRecord) =>
+      serially(() => saved.save([counting(saved.find(record), [record])])),
 
     refresh: singleFlight(async (locationId: string) => {
       const syncedAt = toInstant(new Date());

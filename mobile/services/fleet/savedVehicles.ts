@@ -1,9 +1,7 @@
-import { unseenVehicle, vehicleSchema, type Vehicle } from "@onceover/core";
+import { unseenVehicle, vehicleSchema, type Vehicle, type VehicleRef } from "@onceover/core";
 import type { Stores } from "@/stores";
 
-export type VehicleRef = Pick<Vehicle, "locationId" | "mva">;
-
-/** About 2 MB, which leaves most of Android's 6 MB for unsent work. */
+/** They are all read at launch, which more would slow. */
 export const MAX_CARS = 5500;
 
 // Spread over many keys, a change rewrites little and no value nears Android's 2 MB.
@@ -32,12 +30,21 @@ export function savedVehicles({ fleetParts, fleetSyncs, hasAccessTo, unreadableK
     return fleetParts.putAll(parts);
   }
 
+  function find(car: VehicleRef): Vehicle {
+    const unseen = unseenVehicle(car);
+    const saved = fleetParts.get(partKey(car))?.[car.mva];
+    return vehicleSchema.safeParse({ ...unseen, ...saved }).data ?? unseen;
+  }
+
+  const mvasAt = (locationId: string) =>
+    Object.entries(fleetParts.getState()).flatMap(([key, part]) =>
+      key.startsWith(locationId) ? Object.keys(part) : [],
+    );
+
   return {
-    find(car: VehicleRef): Vehicle {
-      const unseen = unseenVehicle(car.locationId, car.mva);
-      const saved = fleetParts.get(partKey(car))?.[car.mva];
-      return vehicleSchema.safeParse({ ...unseen, ...saved }).data ?? unseen;
-    },
+    find,
+    mvasAt,
+    allAt: (locationId: string) => mvasAt(locationId).map((mva) => find({ locationId, mva })),
 
     save: (vehicles: Vehicle[]) =>
       rewrite(

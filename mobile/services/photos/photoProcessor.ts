@@ -9,7 +9,8 @@ import type { Context } from "../context";
 import { UserFacingError } from "../errors";
 import { photoPaths } from "../paths";
 import type { EditDraft } from "../walkAround/editDraft";
-import { withOdometer, withoutPendingPhoto, withPhoto } from "../walkAround/edits";
+import { withoutPendingPhoto, withPhoto } from "../walkAround/edits";
+import { withOdometer } from "../walkAround/readings";
 import { SMALL, SMALL_MAX_BYTES, SMALLER, STAMPED_QUALITY, UPRIGHT } from "./sizes";
 
 const NEXT_PROMPT_FIRST_MS = 100;

@@ -1,6 +1,6 @@
 import type { InspectionRecord } from "@onceover/core";
 import type { FontWeight } from "@/device/types";
-import type { Letterhead } from "@/stores/unsent";
+import type { Letterhead } from "@/stores/letterhead";
 import type { Html } from "./html";
 
 /** All that a report is made from. Files are embedded, because iOS prints no local file. */

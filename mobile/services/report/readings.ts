@@ -1,6 +1,6 @@
 import { compareMileage, printedTime, type InspectionRecord } from "@onceover/core";
 import { t } from "@/locales";
-import { mileageWording } from "@/locales/wording";
+import { mileageWording } from "@/locales/mileageWording";
 import { html } from "./html";
 import { countLines, type Block } from "./layout";
 

@@ -1,9 +1,10 @@
-import { LIMITS, type Damage, type MileagePick, type StepId } from "@onceover/core";
+import { LIMITS, ODOMETER_STEP, type StepId } from "@onceover/core";
 import { t } from "@/locales";
 import type { Draft, DraftPhoto, PendingPhoto } from "@/stores/draft";
 import { UserFacingError } from "../errors";
 import type { DraftEdit } from "./editDraft";
 import { picturesOf } from "./progress";
+import { withoutOdometer } from "./readings";
 
 export const withPendingPhoto =
   (shot: PendingPhoto): DraftEdit =>
@@ -12,7 +13,7 @@ export const withPendingPhoto =
     if (picturesOf({ ...draft, shots }, "extra").length > LIMITS.extraPhotos) {
       throw new UserFacingError(t("extras.full", { most: LIMITS.extraPhotos }));
     }
-    return { shots };
+    return { shots, ...(shot.step === ODOMETER_STEP && withoutOdometer(draft)) };
   };
 
 export const withoutPendingPhoto =
@@ -61,37 +62,10 @@ export const withSkipped =
   (step: StepId): DraftEdit =>
   ({ skippedSteps }) => ({ skippedSteps: [...new Set([...skippedSteps, step])] });
 
-export const withPin =
-  (pin: Damage): DraftEdit =>
-  ({ shots, photos, damages }) => {
-    if (damages.length >= LIMITS.pins)
-      throw new UserFacingError(t("marker.full", { most: LIMITS.pins }));
-    return withoutOrphans({ shots, photos, damages: [...damages, pin] });
-  };
-
-export const withPinChanged =
-  (pinId: string, change: Partial<Damage>): DraftEdit =>
-  ({ damages }) => ({
-    damages: damages.map((pin) => (pin.id === pinId ? { ...pin, ...change } : pin)),
-  });
-
-export const withoutPin =
-  (pinId: string): DraftEdit =>
-  ({ shots, photos, damages }) =>
-    withoutOrphans({ shots, photos, damages: damages.filter(({ id }) => id !== pinId) });
-
-/** A reading that arrives late never overwrites typing. */
-export const withOdometer =
-  (odometer: MileagePick): DraftEdit =>
-  ({ mileageSource }) =>
-    mileageSource === "manual"
-      ? { odometer }
-      : { odometer, mileage: odometer.value, mileageSource: "ocr" };
-
 type Pictures = Pick<Draft, "shots" | "photos" | "damages">;
 
 /** A pin goes with its photo, and a close-up with its pin. */
-function withoutOrphans({ shots, photos, damages }: Pictures): Pictures {
+export function withoutOrphans({ shots, photos, damages }: Pictures): Pictures {
   const markable = photos.filter(({ step }) => step !== "close_up");
   const pins = damages.filter(({ photoId }) => markable.some(({ id }) => id === photoId));
   return {

@@ -1,6 +1,7 @@
 import { startBlock, toInstant, type InspectionKind, type Location } from "@onceover/core";
 import { t } from "@/locales";
 import type { Draft } from "@/stores/draft";
+import { NO_PHOTOS } from "@/stores/draftPhotos";
 import { serverNow } from "@/stores/session";
 import type { Context } from "../context";
 import { UserFacingError } from "../errors";
@@ -9,20 +10,24 @@ import { folderOf } from "../paths";
 import { createPhotoProcessor } from "../photos/photoProcessor";
 import { createEditDraft } from "./editDraft";
 import { createFinish } from "./finish";
+import { createHistoryCheck } from "./knownHistory";
 import { createCaptures } from "./captures";
 
 export type { DraftEdit } from "./editDraft";
 export * from "./edits";
+export { WAIT_FOR_SERVER_MS } from "./knownHistory";
+export * from "./pinEdits";
 export * from "./progress";
+export * from "./readings";
+export * from "./rental";
 export type { CameraCapture, CapturePurpose } from "./captures";
 
 const EMPTY_DRAFT = {
-  shots: [],
-  photos: [],
+  ...NO_PHOTOS,
   skippedSteps: [],
   damages: [],
-  closeUpFor: null,
-  odometer: null,
+  clearedDamageIds: [],
+  typedAgreement: null,
   mileage: null,
   mileageSource: null,
   confirmedDifference: null,
@@ -31,46 +36,46 @@ const EMPTY_DRAFT = {
   lowTire: false,
 } satisfies Partial<Draft>;
 
-const previousOf = ({ vehicle, reading }: KnownVehicle) => ({
-  ...reading,
-  previousInspectionId: vehicle.lastInspection?.id ?? null,
-});
-
 /** A draft's life, from Start to Finish or Discard. */
 export function createWalkAround(context: Context, fleet: Fleet) {
   const { device, stores, log } = context;
   const edit = createEditDraft(context);
   const photoProcessor = createPhotoProcessor(context, edit);
-
-  /** Has the server confirm the previous reading, if it answers before Finish. */
-  async function confirmPrevious(draft: Draft) {
-    await edit(draft.id, previousOf(await fleet.askAsOfStart(draft)));
-  }
+  const historyCheck = createHistoryCheck(context, fleet, edit);
 
   return {
     ...createCaptures(context, edit, photoProcessor),
     edit,
-    confirmPrevious,
+    confirmPrevious: historyCheck.atSync,
     processPending: photoProcessor.processPending,
-    finish: createFinish(context, { photoProcessor, fleet }),
+    finish: createFinish(context, { edit, photoProcessor, historyCheck, fleet }),
 
     /** `known` is what the scan showed; Start itself never waits for the server. */
-    async start(location: Location, kind: InspectionKind, known: KnownVehicle): Promise<Draft> {
-      const block = startBlock(location, serverNow(stores.session.getState()));
+    async start(
+      location: Location,
+      kind: InspectionKind,
+      { vehicle, history }: KnownVehicle,
+    ): Promise<Draft> {
+      const session = stores.session.getState();
+      const now = serverNow(session);
+      const block = startBlock(location, now);
       if (block) throw new UserFacingError(t(`block.${block}`));
-      const car = { locationId: location.id, mva: known.vehicle.mva };
       const draft: Draft = {
         ...EMPTY_DRAFT,
-        ...car,
-        ...previousOf(known),
+        ...history,
         id: device.crypto.randomId(),
+        locationId: location.id,
+        mva: vehicle.mva,
         kind,
         startedAt: toInstant(new Date()),
-        unsentAtStart: fleet.unknownToServer(car).map(({ record }) => record.id),
+        startedBy: session.user,
+        serverStartedAt: history.previousMileageOffline ? null : now.toISOString(),
+        lastAtStartId: history.previousInspectionId,
+        unsentAtStart: fleet.unknownToServer(vehicle).map(({ id }) => id),
       };
       await stores.drafts.put(draft.id, draft);
       // With no answer the draft stays marked "as of last sync", and every sync asks again.
-      confirmPrevious(draft).catch(log.failed("Confirming a car's history"));
+      historyCheck.atStart(draft).catch(log.failed("Confirming a car's history"));
       return draft;
     },
 

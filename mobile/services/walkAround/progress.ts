@@ -1,4 +1,4 @@
-import { compareMileage, STEP_IDS, toInstant, type PhotoStep, type StepId } from "@onceover/core";
+import { STEP_IDS, type PhotoStep, type StepId } from "@onceover/core";
 import { differenceInHours } from "date-fns";
 import type { Draft, DraftPhoto, PendingPhoto } from "@/stores/draft";
 
@@ -39,13 +39,6 @@ export function nextOpenStep(draft: Draft, after?: StepId): StepId | undefined {
   return [...STEP_IDS.slice(start), ...STEP_IDS.slice(0, start)].find(
     (step) => stepState(draft, step) === "open",
   );
-}
-
-export const draftMileage = (draft: Draft) => compareMileage(draft, toInstant(new Date()));
-
-export function needsMileageConfirmed(draft: Draft): boolean {
-  const { concern, difference } = draftMileage(draft);
-  return concern === "lower" && difference?.value !== draft.confirmedDifference;
 }
 
 /** What stands between a draft and Finish. */

@@ -39,7 +39,7 @@ test("an inspection goes from the barcode to a shared report and the server", as
   await drag("fuel-drag", [0.1, 0.5], [0.7, 0.5]);
   await screen.findByRole("radio", { name: "Fuel 3/4", checked: true });
   await tap("Low tire", "switch");
-  await tap("Continue");
+  await tap(/^(Continue|Confirm \d)/);
 
   await control("Passenger side skipped");
   await tap("Mark damage: Back");
@@ -53,7 +53,7 @@ test("an inspection goes from the barcode to a shared report and the server", as
   await tap("Done");
   await tap("Done");
 
-  await tap("Finish");
+  await tap(/^Finish check-/);
   await tap("Share PDF");
   await waitFor(() => expect(phone.sharePdf).toHaveBeenCalledTimes(1));
   const [path] = phone.sharePdf.mock.calls[0];
@@ -90,8 +90,8 @@ test("with no signal a check-in shows the difference, and uploads on coming back
   await enter("Mileage", "48500");
   await screen.findByLabelText(/^Difference \+287/);
   await tap("Fuel 1/2", "radio");
-  await tap("Continue");
-  await tap("Finish");
+  await tap(/^(Continue|Confirm \d)/);
+  await tap(/^Finish check-/);
   await heading("Check-in complete");
   expect(await inspectionsOnServer(team)).toEqual([]);
 

@@ -110,7 +110,7 @@ test.concurrent.for(fc.sample(fc.record({ schedules: schedulesOfOnePhone }), PHO
       expect(earlyClaims, story).toEqual([]);
       expect(unsentIds(phone), story).toEqual([]);
       expect(items, story).toMatchObject(records.map((each) => ({ ...each, status: "uploaded" })));
-      expect(getCached(phone, mva).reading.previousMileage, story).toBe(records[0].mileage);
+      expect(getCached(phone, mva).history.previousMileage, story).toBe(records[0].mileage);
       for (const record of records) {
         for (const { photoId, path } of partsOf(record)) {
           const { bytes } = await store.manager.get(`/inspections/${record.id}/files/${photoId}`);

@@ -58,7 +58,7 @@ describe.for([-3, 3])("on a phone that is %i days off", (days) => {
     expect(Math.round((Date.parse(completedAt) - Date.now()) / millisecondsInDay)).toBe(days);
     expect((await inspectAndUpload(phone, { mileage: 48620 })).previousMileage).toBe(48500);
     await wrongPhone.app.refresh();
-    expect(getCached(wrongPhone).reading.previousMileage).toBe(48620);
+    expect(getCached(wrongPhone).history.previousMileage).toBe(48620);
   });
 
   test("unsent readings stay in order when the clock is put right between them", async () => {
@@ -72,7 +72,7 @@ describe.for([-3, 3])("on a phone that is %i days off", (days) => {
     expect((await inspect(phone, { mileage: 48620 })).previousMileage).toBe(48500);
     phone.goOnline();
     await phone.app.uploads.flush();
-    expect(getCached(phone).reading.previousMileage).toBe(48620);
+    expect(getCached(phone).history.previousMileage).toBe(48620);
   });
 
   test("a draft keeps its previous mileage when the signal puts the clock right", async () => {

@@ -111,7 +111,7 @@ test("storage that is full to Android's limit still uploads, which is what frees
 
   expect((await onServer(store, record)).status).toBe("uploaded");
   expect(unsentIds(phone)).toEqual([]);
-  expect(getCached(phone).reading.previousMileage).toBe(48213);
+  expect(getCached(phone).history.previousMileage).toBe(48213);
 });
 
 test("a full disk still opens the app and shows the server's list", async () => {

@@ -1,3 +1,4 @@
+import { asPrinted } from "@onceover/core";
 import { describe, expect, test } from "vitest";
 import { hire, ok } from "../../../backend/test/support";
 import {
@@ -41,7 +42,8 @@ describe("how sure the previous mileage is", () => {
     const record = await inspect(phone, { mileage: 48500 });
 
     expect(figuresOf(record)).toMatchObject({
-      previous: { state: "confirmed", text: "48,213", at: checkOut.completedAt },
+      certainty: "confirmed",
+      previous: { text: "48,213", at: checkOut.completedAt },
       difference: { value: 287 },
     });
     expect(await sharedReport(phone, record)).not.toMatch(/last sync/i);
@@ -55,7 +57,7 @@ describe("how sure the previous mileage is", () => {
     await phone.app.sync();
     const record = await inspect(phone, { mileage: 48500 });
 
-    expect(figuresOf(record).previous).toMatchObject({ state: "asOfLastSync", syncedAt });
+    expect(figuresOf(record)).toMatchObject({ certainty: "asOfLastSync", syncedAt });
     expect(await sharedReport(phone, record)).toMatch(/48,213.*as of last sync.*\+287/is);
   });
 
@@ -118,7 +120,7 @@ describe("the phone's own unsent inspections", () => {
     await eventually(async () => expect(await lastMileageOnServer(store)).toBe(48500));
     answer.open();
     await Promise.all([asking, uploading]);
-    expect(getCached(phone).reading.previousMileage).toBe(48500);
+    expect(getCached(phone).history.previousMileage).toBe(48500);
   });
 });
 
@@ -150,7 +152,7 @@ describe("an answer that comes after Start", () => {
     await confirming;
     await phone.app.sync();
 
-    expect(figuresOf(await onServer(store, record)).difference.value).toBe(287);
+    expect(figuresOf(asPrinted(await onServer(store, record))).difference.value).toBe(287);
     expect(latest(phone, draft)).toBeUndefined();
   });
 
@@ -197,10 +199,10 @@ test("two offline phones print 287 and 407, and the car ends at the later readin
   }
   await phone.app.refresh();
 
-  expect(figuresOf(await onServer(store, earlier)).difference.value).toBe(287);
-  expect(figuresOf(await onServer(store, later)).difference.value).toBe(407);
+  expect(figuresOf(asPrinted(await onServer(store, earlier))).difference.value).toBe(287);
+  expect(figuresOf(asPrinted(await onServer(store, later))).difference.value).toBe(407);
   expect(await lastMileageOnServer(store)).toBe(48620);
-  expect(getCached(phone).reading.previousMileage).toBe(48620);
+  expect(getCached(phone).history.previousMileage).toBe(48620);
 });
 
 test("deleting a typo restores the reading before it, also in a draft under way", async () => {
@@ -213,7 +215,7 @@ test("deleting a typo restores the reading before it, also in a draft under way"
   await managerPhone.app.history.delete(typo);
   await phone.app.refresh();
 
-  expect(getCached(phone).reading.previousMileage).toBe(48213);
+  expect(getCached(phone).history.previousMileage).toBe(48213);
   expect(latest(phone, draft).previousMileage).toBe(48213);
 });
 

@@ -37,7 +37,7 @@ describe("what format version 1 stored", () => {
     expect(unsent.all()).toMatchObject([stored("unsent")]);
     expect(cached.all()).toMatchObject([stored("cached")]);
     expect(historyRows(phone)).toMatchObject([{ mileage: 48500 }, { mileage: 48213 }]);
-    expect(getCached(phone).reading.previousMileage).toBe(48500);
+    expect(getCached(phone).history.previousMileage).toBe(48500);
   }
 
   test("opens whole on a full disk, and again after a kill", async () => {

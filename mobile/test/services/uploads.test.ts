@@ -50,7 +50,7 @@ test.concurrent("a record waits behind no file, so teammates get the mileage at 
   flushes.push(phone.app.uploads.flush());
   await eventually(async () => {
     await teammate.app.refresh();
-    expect(getCached(teammate).reading.previousMileage).toBe(48213);
+    expect(getCached(teammate).history.previousMileage).toBe(48213);
   });
 
   slowFiles.open();
@@ -201,7 +201,7 @@ describe.concurrent("an inspection that a manager deleted", () => {
     phone.goOnline();
     await phone.app.sync();
     expect([historyRows(phone), filesOf(phone, record)]).toEqual([[], []]);
-    expect(getCached(phone).reading.previousMileage).toBeNull();
+    expect(getCached(phone).history.previousMileage).toBeNull();
   });
 
   test("is dropped while its files are on their way", async () => {

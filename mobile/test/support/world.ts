@@ -1,8 +1,9 @@
-import { randomUUID } from "node:crypto";
-import { unseenVehicle, withInspection } from "@onceover/core";
+import { summarizeVehicle, unseenVehicle } from "@onceover/core";
 import {
+  buildRecord,
   hire,
   openStore,
+  pinOn,
   startTestServer,
   type Store,
   type TestServerOptions,
@@ -39,20 +40,24 @@ export async function startWorld(options?: TestServerOptions) {
     },
 
     /** Gives a store many cars at once. Each has its index as its mileage; the last is the newest. */
-    async addCars(store: Store, count: number) {
+    async addCars(store: Store, count: number, { marks = 0 } = {}) {
       const firstAt = Date.now() - count * 60_000;
       await server.context.models.transaction(async ({ vehicles }) => {
         for (let index = 0; index < count; index++) {
           const at = new Date(firstAt + index * 60_000);
-          const car = withInspection(unseenVehicle(store.id, fleetMva(index)), {
-            id: randomUUID(),
-            kind: "checkout",
-            fuel: "3/4",
+          const completedAt = at.toISOString().replace("Z", "+00:00");
+          const record = buildRecord(store, {
+            mva: fleetMva(index),
             mileage: index,
-            damages: [],
-            completedAt: at.toISOString().replace("Z", "+00:00"),
-            orderedAt: at.toISOString(),
+            completedAt,
+            existingDamage: [],
           });
+          record.damages = Array.from({ length: marks }, () =>
+            pinOn(record, { note: "Rear door, 5 in" }),
+          );
+          const car = summarizeVehicle(unseenVehicle(record), [
+            { ...record, orderedAt: at.toISOString() },
+          ]);
           await vehicles.save(car, at);
         }
       });

@@ -47,12 +47,12 @@ export async function reachReview() {
   await startCheckOut();
   await walkRound();
   await tap("Fuel F", "radio");
-  await tap("Continue");
+  await tap(/^(Continue|Confirm \d)/);
   await heading("Review");
 }
 
 export async function finishCheckOut() {
   await reachReview();
-  await tap("Finish");
+  await tap(/^Finish check-/);
   await heading("Check-out complete");
 }
