@@ -1,2 +1,2 @@
-export { pickMileage } from "./pickMileage";
+export { NO_MILEAGE, pickMileage } from "./pickMileage";
 export type * from "./types";

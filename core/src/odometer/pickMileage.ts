@@ -7,6 +7,8 @@ import type { MileagePick, RecognizedText } from "./types";
 
 const MAX_ALTERNATIVES = 3;
 
+export const NO_MILEAGE: MileagePick = { value: null, frame: null, alternatives: [] };
+
 /** Finds the odometer among the text recognised on a dashboard. It never makes up a digit. */
 export function pickMileage(
   recognized: RecognizedText,
