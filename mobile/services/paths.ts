@@ -7,6 +7,7 @@ export interface InspectionRef {
 }
 
 export const INSPECTIONS_FOLDER = "inspections";
+export const REFERENCES_FOLDER = "references";
 export const LOGOS_FOLDER = "logos";
 export const CHOSEN_LOGO_FOLDER = "chosenLogo";
 
@@ -21,6 +22,16 @@ export function photoPaths(inspection: InspectionRef, photoId: string) {
     upright: `${stem}.upright.jpg`,
     stamped: `${stem}.jpg`,
     small: `${stem}.small.jpg`,
+  };
+}
+
+/** What was fetched of an earlier inspection, for a later one to compare with. */
+export function referencePaths(inspectionId: string) {
+  const folder = `${REFERENCES_FOLDER}/${inspectionId}`;
+  return {
+    folder,
+    record: `${folder}/record.json`,
+    photo: (photoId: string) => `${folder}/${photoId}.jpg`,
   };
 }
 

@@ -1,6 +1,6 @@
 import { authorization, fileUrl } from "../api";
 import type { Context } from "../context";
-import { logoPathOnPhone, photoPaths, type InspectionRef } from "../paths";
+import { logoPathOnPhone, photoPaths, referencePaths, type InspectionRef } from "../paths";
 
 export interface ImageAddress {
   uri: string;
@@ -21,9 +21,10 @@ export function createImageSources({ device: { files, apiUrl }, stores }: Contex
     photo(inspection: InspectionRef, photoId: string, size: "thumb" | "full"): ImageAddress {
       const { raw, stamped, small } = photoPaths(inspection, photoId);
       const apiPath = fileUrl(inspection.id, photoId);
+      const reference = referencePaths(inspection.id).photo(photoId);
       return size === "thumb"
-        ? firstOf([small, raw], `${apiPath}?size=thumb`)
-        : firstOf([stamped, raw], apiPath);
+        ? firstOf([small, stamped, raw, reference], `${apiPath}?size=thumb`)
+        : firstOf([stamped, raw, reference], apiPath);
     },
     logo: (apiPath: string) => firstOf([logoPathOnPhone(apiPath)], apiPath),
     headers: () => authorization(stores.runtime.getState().token),
