@@ -36,15 +36,24 @@ export function savedVehicles({ fleetParts, fleetSyncs, hasAccessTo, unreadableK
     return vehicleSchema.safeParse({ ...unseen, ...saved }).data ?? unseen;
   }
 
-  const mvasAt = (locationId: string) =>
+  const partsAt = (locationId: string) =>
     Object.entries(fleetParts.getState()).flatMap(([key, part]) =>
-      key.startsWith(locationId) ? Object.keys(part) : [],
+      key.startsWith(locationId) ? [part] : [],
     );
+
+  // Each part is checked once, since every sync asks for all the cars.
+  const carsByPart = new WeakMap<object, Vehicle[]>();
 
   return {
     find,
-    mvasAt,
-    allAt: (locationId: string) => mvasAt(locationId).map((mva) => find({ locationId, mva })),
+    mvasAt: (locationId: string) => partsAt(locationId).flatMap(Object.keys),
+    allAt: (locationId: string) =>
+      partsAt(locationId).flatMap((part) => {
+        const cars =
+          carsByPart.get(part) ?? Object.keys(part).map((mva) => find({ locationId, mva }));
+        carsByPart.set(part, cars);
+        return cars;
+      }),
 
     save: (vehicles: Vehicle[]) =>
       rewrite(

@@ -1,6 +1,6 @@
 import { trialDaysLeft } from "@onceover/core";
-import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
-import { afterEach, describe, expect, test, vi } from "vitest";
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
+import { afterEach, describe, expect, test } from "vitest";
 import { serverNow } from "@/stores/session";
 import { inDays, ok, operatorOf } from "../../../backend/test/support";
 import {
@@ -14,29 +14,13 @@ import {
   shoot,
   start,
 } from "../support";
-import { messageOf, onServer, sharedReport, suiteWorld } from "./suite";
+import { createClocks } from "../support/clocks";
+import { eventually, messageOf, onServer, sharedReport, suiteWorld } from "./suite";
 
-const RealDate = Date;
-let serverAheadMs = 0;
+const { serverClock, setPhoneClock, letTimePass } = createClocks();
+const { server, newStore, teammatePhone } = await suiteWorld({ clock: serverClock });
 
-const { server, newStore, teammatePhone } = await suiteWorld({
-  clock: () => new RealDate(RealDate.now() + serverAheadMs),
-});
-
-/** Sets every phone's clock this far from the true time. The server's stays right. */
-function setPhoneClock(aheadMs) {
-  const now = () => RealDate.now() + aheadMs;
-  const PhoneDate = new Proxy(RealDate, {
-    construct: (_, given) => new RealDate(...(given.length > 0 ? given : [now()])),
-    get: (_, name) => (name === "now" ? now : RealDate[name]),
-  });
-  vi.stubGlobal("Date", PhoneDate);
-}
-
-afterEach(() => {
-  vi.unstubAllGlobals();
-  serverAheadMs = 0;
-});
+afterEach(() => setPhoneClock(0));
 
 const changeStore = async (store, change) =>
   ok((await operatorOf(server)).patch(`/locations/${store.id}`, change));
@@ -131,6 +115,69 @@ describe.for([-3, 3])("on a phone that is %i days off", (days) => {
   });
 });
 
+describe.for([
+  ["a known", true],
+  ["a new", false],
+])("on %s car", ([, isKnown]) => {
+  test.for([
+    [1, 0],
+    [0, -1],
+    [-1, 0],
+    [24, 1],
+    [1, -720],
+  ])(
+    "a reading made offline %i hours off, and sent %i hours off, stays before a later one",
+    async ([hoursThen, hoursNow]) => {
+      const { store, phone } = await newStore();
+      if (isKnown) await inspectAndUpload(phone, { mileage: 900 });
+      const wrongPhone = await teammatePhone(store);
+      wrongPhone.goOffline();
+      setPhoneClock(hoursThen * millisecondsInHour);
+      await inspect(wrongPhone, { mileage: 1000 });
+
+      setPhoneClock(0);
+      letTimePass(10 * millisecondsInMinute);
+      await inspectAndUpload(phone, { mileage: 1500 });
+      letTimePass(2 * millisecondsInHour);
+      setPhoneClock(hoursNow * millisecondsInHour);
+      wrongPhone.goOnline();
+      await wrongPhone.app.refresh();
+      expect(getCached(wrongPhone).vehicle.lastMileage).toBe(1500);
+      await wrongPhone.app.uploads.flush();
+      await wrongPhone.app.refresh();
+      expect(getCached(wrongPhone).vehicle).toMatchObject({
+        lastMileage: 1500,
+        inspectionCount: isKnown ? 3 : 2,
+      });
+    },
+  );
+});
+
+describe("on a phone that the server has shown to be 30 days slow", () => {
+  async function finishAfter(meanwhile) {
+    const { phone } = await newStore();
+    setPhoneClock(-30 * millisecondsInDay);
+    const draft = await start(phone);
+    await shoot(phone, draft, "front");
+    await eventually(() => expect(latest(phone, draft).serverStartedAt).not.toBeNull());
+    meanwhile(phone);
+    return (await finish(phone, draft)).correctedCompletedAt;
+  }
+
+  test.for([
+    ["stays", () => {}],
+    ["goes", (phone) => phone.goOffline()],
+  ])("the record has the true time when the signal %s", async ([, meanwhile]) => {
+    const trueTime = Date.parse(await finishAfter(meanwhile));
+    expect(Math.abs(trueTime - serverClock().getTime())).toBeLessThan(5 * millisecondsInMinute);
+  });
+
+  test("a clock that is put right with no signal is not corrected twice", async () => {
+    const putRight = (phone) => [phone.goOffline(), setPhoneClock(0)];
+    expect(await finishAfter(putRight)).toBeNull();
+  });
+});
+
 describe("on a phone whose clock is about right", () => {
   test("a few seconds slow do not hide the reading that the scan showed", async () => {
     const { store, phone } = await newStore();
@@ -144,10 +191,7 @@ describe("on a phone whose clock is about right", () => {
     const { phone } = await newStore();
     const corrections = [];
     phone.app.stores.session.subscribe((now) => corrections.push(now.clockCorrectionMs));
-    async function holdReply() {
-      serverAheadMs = 4 * millisecondsInMinute;
-      setPhoneClock(serverAheadMs);
-    }
+    const holdReply = async () => letTimePass(4 * millisecondsInMinute);
     phone.interfere({ holdReply }, isFile);
 
     await inspectAndUpload(phone);

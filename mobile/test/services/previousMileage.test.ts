@@ -17,6 +17,7 @@ import {
   eventually,
   figuresOf,
   messageOf,
+  never,
   onServer,
   sharedReport,
   suiteWorld,
@@ -185,6 +186,98 @@ describe("an answer that comes after Start", () => {
       previousMileageOffline: true,
     });
   });
+});
+
+describe("Finish asks once more", () => {
+  async function inReview() {
+    const visit = await afterCheckOut();
+    const teammates = await inspect(visit.managerPhone, { mileage: 48400 });
+    const draft = await start(visit.phone, "A12345", "checkin");
+    await shoot(visit.phone, draft, "front");
+    await eventually(() => expect(latest(visit.phone, draft).previousMileageOffline).toBe(false));
+    return { ...visit, teammates, draft };
+  }
+
+  test.for([
+    [
+      "a teammate's earlier check-out arrives",
+      ({ managerPhone }) => managerPhone.app.uploads.flush(),
+      48400,
+    ],
+    [
+      "the previous reading is deleted",
+      ({ managerPhone, checkOut }) => managerPhone.app.history.delete(checkOut),
+      null,
+    ],
+  ])(
+    "and when %s, freezes nothing until that has been seen",
+    async ([, happen, previousMileage]) => {
+      const review = await inReview();
+      const { phone, draft } = review;
+      await happen(review);
+
+      expect(await messageOf(finish(phone, draft, 48500))).toMatch(/has just changed/);
+      expect(latest(phone, draft).previousMileage).toBe(previousMileage);
+      expect(await finish(phone, draft)).toMatchObject({
+        previousMileage,
+        previousMileageOffline: false,
+      });
+    },
+  );
+
+  test("and with no answer the record is as of the last one", async () => {
+    const { phone, draft } = await inReview();
+    const { lastSyncAt } = latest(phone, draft);
+    phone.interfere({ holdReply: never });
+    expect(await finish(phone, draft, 48500)).toMatchObject({
+      previousMileage: 48213,
+      previousMileageOffline: true,
+      lastSyncAt,
+    });
+  });
+
+  test("with one request, and with none when the phone knows that it has no signal", async () => {
+    for (const isOnline of [true, false]) {
+      const { phone, draft } = await inReview();
+      phone.app.stores.runtime.setState({ isOnline });
+      phone.calls.length = 0;
+      await finish(phone, draft, 48500);
+      expect(phone.calls.filter(isCarLookUp)).toHaveLength(Number(isOnline));
+    }
+  });
+});
+
+test("a draft left at 1,000 says what came since, and leaves the car checked in at 1,500", async () => {
+  const { store, phone } = await newStore();
+  const teammate = await teammatePhone(store);
+  const draft = await start(phone);
+  await shoot(phone, draft, "dashboard");
+  await eventually(() => expect(latest(phone, draft).previousMileageOffline).toBe(false));
+  await inspectAndUpload(teammate, { mileage: 1000 });
+  await inspectAndUpload(teammate, { mileage: 1500, kind: "checkin" });
+
+  expect(await messageOf(finish(phone, draft, 1000))).toMatch(/has just changed/);
+  const record = await finish(phone, draft);
+  expect(await sharedReport(phone, record)).toMatch(
+    /checked in .* after this inspection was started/,
+  );
+  await phone.app.sync();
+  await phone.app.refresh();
+  expect(getCached(phone).vehicle).toMatchObject({
+    lastMileage: 1500,
+    lastInspection: { kind: "checkin" },
+    inspectionCount: 3,
+  });
+});
+
+test("scanning and starting a new car takes two requests", async () => {
+  const { store, phone } = await newStore();
+  phone.calls.length = 0;
+  await phone.app.fleet.fetch({ locationId: store.id, mva: "A12345" });
+  const draft = await start(phone);
+  await shoot(phone, draft, "front");
+  await eventually(() => expect(latest(phone, draft).previousMileageOffline).toBe(false));
+  expect(phone.calls).toHaveLength(2);
 });
 
 test("two offline phones print 287 and 407, and the car ends at the later reading", async () => {

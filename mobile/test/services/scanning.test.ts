@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { createScanReader } from "@/services/scanning";
-import { inspect, inspectAndUpload } from "../support";
+import { inspect, inspectAndUpload, start } from "../support";
 import { suiteWorld } from "./suite";
 
 const { newStore } = await suiteWorld();
@@ -51,7 +51,7 @@ describe("reading a barcode", () => {
   });
 });
 
-test("an MVA that is new here offers the known car with or without its zero", async () => {
+test("an MVA that is new here offers the known car that is written otherwise", async () => {
   const { store, phone } = await newStore();
   await inspectAndUpload(phone, { mva: "051234562" });
   await inspect(phone, { mva: "77001" });
@@ -59,6 +59,9 @@ test("an MVA that is new here offers the known car with or without its zero", as
 
   expect(offerFor("51234562")).toBe("051234562");
   expect(offerFor("077001")).toBe("77001");
+  await start(phone, "B20981");
+  expect(["B2O981", "MVAB2098I"].map(offerFor)).toEqual(["B20981", "B20981"]);
+  expect(offerFor("00077001")).toBe("77001");
   expect(offerFor("99999")).toBeUndefined();
 
   await inspect(phone, { mva: "51234562" });

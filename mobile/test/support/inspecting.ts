@@ -61,8 +61,11 @@ export async function finish(phone: Phone, draft: Draft, mileage?: number | null
 }
 
 /** A whole walk-around, long enough for the server's answer on the previous mileage to come. */
-export async function inspect(phone: Phone, { mva = "A12345", mileage = 48213, photos = 1 } = {}) {
-  const draft = await start(phone, mva);
+export async function inspect(
+  phone: Phone,
+  { mva = "A12345", mileage = 48213, photos = 1, kind = "checkout" as InspectionKind } = {},
+) {
+  const draft = await start(phone, mva, kind);
   await phone.app.walkAround.confirmPrevious(draft).catch(() => {});
   for (const step of STEP_IDS.slice(0, photos)) await pressShutter(phone, draft, step);
   return finish(phone, draft, mileage);
