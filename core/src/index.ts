@@ -6,6 +6,8 @@ export * from "./limits";
 export * from "./mileage";
 export * from "./mva";
 export * from "./odometer";
+export * from "./photoQuality";
+export * from "./pins";
 export * from "./rental";
 export * from "./schemas/accounts";
 export * from "./schemas/envelopes";
