@@ -8,7 +8,7 @@ const REFRESH_EVERY_MS = 60_000;
 
 /** Syncs at launch or sign-in, on foreground, when the signal returns, and now and then. */
 export function useSync() {
-  const { device, stores, uploads, refresh, sync } = useServices();
+  const { device, stores, uploads, sync } = useServices();
   const queries = useQueryClient();
 
   function catchUp() {
@@ -16,6 +16,7 @@ export function useSync() {
     void queries.invalidateQueries(undefined, { cancelRefetch: false });
   }
   useOnForeground(catchUp);
+  const onTimer = useEffectEvent(catchUp);
 
   const onNetworkChange = useEffectEvent((isConnected: boolean) => {
     // The report can be wrong, so it changes the banner and never forbids a request.
@@ -28,11 +29,11 @@ export function useSync() {
     const stopWatching = device.watchNetwork((isConnected) => onNetworkChange(isConnected));
     const timers = [
       setInterval(() => void uploads.flush(), RETRY_UPLOADS_EVERY_MS),
-      setInterval(() => void refresh(), REFRESH_EVERY_MS),
+      setInterval(() => onTimer(), REFRESH_EVERY_MS),
     ];
     return () => {
       stopWatching();
       timers.forEach(clearInterval);
     };
-  }, [device, uploads, refresh, sync]);
+  }, [device, uploads, sync]);
 }

@@ -8,6 +8,7 @@ import { createStorageCleanup } from "./storageCleanup";
 import { createLogos } from "./logos";
 import { singleFlight } from "./singleFlight";
 import { createImageSources } from "./photos/sources";
+import { createReferencePhotos } from "./referencePhotos";
 import { createReports } from "./report";
 import { createUploads } from "./uploads";
 import { createWalkAround } from "./walkAround";
@@ -27,9 +28,10 @@ export function createServices(device: Device) {
   const context = { device, stores, api, log };
 
   const logos = createLogos(context);
-  const storageCleanup = createStorageCleanup(context, logos);
-  const account = createAccount(context, { storageCleanup, logos });
   const fleet = createFleet(context);
+  const referencePhotos = createReferencePhotos(context, fleet);
+  const storageCleanup = createStorageCleanup(context, { logos, referencePhotos });
+  const account = createAccount(context, { storageCleanup, logos });
   const history = createHistory(context);
   const reports = createReports(context);
   const walkAround = createWalkAround(context, fleet);
@@ -76,7 +78,9 @@ export function createServices(device: Device) {
   /** Sends what waits and fetches what changed. Whatever fails is left for the next sync. */
   async function sync() {
     await open();
-    if (stores.runtime.getState().token) await Promise.all([uploads.flush(), refresh()]);
+    if (!stores.runtime.getState().token) return;
+    await Promise.all([uploads.flush(), refresh()]);
+    await referencePhotos.fetchAhead().catch(log.failed("Fetching photos ahead"));
   }
 
   return {
@@ -86,6 +90,7 @@ export function createServices(device: Device) {
     history,
     imageSources,
     logos,
+    referencePhotos,
     reports,
     uploads,
     walkAround,

@@ -52,6 +52,8 @@ export function createStores(storage: KeyValueStorage) {
     drafts: createRecordStore(versionedStorage, "draft", draftSchema),
     unsent: createRecordStore(versionedStorage, "unsent", unsentSchema),
     cached: createRecordStore(versionedStorage, "cached", cachedSchema),
+    // When each session was signed out, by its token's hash, until the server has ended it.
+    signOuts: createRecordStore(versionedStorage, "signOut", instantSchema),
     // These three have keys that start with a location's id.
     listSavedAt: createRecordStore(versionedStorage, "listSavedAt", instantSchema),
     fleetParts: createRecordStore(versionedStorage, "fleetPart", fleetPartSchema),

@@ -1,4 +1,11 @@
-import { idSchema, instantSchema, recordSchema, type InspectionRecord } from "@onceover/core";
+import {
+  idSchema,
+  instantSchema,
+  orNull,
+  previousReadingSchema,
+  recordSchema,
+  type InspectionRecord,
+} from "@onceover/core";
 import { z } from "zod";
 import { letterheadSchema, type Letterhead } from "./letterhead";
 
@@ -8,6 +15,8 @@ export const unsentSchema = z.object({
   letterhead: letterheadSchema,
   /** The phone's estimate, until the server gives its own. */
   orderedAt: instantSchema,
+  /** Set when the reading that it cites is deleted or voided before the server has the record. */
+  revised: orNull(previousReadingSchema),
   isRecordConfirmed: z.boolean(),
   /** Photo ids, and the inspection's own id for the PDF. */
   confirmedFileIds: z.array(idSchema),
@@ -25,6 +34,7 @@ export const newUnsent = (
   record,
   letterhead,
   orderedAt,
+  revised: null,
   isRecordConfirmed: false,
   confirmedFileIds: [],
   refusals: [],

@@ -62,6 +62,7 @@ export function createDisk(limits = ANDROID_LIMITS) {
 
   const files: Files = {
     uri: (path) => DOCUMENTS + path,
+    freeBytes: () => disk.freeBytes,
     exists: (path) => blobs.has(DOCUMENTS + path),
     read: async (path) => bytesAt(DOCUMENTS + path),
     readBase64: async (path) => bytesAt(DOCUMENTS + path).toString("base64"),
@@ -102,6 +103,7 @@ export function createDisk(limits = ANDROID_LIMITS) {
     /** Saves a temporary file, as a camera or a library does, and gives its address. */
     temporary: (bytes: Buffer) => keep(bytes),
     storedBytes: 0,
+    freeBytes: Infinity,
     /** Asked before each write, with its key or path. */
     isFullFor: (_name: string): boolean => false,
   };
