@@ -26,6 +26,8 @@ export type Routes = {
 
   Profile: undefined;
   Team: undefined;
+  StoreDetails: undefined;
+
   CompanyProfile: undefined;
   OperatorReview: undefined;
 };

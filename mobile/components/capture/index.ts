@@ -4,3 +4,4 @@ export * from "./PositionMap";
 export * from "./StepStrip";
 export * from "./useRetake";
 export * from "./CaptureControls";
+export * from "./QualityHint";

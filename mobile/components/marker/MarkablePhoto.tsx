@@ -1,10 +1,4 @@
-import {
-  pinsOn,
-  PlacedPin,
-  ZoomablePhoto,
-  type PhotoHandlers,
-  type Point,
-} from "@/components/photos";
+import { pinsOn, PhotoViewer, type PhotoHandlers, type Point } from "@/components/photos";
 import { showIfFails, layout } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
 import { useEditDraft } from "@/hooks/useDraft";
@@ -40,27 +34,23 @@ export function MarkablePhoto({ draft, photo, selectedId, onSelect, onSwipe }: M
     onSelect(id);
   }
 
+  const pins = pinsOn(draft, photo.id);
+  const selected = pins.find(({ id }) => id === selectedId);
   return (
-    <ZoomablePhoto
+    <PhotoViewer
       inspection={draft}
       photo={photo}
+      pins={pins}
       label={photoName(draft.photos, photo.id)}
-      onTap={(point) => showIfFails(dropPin(point))}
+      marking={{
+        pins,
+        selected,
+        onTap: ({ point, pinId }) => (pinId ? onSelect(pinId) : showIfFails(dropPin(point))),
+        onMove: (point) => selected && showIfFails(edit(withPinChanged(selected.id, point))),
+      }}
+      onSelect={onSelect}
       onSwipe={onSwipe}
       style={layout.fill}
-    >
-      {(surface) =>
-        pinsOn(draft, photo.id).map((pin) => (
-          <PlacedPin
-            key={pin.id}
-            {...surface}
-            pin={pin}
-            isSelected={pin.id === selectedId}
-            onSelect={() => onSelect(pin.id)}
-            onMove={(point) => showIfFails(edit(withPinChanged(pin.id, point)))}
-          />
-        ))
-      }
-    </ZoomablePhoto>
+    />
   );
 }

@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 import { Button, Sheet } from "@/components/ui";
 import { RADIUS } from "@/constants/theme";
 import { DamageRow } from "./DamageRow";
-import { PinnedPhoto, pinsOn } from "./PinnedPhoto";
+import { pinsOn } from "./Pin";
+import { PinnedPhoto } from "./PinnedPhoto";
 
 interface PhotoSheetProps {
   title: string;

@@ -1,27 +1,50 @@
-import { DAMAGE_COLORS, type Damage, type DamageType, type Numbered } from "@onceover/core";
+import {
+  DAMAGE_COLORS,
+  numberPins,
+  type Damage,
+  type DamageType,
+  type Numbered,
+} from "@onceover/core";
 import { StyleSheet, View } from "react-native";
 import { layout, Text } from "@/components/ui";
-import { RADIUS } from "@/constants/theme";
-import { t } from "@/locales";
+import { FONTS, PALETTES, RADIUS } from "@/constants/theme";
+import type { Point } from "./zoom";
 
 export type NumberedPin = Numbered<Damage>;
 
-export const pinLabel = ({ number, type }: NumberedPin) =>
-  t("damage.pin", { number, type: t(`damage.${type}`) });
-
-interface PinProps {
-  type: DamageType;
+/** What is drawn of a mark. Earlier damage has no number, and a fresh pin no type at first. */
+export interface ShownPin extends Point {
+  id: string;
+  type: DamageType | null;
   number?: number;
+}
+
+export const pinsOn = ({ damages }: { damages: Damage[] }, photoId: string) =>
+  numberPins(damages).filter((pin) => pin.photoId === photoId);
+
+export const pinColors = (type: DamageType | null) =>
+  type ? DAMAGE_COLORS[type] : { fill: "white", text: PALETTES.light.text };
+
+interface PinProps extends Pick<ShownPin, "type" | "number"> {
   size?: number;
 }
 
+/** A disc in a type's color, with a pin's number. */
 export function Pin({ type, number, size = 28 }: PinProps) {
-  const { fill, text } = DAMAGE_COLORS[type];
+  const { fill, text } = pinColors(type);
+  const fontSize = Math.min(0.66 * size, 13);
   return (
     <View
-      style={[layout.centered, styles.pin, { width: size, height: size, backgroundColor: fill }]}
+      style={[
+        layout.centered,
+        styles.pin,
+        { width: size, height: size, borderWidth: size / 14, backgroundColor: fill },
+      ]}
     >
-      <Text variant="label" maxFontSizeMultiplier={1} style={{ color: text }}>
+      <Text
+        allowFontScaling={false}
+        style={{ color: text, fontFamily: FONTS.bold, fontSize, lineHeight: 1.25 * fontSize }}
+      >
         {number}
       </Text>
     </View>
@@ -30,7 +53,6 @@ export function Pin({ type, number, size = 28 }: PinProps) {
 
 const styles = StyleSheet.create({
   pin: {
-    borderWidth: 2,
     borderColor: "white",
     borderRadius: RADIUS.pill,
     boxShadow: "0 0 0 1px rgba(15, 23, 42, 0.35)",

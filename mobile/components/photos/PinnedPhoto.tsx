@@ -1,14 +1,14 @@
-import { numberPins, type InspectionRecord, type TakenPhoto } from "@onceover/core";
+import type { InspectionRecord, TakenPhoto } from "@onceover/core";
 import { useWindowDimensions, type StyleProp, type ViewStyle } from "react-native";
 import { SIZE } from "@/constants/theme";
 import { photoName } from "@/locales/wording";
 import { fitInside } from "@/services/photos/sizes";
-import { PlacedPin } from "./PlacedPin";
-import type { PhotoHandlers } from "./useZoomGestures";
-import { ZoomablePhoto } from "./ZoomablePhoto";
+import { PhotoViewer } from "./PhotoViewer";
+import { pinsOn } from "./Pin";
+import type { PhotoHandlers } from "./usePhotoGestures";
 
-// Leaves room round the photo from which the screen can still be scrolled.
-const MAX_SHARE_OF_WINDOW_HEIGHT = 0.5;
+// Leaves room around the photo from which the screen can still be scrolled.
+const MAX_SHARE_OF_WINDOW_HEIGHT = 0.55;
 
 interface PinnedPhotoProps extends Pick<PhotoHandlers, "onSwipe"> {
   record: InspectionRecord;
@@ -16,10 +16,7 @@ interface PinnedPhotoProps extends Pick<PhotoHandlers, "onSwipe"> {
   style?: StyleProp<ViewStyle>;
 }
 
-export const pinsOn = ({ damages }: Pick<InspectionRecord, "damages">, photoId: string) =>
-  numberPins(damages).filter((pin) => pin.photoId === photoId);
-
-/** A finished inspection's photo with its pins, to look at. */
+/** A finished inspection's photo with its pins, at the height that suits its shape. */
 export function PinnedPhoto({ record, photo, onSwipe, style }: PinnedPhotoProps) {
   const window = useWindowDimensions();
   const { height } = fitInside(photo, {
@@ -27,16 +24,13 @@ export function PinnedPhoto({ record, photo, onSwipe, style }: PinnedPhotoProps)
     height: window.height * MAX_SHARE_OF_WINDOW_HEIGHT,
   });
   return (
-    <ZoomablePhoto
+    <PhotoViewer
       inspection={record}
       photo={photo}
+      pins={pinsOn(record, photo.id)}
       label={photoName(record.photos, photo.id)}
       onSwipe={onSwipe}
       style={[{ height }, style]}
-    >
-      {(surface) =>
-        pinsOn(record, photo.id).map((pin) => <PlacedPin key={pin.id} pin={pin} {...surface} />)
-      }
-    </ZoomablePhoto>
+    />
   );
 }

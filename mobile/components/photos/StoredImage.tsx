@@ -3,15 +3,18 @@ import { useMemo, useState } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 import { Icon, layout } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
+import type { Size } from "@/device/types";
 import { useIsOnline } from "@/hooks/useSession";
 import type { ImageAddress } from "@/services/photos/sources";
 
-interface StoredImageProps extends ImageAddress {
+export interface StoredImageProps extends ImageAddress {
   /** Empty for a picture that only repeats the text beside it. */
   label: string;
   fit?: ImageProps["contentFit"];
   /** Decodes every pixel, where a phone would otherwise keep only as many as the view has. */
   isZoomable?: boolean;
+  /** Given the picture's size, or null when it did not load. */
+  onSettled?: (size: Size | null) => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -22,6 +25,7 @@ export function StoredImage({
   label,
   fit = "contain",
   isZoomable,
+  onSettled,
   style,
 }: StoredImageProps) {
   const { imageSources } = useServices();
@@ -45,7 +49,11 @@ export function StoredImage({
           contentFit={fit}
           allowDownscaling={!isZoomable}
           style={layout.overlay}
-          onError={() => setFailedAttempt(attempt)}
+          onLoad={({ source: { width, height } }) => onSettled?.({ width, height })}
+          onError={() => {
+            setFailedAttempt(attempt);
+            onSettled?.(null);
+          }}
         />
       )}
     </View>

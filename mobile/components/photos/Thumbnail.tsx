@@ -1,66 +1,42 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-import { layout } from "@/components/ui";
-import { RADIUS, CAMERA_COLORS } from "@/constants/theme";
-import { useServices } from "@/contexts/ServicesContext";
-import { usePalette } from "@/contexts/ThemeContext";
+import type { StyleProp, ViewStyle } from "react-native";
 import type { Size } from "@/device/types";
-import type { InspectionRef } from "@/services/paths";
-import { fitInside } from "@/services/photos/sizes";
-import { Pin, type NumberedPin } from "./Pin";
-import { StoredImage } from "./StoredImage";
-import { useBoxSize } from "./useBoxSize";
+import { CroppedPhoto, scaleToCover } from "./CroppedPhoto";
+import type { ShownPin } from "./Pin";
+import type { StoredPhoto } from "./useStoredPhoto";
 
-const PIN_SIZE = 22;
+// The share of the photo that is kept in view around the outermost pins.
+const MARGIN = 0.2;
 
-interface ThumbnailProps {
-  inspection: InspectionRef;
-  /** A shot that is not stamped yet has no size. */
-  photo: { id: string } & Partial<Size>;
+interface ThumbnailProps extends StoredPhoto {
   /** Any of the inspection's pins; those of other photos are left out. */
-  pins?: NumberedPin[];
+  pins?: (ShownPin & { photoId: string })[];
   style: StyleProp<ViewStyle>;
 }
 
-/** Fills its box, unless cropping could hide a pin. */
-export function Thumbnail({
-  inspection,
-  photo: { id, width, height },
-  pins = [],
-  style,
-}: ThumbnailProps) {
-  const address = useServices().imageSources.photo(inspection, id, "thumb");
-  const { inset } = usePalette();
-  const { box, onLayout } = useBoxSize();
-  const ownPins = pins.filter(({ photoId }) => photoId === id);
-  const whole =
-    ownPins.length > 0 && box && width && height ? fitInside({ width, height }, box) : null;
-
-  return (
-    <View
-      onLayout={onLayout}
-      style={[
-        layout.centered,
-        styles.box,
-        { backgroundColor: whole ? CAMERA_COLORS.background : inset },
-        style,
-      ]}
-    >
-      <View style={whole ?? layout.overlay}>
-        <StoredImage {...address} label="" fit="cover" style={layout.overlay} />
-        {ownPins.map((pin) => (
-          <View
-            key={pin.id}
-            style={[styles.pin, { left: `${pin.x * 100}%`, top: `${pin.y * 100}%` }]}
-          >
-            <Pin {...pin} size={PIN_SIZE} />
-          </View>
-        ))}
-      </View>
-    </View>
-  );
+function extentOf(fractions: number[]) {
+  const [least, most] = [Math.min(...fractions), Math.max(...fractions)];
+  return { middle: (least + most) / 2, length: Math.min(most - least + MARGIN, 1) };
 }
 
-const styles = StyleSheet.create({
-  box: { overflow: "hidden", borderRadius: RADIUS.tile },
-  pin: { position: "absolute", margin: -PIN_SIZE / 2 },
-});
+/** Fills its box as far as that hides no pin. */
+export function Thumbnail({ pins = [], ...props }: ThumbnailProps) {
+  const ownPins = pins.filter(({ photoId }) => photoId === props.photo.id);
+  const inView = ownPins.length > 0 ? ownPins : [{ x: 0.5, y: 0.5 }];
+  const across = extentOf(inView.map(({ x }) => x));
+  const down = extentOf(inView.map(({ y }) => y));
+  const scaleFor = (photo: Size, box: Size) =>
+    Math.min(
+      scaleToCover(photo, box),
+      box.width / (photo.width * across.length),
+      box.height / (photo.height * down.length),
+    );
+  return (
+    <CroppedPhoto
+      {...props}
+      copy="thumb"
+      center={{ x: across.middle, y: down.middle }}
+      scaleFor={scaleFor}
+      pins={ownPins}
+    />
+  );
+}

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useLayoutEffect, useRef, type ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, {
@@ -8,69 +8,81 @@ import Animated, {
 } from "react-native-reanimated";
 import { layout } from "@/components/ui";
 import { CAMERA_COLORS } from "@/constants/theme";
-import { useServices } from "@/contexts/ServicesContext";
+import { SchemeContext } from "@/contexts/ThemeContext";
 import type { Size } from "@/device/types";
-import type { InspectionRef } from "@/services/paths";
 import { fitInside } from "@/services/photos/sizes";
-import { StoredImage } from "./StoredImage";
 import { useBoxSize } from "./useBoxSize";
-import { useZoomGestures, type PhotoHandlers } from "./useZoomGestures";
-import { NO_ZOOM, type Fit, type Zoom } from "./zoom";
+import { usePhotoGestures, type PhotoHandlers, type PinPlace } from "./usePhotoGestures";
+import { useStoredPhoto, type StoredPhoto } from "./useStoredPhoto";
+import { NO_ZOOM, zoomAfterResize, type Fit, type Zoom } from "./zoom";
 
 /** What a thing drawn on the photo needs in order to follow it. */
 export interface PhotoSurface {
   shown: Size;
   zoom: SharedValue<Zoom>;
+  dragged: SharedValue<PinPlace | null>;
 }
 
-interface ZoomablePhotoProps extends PhotoHandlers {
-  inspection: InspectionRef;
-  photo: { id: string } & Size;
-  label: string;
+interface SurfaceProps extends PhotoHandlers {
   firstZoom?: (fit: Fit) => Zoom;
-  style: StyleProp<ViewStyle>;
   children?: (surface: PhotoSurface) => ReactNode;
 }
 
-/** A whole photo that can be pinched and dragged. */
-export function ZoomablePhoto({ style, ...props }: ZoomablePhotoProps) {
+export interface ZoomablePhotoProps extends StoredPhoto, SurfaceProps {
+  label: string;
+  /** Laid over the photo, unless that is missing. */
+  controls?: ReactNode;
+  style: StyleProp<ViewStyle>;
+}
+
+/** A whole photo that can be pinched, double-tapped and dragged. */
+export function ZoomablePhoto(props: ZoomablePhotoProps) {
+  const { inspection, photo, label, controls, style, children, ...surface } = props;
   const { box, onLayout } = useBoxSize();
+  const { size, image, missing } = useStoredPhoto({ inspection, photo }, "full", {
+    label,
+    isZoomable: true,
+  });
   return (
     <View onLayout={onLayout} style={[styles.box, style]}>
       {box && (
-        <FittedPhoto
-          key={props.photo.id}
-          {...props}
-          fit={{ box, shown: fitInside(props.photo, box) }}
-        />
+        <Surface
+          key={photo.id}
+          {...surface}
+          image={image}
+          fit={{ box, shown: fitInside(size ?? box, box) }}
+        >
+          {size && !missing ? children : undefined}
+        </Surface>
       )}
+      <SchemeContext value="dark">{missing || controls}</SchemeContext>
     </View>
   );
 }
 
-function FittedPhoto({
-  inspection,
-  photo,
-  label,
-  firstZoom,
-  fit,
-  children,
-  ...handlers
-}: Omit<ZoomablePhotoProps, "style"> & { fit: Fit }) {
-  const address = useServices().imageSources.photo(inspection, photo.id, "full");
+function Surface(props: SurfaceProps & { image: ReactNode; fit: Fit }) {
+  const { image, fit, firstZoom, children, ...handlers } = props;
   const zoom = useSharedValue(firstZoom?.(fit) ?? NO_ZOOM);
-  const gesture = useZoomGestures(zoom, fit, handlers);
+  const { gesture, takesVerticalDrags, dragged } = usePhotoGestures(zoom, fit, handlers);
   const zoomed = useAnimatedStyle(() => {
     const { scale, x, y } = zoom.get();
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
 
+  // A panel or the keyboard takes room from the box, and the photo must stay large enough to mark.
+  const lastFit = useRef(fit);
+  useLayoutEffect(() => {
+    if (lastFit.current.box.height !== fit.box.height)
+      zoom.set(zoomAfterResize(zoom.get(), lastFit.current, fit, handlers.marking?.selected));
+    lastFit.current = fit;
+  });
+
   return (
-    <GestureDetector gesture={gesture}>
+    <GestureDetector gesture={gesture} touchAction={takesVerticalDrags ? "none" : "pan-y"}>
       <View collapsable={false} style={[StyleSheet.absoluteFill, layout.centered]}>
         <Animated.View style={[fit.shown, zoomed]}>
-          <StoredImage {...address} label={label} isZoomable style={layout.overlay} />
-          {children?.({ shown: fit.shown, zoom })}
+          {image}
+          {children?.({ shown: fit.shown, zoom, dragged })}
         </Animated.View>
       </View>
     </GestureDetector>

@@ -20,6 +20,11 @@ export interface Fit {
 
 export const NO_ZOOM: Zoom = { scale: 1, x: 0, y: 0 };
 
+export function isZoomed({ scale }: Zoom): boolean {
+  "worklet";
+  return scale > 1.01;
+}
+
 export function clamp(value: number, least: number, most: number): number {
   "worklet";
   return Math.min(Math.max(value, least), most);
@@ -54,4 +59,13 @@ export function zoomHolding(
   const x = boxPoint.x - fit.box.width / 2 - (photoPoint.x - 0.5) * fit.shown.width * scale;
   const y = boxPoint.y - fit.box.height / 2 - (photoPoint.y - 0.5) * fit.shown.height * scale;
   return keptInBox({ scale, x, y }, fit);
+}
+
+const middleOf = ({ box }: Fit): Point => ({ x: box.width / 2, y: box.height / 2 });
+
+/** The zoom that keeps a photo as large on screen in another box, with `focus` in view. */
+export function zoomAfterResize(zoom: Zoom, before: Fit, after: Fit, focus?: Point): Zoom {
+  const scale = (zoom.scale * before.shown.width) / after.shown.width;
+  const held = focus ?? photoPointAt(middleOf(before), zoom, before);
+  return zoomHolding(held, middleOf(after), scale, after);
 }

@@ -1,9 +1,11 @@
 import { numberPins, STEP_IDS } from "@onceover/core";
 import { useTranslation } from "react-i18next";
-import { EmptyTile, Thumbnail, TileGrid } from "@/components/photos";
-import { layout, Touchable } from "@/components/ui";
-import { photoName, stepName } from "@/locales/wording";
+import { StyleSheet, View } from "react-native";
+import { PROBLEM_ICONS, problemOf } from "@/components/capture";
+import { EmptyFrame, NamedTile, Thumbnail, TileGrid } from "@/components/photos";
+import { Badge, Icon, layout, Text } from "@/components/ui";
 import { useStack } from "@/hooks/useStack";
+import { photoName, stepName } from "@/locales/wording";
 import { pictureOf, pictures, type Picture } from "@/services/walkAround";
 import type { Draft } from "@/stores/draft";
 
@@ -11,11 +13,14 @@ import type { Draft } from "@/stores/draft";
 export function PhotoTile({ draft, picture }: { draft: Draft; picture: Picture }) {
   const { t } = useTranslation();
   const stack = useStack();
+  const name = photoName(pictures(draft), picture.id);
+  const problem = problemOf(picture);
   return (
-    <Touchable
-      label={t("capture.markDamage", { step: photoName(pictures(draft), picture.id) })}
+    <NamedTile
+      name={name}
+      label={t("capture.markDamage", { step: name })}
+      accessibilityHint={problem ? t(`quality.${problem}`) : undefined}
       onPress={() => stack.navigate("DamageMarker", { draftId: draft.id, pictureId: picture.id })}
-      style={layout.fill}
     >
       <Thumbnail
         inspection={draft}
@@ -23,7 +28,12 @@ export function PhotoTile({ draft, picture }: { draft: Draft; picture: Picture }
         pins={numberPins(draft.damages)}
         style={layout.fill}
       />
-    </Touchable>
+      {problem && (
+        <View style={styles.problem}>
+          <Badge tone="warning" icon={PROBLEM_ICONS[problem]} text={t(`quality.${problem}`)} />
+        </View>
+      )}
+    </NamedTile>
   );
 }
 
@@ -37,14 +47,25 @@ export function PhotoGrid({ draft }: { draft: Draft }) {
         return picture ? (
           <PhotoTile key={step} draft={draft} picture={picture} />
         ) : (
-          <EmptyTile
+          <NamedTile
             key={step}
-            tone="quiet"
+            name={stepName(step)}
             label={t("review.stepSkipped", { step: stepName(step) })}
             onPress={() => stack.navigate("SinglePhoto", { draftId: draft.id, step })}
-          />
+          >
+            <EmptyFrame tone="quiet">
+              <Icon name="camera-outline" color="quiet" size={22} />
+              <Text variant="label" color="quiet" maxFontSizeMultiplier={1.2}>
+                {t("step.skipped")}
+              </Text>
+            </EmptyFrame>
+          </NamedTile>
         );
       })}
     </TileGrid>
   );
 }
+
+const styles = StyleSheet.create({
+  problem: { position: "absolute", left: 0, right: 0, bottom: 4, alignItems: "center" },
+});

@@ -1,0 +1,127 @@
+import { pinLayout } from "@onceover/core";
+import { useState } from "react";
+import { Gesture } from "react-native-gesture-handler";
+import { useAnimatedReaction, useSharedValue, type SharedValue } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+import { SIZE } from "@/constants/theme";
+import {
+  clamp,
+  isZoomed,
+  keptInBox,
+  photoPointAt,
+  zoomHolding,
+  type Fit,
+  type Point,
+  type Zoom,
+} from "./zoom";
+
+const SWIPE_DISTANCE = 60;
+const DOUBLE_TAP_SCALE = 2.5;
+const SECOND_TAP_WITHIN_MS = 280;
+// A scroll view takes a drag after 8 points on Android, and 10 on iOS.
+const BEFORE_SCROLLING = 6;
+const AFTER_SCROLLING = 14;
+
+export type PinPlace = Point & { id: string };
+
+/** Points are fractions of the photo. */
+export interface Marking {
+  pins: PinPlace[];
+  /** The only pin that can be dragged, so that no other is moved by accident. */
+  selected?: PinPlace;
+  onTap: (tap: { point: Point; pinId?: string; onScreen: Point }) => void;
+  onMove: (point: Point) => void;
+}
+
+export interface PhotoHandlers {
+  onSwipe?: (by: 1 | -1) => void;
+  marking?: Marking;
+}
+
+/** Every gesture on a photo and its pins, in one place so that none is taken for another. */
+export function usePhotoGestures(
+  zoom: SharedValue<Zoom>,
+  fit: Fit,
+  { onSwipe, marking }: PhotoHandlers,
+) {
+  const { pins = [], selected, onTap, onMove } = marking ?? {};
+  const ringRadius = pinLayout({ x: 0, y: 0 }, fit.shown).ring.radius;
+  const dragged = useSharedValue<PinPlace | null>(null);
+  const grip = useSharedValue<Point | null>(null);
+
+  const [isEnlarged, setIsEnlarged] = useState(false);
+  useAnimatedReaction(
+    () => isZoomed(zoom.get()),
+    (now, before) => now !== before && scheduleOnRN(setIsEnlarged, now),
+  );
+  const takesVerticalDrags = isEnlarged || marking !== undefined;
+
+  function zoomAbout(point: Point, scale: number) {
+    "worklet";
+    zoom.set(zoomHolding(photoPointAt(point, zoom.get(), fit), point, scale, fit));
+  }
+
+  function isOnPin(point: Point, pin: Point) {
+    "worklet";
+    const across = (point.x - pin.x) * fit.shown.width;
+    const down = (point.y - pin.y) * fit.shown.height;
+    return Math.hypot(across, down) <= ringRadius + SIZE.target / 4 / zoom.get().scale;
+  }
+
+  const pinch = Gesture.Pinch().onChange(({ focalX, focalY, scaleChange }) => {
+    zoomAbout({ x: focalX, y: focalY }, zoom.get().scale * scaleChange);
+  });
+
+  const pan = Gesture.Pan()
+    .withTestId(marking ? "marker-drag" : "photo-drag")
+    .averageTouches(true)
+    .minDistance(takesVerticalDrags ? BEFORE_SCROLLING : AFTER_SCROLLING)
+    .onBegin((finger) => {
+      const point = photoPointAt(finger, zoom.get(), fit);
+      grip.set(selected && isOnPin(point, selected) ? point : null);
+    })
+    .onTouchesDown(({ numberOfTouches }) => {
+      if (numberOfTouches < 2) return;
+      // The first finger turns out to be half of a pinch, so the pin goes back.
+      grip.set(null);
+      dragged.set(null);
+    })
+    .onChange((finger) => {
+      const [from, { scale, x, y }] = [grip.get(), zoom.get()];
+      if (!from || !selected)
+        return zoom.set(keptInBox({ scale, x: x + finger.changeX, y: y + finger.changeY }, fit));
+      const to = photoPointAt(finger, zoom.get(), fit);
+      dragged.set({
+        id: selected.id,
+        x: clamp(selected.x + to.x - from.x, 0, 1),
+        y: clamp(selected.y + to.y - from.y, 0, 1),
+      });
+    })
+    .onEnd(({ translationX }) => {
+      const place = grip.get() && dragged.get();
+      const isSwipe = !isZoomed(zoom.get()) && Math.abs(translationX) > SWIPE_DISTANCE;
+      if (place && onMove) scheduleOnRN(onMove, { x: place.x, y: place.y });
+      else if (isSwipe && onSwipe) scheduleOnRN(onSwipe, translationX < 0 ? 1 : -1);
+    });
+
+  const doubleTap = Gesture.Tap()
+    .numberOfTaps(2)
+    .maxDelay(SECOND_TAP_WITHIN_MS)
+    .onStart((finger) => zoomAbout(finger, isZoomed(zoom.get()) ? 1 : DOUBLE_TAP_SCALE));
+
+  const tap = Gesture.Tap()
+    .withTestId(marking ? "marker-tap" : "photo-tap")
+    .onStart((finger) => {
+      const point = photoPointAt(finger, zoom.get(), fit);
+      const isOnPhoto = point.x >= 0 && point.x <= 1 && point.y >= 0 && point.y <= 1;
+      const pinId = pins.findLast((pin) => isOnPin(point, pin))?.id;
+      const onScreen = { x: finger.absoluteX, y: finger.absoluteY };
+      if (onTap && (isOnPhoto || pinId)) scheduleOnRN(onTap, { point, pinId, onScreen });
+    });
+
+  return {
+    gesture: Gesture.Race(Gesture.Simultaneous(pinch, pan), Gesture.Exclusive(doubleTap, tap)),
+    takesVerticalDrags,
+    dragged,
+  };
+}
