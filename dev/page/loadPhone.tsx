@@ -1,4 +1,3 @@
-import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/module/web";
 import { prepareZXingModule } from "barcode-detector/ponyfill";
 import { App } from "@/App";
 import { servicesFor, type Services } from "@/services";
@@ -17,14 +16,11 @@ declare global {
   }
 }
 
-// Both libraries would otherwise fetch their WebAssembly from a CDN.
-const locateFile = (name: string) => `/dev/vendor/${name}`;
-
 /** The phone's own App, on a Device built from what a browser has. */
 export async function loadPhone() {
-  prepareZXingModule({ overrides: { locateFile } });
-  await LoadSkiaWeb({ locateFile });
-  const device = await createBrowserDevice(await import("@shopify/react-native-skia"));
+  // The barcode reader would otherwise fetch its WebAssembly from a CDN.
+  prepareZXingModule({ overrides: { locateFile: (name: string) => `/dev/vendor/${name}` } });
+  const device = await createBrowserDevice();
   window.onceover = { devControls, fakeCamera, services: servicesFor(device) };
   return function Phone() {
     return <App device={device} />;

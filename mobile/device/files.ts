@@ -32,6 +32,7 @@ export const files: Files = {
   exists: (path) => fileAt(path).exists,
   read: (path) => fileAt(path).bytes(),
   readBase64: (path) => fileAt(path).base64(),
+  freeBytes: () => Paths.availableDiskSpace,
   write: async (path, bytes) => moveFile(writeTemporary(bytes), path),
 
   async moveIn(uri, path) {

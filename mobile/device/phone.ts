@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import TextRecognition from "@react-native-ml-kit/text-recognition";
-import { ImageFormat, Skia } from "@shopify/react-native-skia";
+import * as skia from "@shopify/react-native-skia";
 import { File } from "expo-file-system";
 import { Image } from "expo-image";
 import { printToFileAsync } from "expo-print";
@@ -10,13 +10,13 @@ import { API_URL } from "@/config/api";
 import { camera } from "./camera";
 import { crypto } from "./crypto";
 import { DateInput } from "./DateInput";
+import { createDrawing } from "./drawing";
 import { files } from "./files";
 import { fontUri } from "./fonts";
 import { keychain } from "./keychain";
 import { createNetworkWatch } from "./network";
 import { picker } from "./picker";
-import { createResize } from "./resize";
-import { createStamp } from "./stamp";
+import { resize } from "./resize";
 import type { Device } from "./types";
 
 const LETTER_PAGE = {
@@ -38,8 +38,8 @@ export const phone: Device = {
   camera,
   picker,
   images: {
-    resize: createResize((image) => image.release()),
-    stamp: createStamp({ Skia, ImageFormat }, () => readFont("bold")),
+    ...createDrawing(skia, () => readFont("bold")),
+    resize,
     clearCache: () => Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]),
   },
   recognizeText: (uri) => TextRecognition.recognize(uri),

@@ -1,24 +1,20 @@
 import { ImageManipulator, SaveFormat, type ImageRef } from "expo-image-manipulator";
+import { atMost } from "./pictureSize";
 import type { Images } from "./types";
 
 const FORMATS = { jpeg: SaveFormat.JPEG, png: SaveFormat.PNG };
 
-/** `release` frees a decoded picture, which at 12 megapixels holds 48 MB. */
-export const createResize =
-  (release: (image: ImageRef) => void): Images["resize"] =>
-  async (uri, { knownSize, fit, format, quality }) => {
-    const context = ImageManipulator.manipulate(uri);
-    const upright = knownSize ? null : await context.renderAsync().catch(() => null);
-    let result = upright;
-    try {
-      const size = knownSize ?? upright;
-      if (!size) return null;
-      const side = fit(size);
-      if (side) result = await context.resize(side).renderAsync();
-      result ??= await context.renderAsync();
-      return await result.saveAsync({ format: FORMATS[format], compress: quality });
-    } finally {
-      for (const image of new Set([upright, result])) if (image) release(image);
-      context.release();
-    }
-  };
+export const resize: Images["resize"] = async (uri, { longSide, format, quality }) => {
+  // The context keeps what it decoded, so measuring first costs no second decode.
+  const context = ImageManipulator.manipulate(uri);
+  let upright: ImageRef | undefined;
+  let resized: ImageRef | undefined;
+  try {
+    upright = await context.renderAsync();
+    resized = await context.resize(atMost(longSide, upright)).renderAsync();
+    return await resized.saveAsync({ format: FORMATS[format], compress: quality });
+  } finally {
+    // A decoded picture holds 48 MB at 12 megapixels.
+    for (const native of [upright, resized, context]) native?.release();
+  }
+};

@@ -1,5 +1,5 @@
 import type { ImageFormat, SkCanvas, Skia, SkTypeface } from "@shopify/react-native-skia";
-import type { Bytes, Images, Size } from "./types";
+import type { Bytes, Size } from "./types";
 
 type SkiaApi = typeof Skia;
 type Own = <Native extends { dispose: () => void }>(native: Native | null) => Native;
@@ -12,7 +12,7 @@ const PLATE_COLOR = "rgba(15, 18, 24, 0.86)";
 export function createStamp(
   { Skia: skia, ImageFormat: formats }: { Skia: SkiaApi; ImageFormat: typeof ImageFormat },
   readFont: () => Promise<string>,
-): Images["stamp"] {
+): (jpeg: Bytes, text: string, quality: number) => Promise<Bytes> {
   let typeface: SkTypeface | null = null;
 
   return async (jpeg, text, quality) => {

@@ -1,4 +1,4 @@
-import type { RecognizedText } from "@onceover/core";
+import type { Frame, Pixels, RecognizedText } from "@onceover/core";
 import type { CameraPictureOptions, CameraViewProps } from "expo-camera";
 import type { ComponentType, ReactNode, Ref } from "react";
 
@@ -59,6 +59,7 @@ export interface Files {
   moveIn: (uri: string, path: string) => Promise<void>;
   /** Removes a file or a whole folder, if it is there. */
   remove: (path: string) => Promise<void>;
+  freeBytes: () => number;
   formPart: (path: string, type: string) => Blob;
 }
 
@@ -89,20 +90,50 @@ export interface Picker {
   chooseImage: () => Promise<string | null>;
 }
 
-export interface ResizeOptions {
-  /** The upright size, for a caller that already has it. */
-  knownSize?: Size;
-  /** Given the upright picture's size, names the one side to set, or null to keep the size. */
-  fit: (upright: Size) => Partial<Size> | null;
-  format: "jpeg" | "png";
+export interface CopyOptions {
+  /** In pixels. A smaller picture keeps its size. */
+  longSide: number;
   /** From 0 to 1. */
   quality: number;
 }
 
-export interface Images {
-  /** An upright copy in a temporary file, or null when the source is no image. */
-  resize: (uri: string, options: ResizeOptions) => Promise<(Size & { uri: string }) | null>;
-  stamp: (jpeg: Bytes, text: string, quality: number) => Promise<Bytes>;
+export interface ResizeOptions extends CopyOptions {
+  format: "jpeg" | "png";
+}
+
+export interface Crop extends Pick<CopyOptions, "quality"> {
+  /** In the picture's pixels. What lies outside the picture comes out black. */
+  region: Frame;
+  /** The region is stretched to this. */
+  size: Size;
+  /** Makes it gray, with light and dark swapped. */
+  invert?: boolean;
+  /** A Gaussian blur's sigma, in the crop's own pixels. */
+  blur?: number;
+}
+
+export interface StampOptions extends Pick<CopyOptions, "quality"> {
+  small: CopyOptions;
+  sampleLongSide: number;
+}
+
+export interface Stamped {
+  full: Bytes;
+  small: Bytes;
+  /** Without the stamp, for judging the photo's quality. */
+  sample: Pixels;
+}
+
+/** Each call decodes its picture once, and whatever it encodes is a JPEG. */
+export interface Drawing {
+  measure: (picture: Bytes) => Promise<Size>;
+  crop: (picture: Bytes, crops: Crop[]) => Promise<Bytes[]>;
+  stamp: (picture: Bytes, text: string, options: StampOptions) => Promise<Stamped>;
+}
+
+export interface Images extends Drawing {
+  /** An upright copy in a temporary file. Low memory fails it just as a file that is no image does. */
+  resize: (uri: string, options: ResizeOptions) => Promise<Size & { uri: string }>;
   clearCache: () => Promise<unknown>;
 }
 

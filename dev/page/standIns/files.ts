@@ -11,6 +11,7 @@ export const base64Of = (blob: Blob) =>
 /** Files in the browser's private file system, which outlive a reload. Each is named by its whole path. */
 export async function openBrowserFiles(): Promise<Files> {
   const root = await navigator.storage.getDirectory();
+  const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
   // A phone answers `exists` and `uri` at once, so this keeps an index.
   const index = new Map<string, { file: File; uri: string }>();
 
@@ -75,6 +76,7 @@ export async function openBrowserFiles(): Promise<Files> {
       paths.forEach(unlist);
       await Promise.all(paths.map((path) => root.removeEntry(encodeURIComponent(path))));
     },
+    freeBytes: () => quota - usage,
     formPart: (path, type) => new Blob([entryAt(path).file], { type }),
   };
 }

@@ -1,9 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { Image } from "expo-image";
+
 import { crypto } from "@/device/crypto";
 import { fontUri } from "@/device/fonts";
 import { picker } from "@/device/picker";
-import { createStamp } from "@/device/stamp";
+
 import type { Device } from "@/device/types";
 import { API_PATH } from "../../server/protocol";
 import { devControls } from "../devControls";
@@ -11,18 +11,16 @@ import { browserCamera } from "./camera";
 import { DateInput } from "./DateInput";
 import { base64Of, openBrowserFiles } from "./files";
 import { fakeCamera } from "./fakeCamera";
+import { createBrowserImages } from "./images";
 import { download, printToPdf } from "./printer";
 import { recognizeText } from "./recognizeText";
-import { resize } from "./resize";
 
 const TOKEN_KEY = "keychain";
 
 const readFont: Device["readFont"] = async (weight) =>
   base64Of(await (await fetch(await fontUri(weight))).blob());
 
-export async function createBrowserDevice(
-  skia: Parameters<typeof createStamp>[0],
-): Promise<Device> {
+export async function createBrowserDevice(): Promise<Device> {
   const [files, regular, bold] = await Promise.all([
     openBrowserFiles(),
     readFont("regular"),
@@ -46,11 +44,7 @@ export async function createBrowserDevice(
           ? picker.takePhoto()
           : fakeCamera.takeStill("close_up"),
     },
-    images: {
-      resize,
-      stamp: createStamp(skia, () => Promise.resolve(bold)),
-      clearCache: () => Image.clearMemoryCache(),
-    },
+    images: createBrowserImages(),
     recognizeText,
     readFont: (weight) => Promise.resolve({ regular, bold }[weight]),
     printToPdf,

@@ -1,4 +1,4 @@
-import { ODOMETER_STEP, pickMileage, stampText } from "@onceover/core";
+import { ODOMETER_STEP, photoProblem, pickMileage, stampText } from "@onceover/core";
 import pLimit from "p-limit";
 import pTimeout from "p-timeout";
 import type { Size } from "@/device/types";
@@ -11,7 +11,7 @@ import { photoPaths } from "../paths";
 import type { EditDraft } from "../walkAround/editDraft";
 import { withoutPendingPhoto, withPhoto } from "../walkAround/edits";
 import { withOdometer } from "../walkAround/readings";
-import { SMALL, SMALL_MAX_BYTES, SMALLER, STAMPED_QUALITY, UPRIGHT } from "./sizes";
+import { STAMPED, UPRIGHT } from "./sizes";
 
 const NEXT_PROMPT_FIRST_MS = 100;
 const RECOGNITION_TIMEOUT_MS = 60_000;
@@ -35,19 +35,12 @@ export function createPhotoProcessor({ device, stores, log }: Context, edit: Edi
       },
     );
 
-  async function makeSmallCopy(paths: { stamped: string; small: string }, knownSize: Size) {
-    for (const size of [SMALL, SMALLER]) {
-      const copy = await images.resize(files.uri(paths.stamped), { ...size, knownSize });
-      if (!copy) throw new Error("The stamped photo could not be read back");
-      await files.moveIn(copy.uri, paths.small);
-      if ((await files.read(paths.small)).length <= SMALL_MAX_BYTES) return;
-    }
-  }
-
   async function processPhoto(draft: Draft, shot: PendingPhoto) {
     const { id, step, takenAt } = shot;
     const paths = photoPaths(draft, id);
-    const upright = await images.resize(files.uri(paths.raw), UPRIGHT);
+    const upright = await images
+      .resize(files.uri(paths.raw), UPRIGHT)
+      .catch(log.failed("Decoding a photo"));
     if (!upright) throw new NotAnImage(t("failure.notAnImage", { step: stepName(step) }));
     await files.moveIn(upright.uri, paths.upright);
 
@@ -58,15 +51,28 @@ export function createPhotoProcessor({ device, stores, log }: Context, edit: Edi
     }
 
     const label = stampText(draft.mva, takenAt);
-    const stamped = await images.stamp(await files.read(paths.upright), label, STAMPED_QUALITY);
-    await files.write(paths.stamped, stamped);
-    await makeSmallCopy(paths, upright);
+    const { full, small, sample } = await images.stamp(
+      await files.read(paths.upright),
+      label,
+      STAMPED,
+    );
+    await files.write(paths.stamped, full);
+    await files.write(paths.small, small);
 
     const { width, height } = upright;
-    const sha256 = await device.crypto.sha256(stamped);
+    const sha256 = await device.crypto.sha256(full);
     await edit(
       draft.id,
-      withPhoto({ id, step, takenAt, stampText: label, width, height, sha256, problem: null }),
+      withPhoto({
+        id,
+        step,
+        takenAt,
+        stampText: label,
+        width,
+        height,
+        sha256,
+        problem: photoProblem(sample, step),
+      }),
     );
     await Promise.all([paths.raw, paths.upright].map(files.remove));
   }

@@ -1,0 +1,65 @@
+import type * as SkiaPackage from "@shopify/react-native-skia";
+import type { SkCanvas, SkImage } from "@shopify/react-native-skia";
+import type { Bytes, Size } from "../types";
+
+/** Skia is handed in because a browser and Node must load it first; the drawing is the same. */
+export type SkiaModule = Pick<
+  typeof SkiaPackage,
+  | "Skia"
+  | "AlphaType"
+  | "BlendMode"
+  | "ColorType"
+  | "FilterMode"
+  | "ImageFormat"
+  | "MipmapMode"
+  | "TileMode"
+>;
+
+export interface Tools extends SkiaModule {
+  /** Has a native object disposed of when the job ends. */
+  own: <Native extends { dispose: () => void }>(native: Native | null) => Native;
+}
+
+/** Skia answers a failure with null, also where its types say otherwise. */
+export function required<Value>(value: Value | null): Value {
+  if (!value) throw new Error("Skia could not draw the picture");
+  return value;
+}
+
+export function withTools<Result>(skia: SkiaModule, job: (tools: Tools) => Result): Result {
+  const owned: { dispose: () => void }[] = [];
+  const own: Tools["own"] = (native) => {
+    owned.unshift(required(native));
+    return required(native);
+  };
+  try {
+    return job({ ...skia, own });
+  } finally {
+    for (const native of owned) native.dispose();
+  }
+}
+
+export const sizeOf = (image: SkImage): Size => ({ width: image.width(), height: image.height() });
+
+export const decode = ({ Skia, own }: Tools, picture: Bytes): SkImage =>
+  own(Skia.Image.MakeImageFromEncoded(own(Skia.Data.fromBytes(picture))));
+
+export const toJpeg = ({ ImageFormat }: Tools, image: SkImage, quality: number) =>
+  required(image.encodeToBytes(ImageFormat.JPEG, Math.round(quality * 100))) as Bytes;
+
+export function render(
+  { Skia, own }: Tools,
+  size: Size,
+  draw: (canvas: SkCanvas) => void,
+): SkImage {
+  const surface = own(Skia.Surface.Make(Math.ceil(size.width), Math.ceil(size.height)));
+  draw(surface.getCanvas());
+  return own(surface.makeImageSnapshot());
+}
+
+/** It replaces pixels, which is quicker than blending them. */
+export function opaquePaint({ Skia, BlendMode, own }: Tools) {
+  const paint = own(Skia.Paint());
+  paint.setBlendMode(BlendMode.Src);
+  return paint;
+}
