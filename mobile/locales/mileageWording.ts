@@ -1,4 +1,5 @@
 import {
+  formatMileage,
   fuelDifference,
   isAnotherRental,
   type FuelLevel,
@@ -6,6 +7,7 @@ import {
   type Instant,
   type KnownHistory,
   type MileageComparison,
+  type OtherInspection,
 } from "@onceover/core";
 import { t } from ".";
 import { NO_VALUE } from "./wording";
@@ -63,6 +65,19 @@ function markOf({ certainty, syncedAt }: MileageComparison, formatTime: FormatTi
     : t("mileage.marks.neverSynced");
 }
 
+function inspectedSinceText(
+  { kind, mileage, completedAt }: OtherInspection,
+  formatTime: FormatTime,
+) {
+  const when = {
+    inspected: t(`mileage.inspected.${kind ?? "unknown"}`),
+    time: formatTime(completedAt),
+  };
+  return mileage === null
+    ? t("mileage.inspectedSince", when)
+    : t("mileage.inspectedSinceAt", { ...when, mileage: formatMileage(mileage) });
+}
+
 /** Sentences on why the distance may not be one rental's. */
 export function rentalNotes(
   inspection: KnownHistory & Pick<InspectionRecord, "kind" | "agreement">,
@@ -70,10 +85,7 @@ export function rentalNotes(
 ): string[] {
   const { kind, previousInspection, laterInspection, previousMileageOffline } = inspection;
   const notes = [
-    laterInspection &&
-      t(`mileage.inspectedSince.${laterInspection.kind ?? "unknown"}`, {
-        time: formatTime(laterInspection.completedAt),
-      }),
+    laterInspection && inspectedSinceText(laterInspection, formatTime),
     previousInspection?.kind === kind &&
       t(`mileage.twoInARow.${kind}.${previousMileageOffline ? "unconfirmed" : "confirmed"}`),
     isAnotherRental(inspection) &&

@@ -121,13 +121,12 @@ const lastReadingOf = ({ lastReading, lastMileage, lastMileageAt }: Vehicle): Pr
   previousReading: lastReading && { kind: lastReading.kind, agreement: lastReading.agreement },
 });
 
-export function lastInspectionOf({
-  lastInspection,
-  lastInspectionAt,
-}: Vehicle): OtherInspection | null {
-  if (!lastInspection || !lastInspectionAt) return null;
-  const { kind, fuel, agreement } = lastInspection;
-  return { kind, fuel, agreement, completedAt: lastInspectionAt };
+export function lastInspectionOf(vehicle: Vehicle): OtherInspection | null {
+  const { lastInspection, lastInspectionAt: completedAt, lastReading } = vehicle;
+  if (!lastInspection || !completedAt) return null;
+  const { id, kind, fuel, agreement } = lastInspection;
+  const mileage = id === lastReading?.id ? vehicle.lastMileage : null;
+  return { kind, mileage, fuel, agreement, completedAt };
 }
 
 /** What the car's next inspection starts from. */

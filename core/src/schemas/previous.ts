@@ -24,6 +24,7 @@ export const previousReadingSchema = z.object({
 /** Another inspection of the same car. */
 export const otherInspectionSchema = z.object({
   kind: orNull(kindSchema),
+  mileage: orNull(mileageSchema),
   fuel: orNull(fuelSchema),
   agreement: orNull(agreementSchema),
   completedAt: instantSchema,

@@ -26,11 +26,10 @@ export const mileage = {
       checkin: "Counted from the check-in of {{when}}",
       checkin_agreement: "Counted from the check-in of {{when}}, agreement {{agreement}}",
     },
-    inspectedSince: {
-      checkout: "This car was checked out {{time}}, after this inspection was started.",
-      checkin: "This car was checked in {{time}}, after this inspection was started.",
-      unknown: "This car was inspected {{time}}, after this inspection was started.",
-    },
+    inspected: { checkout: "checked out", checkin: "checked in", unknown: "inspected" },
+    inspectedSince: "This car was {{inspected}} {{time}}, after this inspection was started.",
+    inspectedSinceAt:
+      "This car was {{inspected}} at {{mileage}} on {{time}}, after this inspection was started.",
     twoInARow: {
       checkin: {
         confirmed: "No check-out was recorded here since the last check-in.",

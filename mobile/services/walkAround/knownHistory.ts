@@ -19,8 +19,7 @@ export function createHistoryCheck({ stores, log }: Context, fleet: Fleet, edit:
   function fetchAsOfStart(draft: Draft): Promise<KnownHistory> {
     const unsent = unsentBefore(draft);
 
-    // Unless the server saw the clock at Start, it may have been changed since.
-    const needsOdometer = !draft.serverStartedAt && draft.mileage !== null;
+    // Any phone's clock may have been changed, so the odometer has a say too.
     const highestRead = Math.max(...[draft, ...unsent].map(({ mileage }) => mileage ?? 0));
     return fleet.fetchHistory(
       draft,
@@ -28,7 +27,7 @@ export function createHistoryCheck({ stores, log }: Context, fleet: Fleet, edit:
         asOf: draft.serverStartedAt ?? draft.startedAt,
         isServerTime: Boolean(draft.serverStartedAt),
         after: draft.lastAtStartId ?? undefined,
-        mileage: needsOdometer ? highestRead : undefined,
+        mileage: draft.mileage === null ? undefined : highestRead,
       },
       unsent,
     );

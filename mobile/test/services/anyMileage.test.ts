@@ -54,6 +54,7 @@ test("whatever the drafts, signal and clocks, everyone ends with the true distan
     await ok(
       (await operatorOf(server)).patch(`/locations/${store.id}`, { trialEndsAt: inDays(365) }),
     );
+    await first.app.refresh();
     await inspectAndUpload(first, { mileage: FIRST_READING });
     const phones = [first, await teammatePhone(store), await teammatePhone(store)];
     const inspectors = phones.map((phone) => ({ phone, hoursOff: 0, draft: null }));
@@ -88,5 +89,5 @@ test("whatever the drafts, signal and clocks, everyone ends with the true distan
       ).toEqual(distances);
     }
   });
-  await fc.assert(property, { numRuns: Number(process.env.RUNS ?? 12), endOnFailure: true });
+  await fc.assert(property, { numRuns: 12, endOnFailure: true });
 }, 600_000);
