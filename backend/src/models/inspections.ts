@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, inArray, sql } from "drizzle-orm";
 import { preparedOnce, type Database } from "./database";
 import { inspectionSearch } from "./inspectionSearch";
 import {
@@ -23,7 +23,7 @@ const inspectionById = preparedOnce((db) =>
     .from(inspections)
     .leftJoin(contents, eq(contents.id, inspections.id))
     .where(eq(inspections.id, sql.placeholder("id")))
-    .prepare("inspection_by_id"),
+    .prepare(""),
 );
 
 // The right side of || wins, so a file's first hash stays.
@@ -33,7 +33,7 @@ const fileAddition = preparedOnce((db) =>
     .set({ files: sql`${sql.placeholder("file")}::jsonb || ${contents.files}` })
     .where(eq(contents.id, sql.placeholder("id")))
     .returning({ files: contents.files })
-    .prepare("file_addition"),
+    .prepare(""),
 );
 
 export const inspectionModel = (db: Database) => ({
@@ -48,6 +48,15 @@ export const inspectionModel = (db: Database) => ({
   async find(id: string) {
     const [row] = await inspectionById(db).execute({ id });
     return row;
+  },
+
+  /** Those of a location's inspections that have these ids, the deleted ones included. */
+  async findAll(locationId: string, ids: string[]) {
+    return db
+      .select({ id: inspections.id, content: contents })
+      .from(inspections)
+      .leftJoin(contents, eq(contents.id, inspections.id))
+      .where(and(eq(inspections.locationId, locationId), inArray(inspections.id, ids)));
   },
 
   /** All of one car's inspections, the deleted ones included, in no order. */
