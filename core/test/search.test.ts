@@ -2,11 +2,20 @@ import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { formatAsRecorded, matchesFilter, parseSearch } from "../src";
 
-const afternoon = { mva: "A12345", completedAt: "2026-03-08T14:30:02-07:00" };
+const afternoon = {
+  mva: "A12345",
+  agreement: "ra-77 0918/b",
+  completedAt: "2026-03-08T14:30:02-07:00",
+  photos: [],
+  damages: [],
+};
 const lateEvening = { ...afternoon, completedAt: "2026-03-08T23:30:00-07:00" };
 
-const finds = (typed: string, inspection = afternoon) =>
-  matchesFilter(inspection, { search: parseSearch(typed) });
+const read = (typed: string, options = {}) =>
+  parseSearch(typed, { today: "2026-12-10", ...options });
+
+const finds = (typed: string, fields = {}, options = {}) =>
+  matchesFilter({ ...afternoon, ...fields }, { search: read(typed, options) });
 
 describe("A12345, finished on March 8 at 14:30", () => {
   test.each([
@@ -22,6 +31,16 @@ describe("A12345, finished on March 8 at 14:30", () => {
     ...["Mar 8", "8 March", "March 8th, 2026", "8th of March", "Mar. 8"],
     ...["14:30", "14:30:02", "2:30 pm", "2:30PM", "2:30\u202fp.m.", "2:30", "at 2:30 pm"],
     ...["A12345 · 2026-03-08 14:30", "a12345 on Mar 8, 2026 at 2:30 PM"],
+    ...[
+      "2345 mar 8",
+      "mar 8 2345",
+      "8 march 1234",
+      "12 mar 8",
+      "3.8.2026 RA77",
+      "08-Mar-2026",
+      "Mar 8,2026",
+    ],
+    ...["RA-77 0918/B", "ra770918", "7-709", "r", "8/b", "0918 mar 8 2pm"],
   ])("is found by %j", (typed) => {
     expect(finds(typed)).toBe(true);
   });
@@ -54,25 +73,112 @@ describe("23:30 in Los Angeles, already the next day in UTC", () => {
   });
 });
 
-test("a slashed date follows the phone's locale, unless only one order can be meant", () => {
-  expect(parseSearch("3/8/2026").day).toEqual({ year: 2026, monthDay: "03-08" });
-  expect(parseSearch("3/8", { dayFirst: true }).day).toEqual({ year: null, monthDay: "08-03" });
-  expect(parseSearch("25/3").day?.monthDay).toBe("03-25");
+describe("finished on Thursday, December 10, 2026 at 17:42", () => {
+  const december = { completedAt: "2026-12-10T17:42:00-08:00" };
+
+  test.each([
+    ...["5pm", "5 PM", "dec10", "10dec", "12-10-26", "Thursday, December 10", "Thu, Dec 10"],
+    ...["December", "dec", "dec 2026", "2026-12", "12/2026", "December 10, 2026"],
+    ...["Today", "today 5pm", "a123 dec10 5pm", "Dec 10, 5:42 PM"],
+  ])("is found by %j", (typed) => {
+    expect(finds(typed, december)).toBe(true);
+  });
+
+  test.each([
+    ...["4pm", "6pm", "5am", "5:00 pm", "dec11", "12-10-25", "November", "dec 2025", "2026-11"],
+    ...["yesterday", "d", "d10", "10", "12 10", "121026"],
+  ])("is not found by %j", (typed) => {
+    expect(finds(typed, december)).toBe(false);
+  });
+
+  test("is found by yesterday on the next day", () => {
+    expect(finds("Yesterday", december, { today: "2026-12-11" })).toBe(true);
+  });
 });
 
-test("2pm is a time beside other words, and part of an MVA on its own", () => {
-  expect(parseSearch("mar 8 2pm")).toMatchObject({ mvaPart: "", times: ["14:00"] });
-  expect(parseSearch("2pm")).toMatchObject({ mvaPart: "2PM", times: [] });
+test("a slashed date follows the phone's locale, unless only one order can be meant", () => {
+  const dateOf = (typed, options?) => read(typed, options).dated.date;
+  expect(dateOf("3/8/2026")).toEqual({ year: "2026", month: "03", day: "08" });
+  expect(dateOf("3/8", { dayFirst: true })).toEqual({ year: null, month: "08", day: "03" });
+  expect(dateOf("25/3")).toMatchObject({ month: "03", day: "25" });
+  expect(dateOf("Sept. 3rd")).toMatchObject({ month: "09", day: "03" });
+  expect(dateOf("feb 29")).toMatchObject({ month: "02", day: "29" });
+});
+
+test.each([
+  ["DEC10", { mva: "XDEC107" }],
+  ["5pm", { mva: "A15PM2" }],
+  ["today", { agreement: "TODAY-1" }],
+  ["12-10-26", { mva: "51210269" }],
+  ["2026-12", { agreement: "2026-1234" }],
+  ["13/13", { agreement: "2013/1377" }],
+  ["feb 30", { agreement: "FEB 3017" }],
+])("%s also matches as a part of %j", (typed, fields) => {
+  expect(finds(typed, fields)).toBe(true);
+});
+
+test("a photo's stamp finds its report, even one finished the next day", () => {
+  const photos = [{ skipped: false, stampText: "A12345 · 2026-03-07 23:58" }];
+  for (const typed of [
+    photos[0].stampText,
+    "a12345 2026-03-07 23:58",
+    "A12345 • 2026-03-07 23:58",
+    "A12345 - 2026-03-07 23:58",
+  ])
+    expect(finds(typed, { photos }), typed).toBe(true);
+  expect(finds("A12345 · 2026-03-07 23:57", { photos })).toBe(false);
+});
+
+test("the New damage filter passes only damage marked as New", () => {
+  const passes = (damages) => matchesFilter({ ...afternoon, damages }, { newDamage: true });
+  expect([[], [{ isNew: false }], [{ isNew: false }, { isNew: true }]].map(passes)).toEqual([
+    false,
+    false,
+    true,
+  ]);
+});
+
+test("any part of any agreement number finds it, whatever date it looks like", () => {
+  const piece = fc.constantFrom(
+    "RA",
+    "dec",
+    "may",
+    "pm",
+    "2026",
+    "12",
+    "30",
+    "5",
+    "-",
+    " ",
+    "/",
+    ":",
+  );
+  fc.assert(
+    fc.property(
+      fc.array(piece, { maxLength: 8 }),
+      fc.nat(8),
+      fc.nat(12),
+      (pieces, start, length) => {
+        const agreement = pieces.join("");
+        expect(finds(agreement.slice(start, start + length).toUpperCase(), { agreement })).toBe(
+          true,
+        );
+      },
+    ),
+  );
 });
 
 test("an MVA typed with hyphens is not a date", () => {
-  expect(finds("5123-45-62", { ...afternoon, mva: "51234562" })).toBe(true);
+  for (const typed of ["5123-45-62", "23-45-62"]) {
+    expect(read(typed)).toMatchObject({ dated: null, impossible: null });
+    expect(finds(typed, { mva: "51234562" })).toBe(true);
+  }
 });
 
-test.each(["feb 30", "2/29/2026", "13/13", "25:00", "14:60", "14:30 am"])(
+test.each(["feb 30", "2/29/2026", "2026-02-30", "13/13", "25:00", "14:60", "14:30 am"])(
   "%s is named as impossible",
   (words) => {
-    expect(parseSearch(`A12345 ${words}`).impossible).toBe(words);
+    expect(read(`A12345 ${words}`).impossible).toBe(words);
     expect(finds(`A12345 ${words}`)).toBe(false);
   },
 );

@@ -1,10 +1,13 @@
 import {
   filesOf,
   OPTIONAL_RECORD_FIELDS,
-  parseSearch,
+    parseSearch,
+  recordedDate,
+
   type Inspection,
   type InspectionQuery,
   type InspectionRecord,
+    type Instant,
   type Page,
 } from "@onceover/core";
 import type { AuthenticatedContext, Caller } from "../context";
@@ -54,20 +57,25 @@ export async function findInspection(
   return { orderedAt, content };
 }
 
-export function listInspections(
-  { models, caller }: AuthenticatedContext,
+/** "Today" in a search is the day on the caller's clock, or else in UTC. */
+export async function listInspections(
+  { models, caller, clock }: AuthenticatedContext,
   query: InspectionQuery,
+  deviceTime: Instant = clock().toISOString(),
 ): Promise<Page<Inspection>> {
   const locationId = listedLocation(caller, query.locationId);
-  const { q = "", dayFirst, mva, from, to } = query;
-  const search = parseSearch(q, { dayFirst });
-  if (search.impossible) {
-    const message = `“${search.impossible}” is not a real date or time`;
-    throw problems.invalidInput({ path: "q", message });
-  }
-  return readPage(query, {
-    read: (slice) => models.inspections.search(locationId, { search, mva, from, to }, slice),
+  const { q = "", dayFirst, mva, from, to, newDamage } = query;
+  const search = parseSearch(q, { dayFirst, today: recordedDate(deviceTime) });
+  const filter = { search, mva, from, to, newDamage };
+  const page = await readPage(query, {
+    read: (slice) => models.inspections.search(locationId, filter, slice),
     positionOf: ({ orderedAt, content }) => ({ at: orderedAt, id: content.id }),
     present: presentInspection,
   });
+  // Not before searching: "13/13" is no date, but may be a part of an agreement number.
+  if (search.impossible && page.items.length === 0) {
+    const message = `“${search.impossible}” is not a real date or time`;
+    throw problems.invalidInput({ path: "q", message });
+  }
+  return page;
 }

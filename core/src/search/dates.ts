@@ -1,64 +1,80 @@
-import { isExists } from "date-fns";
+import { format, isMatch, isValid, parse, parseISO, subDays } from "date-fns";
 
-/** A day of the calendar. Without a year it stands for that day in every year. */
-export interface SearchedDay {
-  year: number | null;
-  /** "03-08". */
-  monthDay: string;
+/** A day or a whole month. Without a year it stands for that day or month in every year. */
+export interface SearchedDate {
+  year: string | null;
+  /** Two digits, as is `day`. */
+  month: string;
+  day: string | null;
 }
 
-const MONTHS =
-  "january february march april may june july august september october november december".split(
-    " ",
-  );
-const LEAP_YEAR = 2024;
+/** date-fns patterns for text that `tidy` has been over. The first that fits is taken. */
+const patternsFor = (dayFirst: boolean) => {
+  const numeric = dayFirst ? ["d-M", "M-d"] : ["M-d", "d-M"];
+  return [
+    ...["yyyy-M-d", "MMMM d yyyy", "d MMMM yyyy"],
+    ...["-yyyy", "-yy"].flatMap((year) => numeric.map((monthAndDay) => monthAndDay + year)),
+    ...["MMMM d", "d MMMM", ...numeric],
+    ...["yyyy-M", "M-yyyy", "MMMM yyyy", "MMMM"],
+  ];
+};
 
-const MONTH = `(${MONTHS.flatMap((name) => [name, name.slice(0, 3)]).join("|")}|sept)\\b\\.?`;
-const DAY = "(\\d{1,2})(?:st|nd|rd|th)?\\b";
-const YEAR = "(?:,? (20\\d\\d)\\b)?";
+const DAYS_AGO = ["today", "yesterday"];
+const MAX_WORDS = 4;
+// A date with no year is read in this one, so that February 29 exists.
+const IN_A_LEAP_YEAR = new Date(2048, 0, 1);
 
-const YEAR_FIRST = /\b(20\d\d)[-/.](\d{1,2})[-/.](\d{1,2})\b/;
-const SLASHED = /\b(\d{1,2})\/(\d{1,2})(?:\/(\d{4}|\d{2}))?\b/;
-const DOTTED = /\b(\d{1,2})[-.](\d{1,2})[-.](20\d\d)\b/;
-const MONTH_THEN_DAY = new RegExp(`\\b${MONTH} ${DAY}${YEAR}`);
-const DAY_THEN_MONTH = new RegExp(`\\b${DAY}\\.? (?:of )?${MONTH}${YEAR}`);
+/** "8th of Sept., 2026" gives "8 sep 2026", "dec10" gives "dec 10", and "3/8" gives "3-8". */
+const tidy = (words: string) =>
+  words
+    .replace(/(\d)(?:st|nd|rd|th)\b/, "$1")
+    .replace(/(\d)[/.](?=\d)/g, "$1-")
+    .replace(/[-/]?([a-z]+)[-/]?/g, " $1 ")
+    .replace(" sept ", " sep ")
+    .replace(/(?:[ ,.]|\bof\b)+/g, " ")
+    .trim();
 
-/** Finds a date in lower-case text. `day` is null when it names a day that does not exist. */
+/** date-fns also takes "d" for December and "26" for the year 26, so the shapes must agree first. */
+const shapeOf = (text: string) =>
+  text
+    .replace(/[a-z]{3,}/gi, (word) => (isMatch(word, "MMMM") ? "MONTH" : word))
+    .replace(/\b20\d\d\b/g, "YEAR")
+    .replace(/\b\d\d?\b/g, "NUMBER");
+
+/** Every run of words that is short enough to be a date. */
+const phrasesIn = (text: string) =>
+  text
+    .split(" ")
+    .map((_, start, words) => words.slice(start, start + MAX_WORDS))
+    .flatMap((words) => words.map((_, last) => words.slice(0, last + 1).join(" ")));
+
+/** Finds a date in lower-case text. `date` is null when it names a day that does not exist. */
 export function findDate(
   text: string,
-  dayFirst: boolean,
-): { words: string; day: SearchedDay | null } | null {
-  const yearFirst = YEAR_FIRST.exec(text);
-  if (yearFirst) {
-    const [words, year, month, day] = yearFirst;
-    return { words, day: existingDay(year, Number(month), Number(day)) };
-  }
-  const numeric = SLASHED.exec(text) ?? DOTTED.exec(text);
-  if (numeric) {
-    const [words, first, second, year] = numeric;
-    const asMonthFirst = existingDay(year, Number(first), Number(second));
-    const asDayFirst = existingDay(year, Number(second), Number(first));
-    return { words, day: dayFirst ? (asDayFirst ?? asMonthFirst) : (asMonthFirst ?? asDayFirst) };
-  }
-  const monthThenDay = MONTH_THEN_DAY.exec(text);
-  if (monthThenDay) {
-    const [words, month = "", day, year] = monthThenDay;
-    return { words, day: existingDay(year, monthNumber(month), Number(day)) };
-  }
-  const dayThenMonth = DAY_THEN_MONTH.exec(text);
-  if (dayThenMonth) {
-    const [words, day, month = "", year] = dayThenMonth;
-    return { words, day: existingDay(year, monthNumber(month), Number(day)) };
-  }
-  return null;
+  { dayFirst = false, today }: { dayFirst?: boolean; today: string },
+): { words: string; date: SearchedDate | null } | null {
+  const phrases = phrasesIn(text).map((words) => {
+    const daysAgo = DAYS_AGO.indexOf(tidy(words));
+    const tidied = daysAgo < 0 ? tidy(words) : format(subDays(parseISO(today), daysAgo), "yyyy-M-d");
+    return { words, tidied, shape: shapeOf(tidied) };
+  });
+  const fits = patternsFor(dayFirst).flatMap((pattern) => {
+    const shape = shapeOf(format(IN_A_LEAP_YEAR, pattern));
+    return phrases
+      .filter((phrase) => phrase.shape === shape)
+      .map(({ words, tidied }) => ({ words, date: readAs(pattern, tidied) }));
+  });
+  const [best = null] = fits;
+  // "25/3" has only one meaning, whatever the phone's region.
+  return fits.find(({ words, date }) => date && words === best?.words) ?? best;
 }
 
-const monthNumber = (name: string) => MONTHS.findIndex((month) => month.startsWith(name)) + 1;
-
-export const twoDigits = (value: number): string => String(value).padStart(2, "0");
-
-function existingDay(yearText: string | undefined, month: number, day: number): SearchedDay | null {
-  const year = yearText === undefined ? null : Number(yearText.padStart(4, "20"));
-  if (!isExists(year ?? LEAP_YEAR, month - 1, day)) return null;
-  return { year, monthDay: `${twoDigits(month)}-${twoDigits(day)}` };
+function readAs(pattern: string, text: string): SearchedDate | null {
+  const date = parse(text, pattern, IN_A_LEAP_YEAR);
+  if (!isValid(date)) return null;
+  return {
+    year: pattern.includes("y") ? format(date, "yyyy") : null,
+    month: format(date, "MM"),
+    day: pattern.includes("d") ? format(date, "dd") : null,
+  };
 }

@@ -1,15 +1,21 @@
-import { twoDigits } from "./dates";
+/** From one "HH:mm" to another, both included: a single minute, or a whole hour. */
+export interface TimeSpan {
+  from: string;
+  to: string;
+}
 
 const TWELVE_HOUR = /\b(\d{1,2})(?:[:.](\d\d)(?::\d\d)?)? ?([ap])\.?m\b\.?/;
 const BARE = /\b(\d{1,2}):(\d\d)(?::\d\d)?\b/;
 
-/** Finds a time in lower-case text. `times` holds each "HH:mm" it can mean; none if impossible. */
-export function findTime(text: string): { words: string; times: string[] } | null {
+/** Finds a time in lower-case text. `times` holds all that it can mean; nothing if impossible. */
+export function findTime(text: string): { words: string; times: TimeSpan[] } | null {
   const match = TWELVE_HOUR.exec(text) ?? BARE.exec(text);
   if (!match) return null;
-  const [words, hour = "", minute = "00", half] = match;
-  const hours = Number(minute) < 60 ? possibleHours(hour, half) : [];
-  return { words, times: hours.map((each) => `${twoDigits(each)}:${minute}`) };
+  const [words, typedHour = "", minute, half] = match;
+  const times = (Number(minute) > 59 ? [] : possibleHours(typedHour, half))
+    .map((hour) => String(hour).padStart(2, "0"))
+    .map((hour) => ({ from: `${hour}:${minute ?? "00"}`, to: `${hour}:${minute ?? "59"}` }));
+  return { words, times };
 }
 
 function possibleHours(typed: string, half: string | undefined): number[] {

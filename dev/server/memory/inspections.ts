@@ -21,8 +21,9 @@ export function inspectionModels(
       historyOf: (locationId, mva) => inspections.filter(having({ locationId, mva })),
       search(locationId, filter, slice) {
         const matching = inspections
-          .filter((row) => row.locationId === locationId && matchesFilter(row, filter))
-          .flatMap(({ id, orderedAt, content }) => (content ? [{ id, orderedAt, content }] : []));
+          .filter(having({ locationId }))
+          .flatMap(({ id, orderedAt, content }) => (content ? [{ id, orderedAt, content }] : []))
+          .filter(({ content }) => matchesFilter(content.record, filter));
         return sliceBy("orderedAt", slice, matching);
       },
       update: (id, change) => update(inspections, { id }, change),

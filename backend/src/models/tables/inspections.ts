@@ -20,6 +20,12 @@ import { locations } from "./locations";
 export const isBackdated = sql`(ordered_at at time zone 'UTC')::date > 1 + make_date(
   substr(completed_at, 1, 4)::int, substr(completed_at, 6, 2)::int, substr(completed_at, 9, 2)::int)`;
 
+/**
+ * Every run of one to three characters in the agreement number, each marked with the location.
+ * A migration defines `code_parts`. pg_trgm would find nothing shorter than three by its index.
+ */
+export const agreementParts = sql`code_parts(location_id, agreement_code, 1)`;
+
 /** What finds and orders an inspection. It outlives a deletion, as the marker. */
 export const inspections = pgTable(
   "inspections",
@@ -55,6 +61,14 @@ export const inspections = pgTable(
       index("inspections_by_day").on(locationId, printedMonthDay, orderedAt, id).where(undeleted),
       index("inspections_by_time").on(locationId, printedTime, orderedAt, id).where(undeleted),
       index("inspections_backdated").on(locationId, orderedAt, printedDate).where(isBackdated),
+      index("inspections_with_new_damage")
+        .on(locationId, orderedAt, id, mva, printedDate)
+        .where(sql`has_new_damage and ${undeleted}`),
+      // With fast updates, every search would also read a list of all the latest additions.
+      index("inspections_by_agreement")
+        .using("gin", agreementParts)
+        .with({ fastupdate: "off" })
+        .where(sql`agreement_code is not null`),
     ];
   },
 );
