@@ -5,20 +5,19 @@ import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { useServices } from "@/contexts/ServicesContext";
 import {
-  isGone,
-  mergeListItems,
-  unsentListItem,
+  isBeyond,
+  listItemOf,
+  listItems,
+  type ListOrder,
   type ListQuery,
-  type PageStart,
-  type InspectionListItem,
 } from "@/services/history";
 import { inspectionListQuery, inspectionQuery } from "./queries/inspections";
 import { useLocation } from "./useSession";
 
 /** The current location's inspections: the server's pages, merged with what the phone holds. */
-export function useInspections(filter: Omit<ListQuery, "locationId"> = {}) {
+export function useInspections(order: ListOrder, filter: Omit<ListQuery, "locationId"> = {}) {
   const services = useServices();
-  const { stores } = services;
+  const { stores, history } = services;
   const query = { ...filter, locationId: useLocation().id };
   const request = useInfiniteQuery({
     ...inspectionListQuery(services, query),
@@ -28,39 +27,57 @@ export function useInspections(filter: Omit<ListQuery, "locationId"> = {}) {
 
   // Each confirmed file changes the unsent store, but only a new or ended record changes a list.
   useStore(stores.unsent, useShallow(Object.keys));
-  const cached = Object.values(useStore(stores.cached)).map(({ inspection }) => inspection);
+  useStore(stores.cached);
+  const deletions = useStore(history.deletions);
   const savedAt = useStore(stores.listSavedAt, (times) => times[query.locationId]);
 
-  const rows = mergeListItems(query, {
-    fetched: request.data?.pages.flatMap(({ items }) => items) ?? [],
-    hasMore: request.hasNextPage && !request.isError,
-    onPhone: [...cached, ...stores.unsent.all().map(unsentListItem)],
-  });
-  return { rows, request, savedAt };
+  const pages = request.data?.pages ?? [];
+  const fetched = pages.flatMap(({ items }) => items).filter(({ id }) => !deletions[id]);
+  const lastFetched = pages.at(-1)?.next?.after;
+  const all = listItems(stores, query, fetched).sort(order);
+  const beyondGap = all.filter((row) => isBeyond(lastFetched, row));
+
+  return {
+    /** Older rows that the phone holds wait for their page, unless it cannot be had. */
+    rows: request.isError ? all : all.filter((row) => !beyondGap.includes(row)),
+    /** Inspections may be missing from this row on. */
+    firstBeyondGap: beyondGap[0],
+    lastFetched,
+    unreadableCount: pages.reduce((count, page) => count + page.unreadableCount, 0),
+    request,
+    savedAt,
+  };
 }
 
 export type InspectionList = ReturnType<typeof useInspections>;
 
-export function useInspectionOnPhone(id: string): InspectionListItem | undefined {
+export function useInspectionOnPhone(id: string) {
   const { stores } = useServices();
   const unsent = useStore(stores.unsent, (all) => all[id]);
   const cached = useStore(stores.cached, (all) => all[id]?.inspection);
-  return useMemo(() => (unsent ? unsentListItem(unsent) : cached), [unsent, cached]);
+  return useMemo(() => listItemOf(unsent, cached), [unsent, cached]);
 }
+
+/** Whether the server has said that a manager deleted it. */
+export const useIsDeleted = (id: string) =>
+  useStore(useServices().history.deletions, (deletions) => id in deletions);
 
 /** One inspection: the phone's copy at once, then the server's. */
 export function useInspection(id: string) {
   const services = useServices();
-  const { stores } = services;
   const onPhone = useInspectionOnPhone(id);
-  const isUnsent = stores.unsent.get(id) !== undefined;
+  const isDeleted = useIsDeleted(id);
+  const isUnsent = services.stores.unsent.get(id) !== undefined;
+  const isOnlyOnPhone = isUnsent && !services.stores.cached.get(id);
   const request = useQuery({
     ...inspectionQuery(services, id),
-    enabled: !isUnsent,
+    enabled: useIsFocused() && !isOnlyOnPhone && !isDeleted,
   });
   return {
-    inspection: isGone(request.error) ? undefined : (onPhone ?? request.data),
+    inspection: isDeleted ? undefined : (onPhone ?? request.data),
     isUnsent,
+    isOnlyOnPhone,
+    isDeleted,
     request,
   };
 }

@@ -1,23 +1,21 @@
 import type { InspectionRecord } from "@onceover/core";
-import { useQueryClient } from "@tanstack/react-query";
+import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { IconButton, showSuccess, useConfirm } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
+import { deletionMutation } from "@/hooks/queries/inspections";
 import { useStack } from "@/hooks/useStack";
 
 export function DeleteInspection({ record }: { record: InspectionRecord }) {
   const { t } = useTranslation();
-  const { history, refresh } = useServices();
-  const queries = useQueryClient();
+  const deletion = useMutation(deletionMutation(useServices(), record));
   const stack = useStack();
   const { ask, sheet } = useConfirm();
 
   async function deleteIt() {
-    await history.delete(record);
+    await deletion.mutateAsync();
     if (stack.isFocused()) stack.goBack();
     showSuccess(t("detail.deleted"));
-    // The car's last mileage may be an earlier reading now.
-    await Promise.all([queries.resetQueries(), refresh()]);
   }
 
   const question = {

@@ -1,93 +1,92 @@
-import { compareMileage, takenPhotos } from "@onceover/core";
+import { takenPhotos } from "@onceover/core";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Thumbnail } from "@/components/photos";
-import { Badge, Icon, Inline, layout, Stack, Text, TouchableCard } from "@/components/ui";
-import { mileageWording } from "@/locales/mileageWording";
-import { dayText, joined, timeText, whenText } from "@/locales/wording";
+import { layout, Stack, Text, TouchableCard } from "@/components/ui";
 import { useStack } from "@/hooks/useStack";
+import { damageBadge } from "@/locales/damageWording";
+import { joined, timeText, whenText } from "@/locales/wording";
 import type { InspectionListItem } from "@/services/history";
+import { rowMileage } from "./rowMileage";
+import {
+  RowAgreement,
+  RowFact,
+  RowFuel,
+  RowLine,
+  RowMark,
+  RowReading,
+  RowTitle,
+  RowUpdateHint,
+} from "./RowParts";
 
-const STATUS_STYLES = {
-  completed: { icon: "cloud-upload-outline", tone: "warning" },
-  uploaded: { icon: "checkmark-circle", tone: "success" },
+export const STATUS_STYLES = {
+  completed: { icon: "cloud-upload-outline", color: "warning" },
+  uploaded: { icon: "cloud-done-outline", color: "quiet" },
 } as const;
 
-export function StatusBadge({ status }: Pick<InspectionListItem, "status">) {
-  const { t } = useTranslation();
-  return <Badge {...STATUS_STYLES[status]} text={t(`status.${status}`)} />;
+interface InspectionCardProps {
+  row: InspectionListItem;
+  /** A heading above it already names the day. */
+  isUnderDay?: boolean;
+  showsAgreement?: boolean;
 }
 
-/** `isUnderDay` when a heading above it already names the day. */
-export function InspectionCard({
-  row,
-  isUnderDay,
-}: {
-  row: InspectionListItem;
-  isUnderDay?: boolean;
-}) {
+export function InspectionCard({ row, isUnderDay, showsAgreement }: InspectionCardProps) {
   const { t } = useTranslation();
   const stack = useStack();
   const [photo] = takenPhotos(row.photos);
-  const { previous, current, difference } = mileageWording(
-    compareMileage(row, row.completedAt),
-    dayText,
-  );
+  const mileage = rowMileage(row);
+  const { distance } = mileage;
   const when = joined(t(`kind.${row.kind}`), (isUnderDay ? timeText : whenText)(row.completedAt));
-  const fuel = t("readings.fuelLevel", { fuel: row.fuel });
-  const from = difference.tone && t("mileage.from", { previous: previous.value });
+  const status = t(`status.${row.status}`);
 
   return (
     <TouchableCard
       label={joined(
         row.mva,
         when,
-        current,
-        from && `${difference.value} ${from}`,
-        fuel,
-        t(`status.${row.status}`),
+        damageBadge(row)?.text,
+        mileage.spoken,
+        t("history.fuel", { fuel: row.fuel }),
+        showsAgreement && row.agreement,
+        row.needsUpdate && t("history.partlyShown"),
+        status,
       )}
-      onPress={() => stack.push("InspectionDetail", { inspectionId: row.id })}
+      onPress={() => stack.navigate("InspectionDetail", { inspectionId: row.id })}
       style={[layout.row, styles.card]}
     >
-      {photo && (
-        <Thumbnail key={row.status} inspection={row} photo={photo} style={styles.thumbnail} />
-      )}
-      <Stack gap={2} style={layout.fill}>
-        <Inline style={[layout.spread, styles.wrapping]}>
-          <Text variant="strong">{row.mva}</Text>
-          <StatusBadge status={row.status} />
-        </Inline>
-        <Inline style={styles.wrapping}>
+      {photo && <Thumbnail inspection={row} photo={photo} style={styles.thumbnail} />}
+      <Stack gap={1} style={layout.fill}>
+        <RowTitle title={row.mva} row={row} />
+        <RowLine>
           <Text variant="caption" color="quiet">
             {when}
           </Text>
-          <Inline gap={2}>
-            <Icon name="water-outline" size={14} />
-            <Text variant="label">{row.fuel}</Text>
-          </Inline>
-        </Inline>
-        <Inline gap={4} style={styles.wrapping}>
-          <Icon name="speedometer-outline" size={15} />
-          <Text variant="label">{current}</Text>
-          {from && (
+          <RowFact {...STATUS_STYLES[row.status]}>{status}</RowFact>
+        </RowLine>
+        <RowLine>
+          <RowReading mileage={mileage} />
+          {distance && (
             <>
-              <Text variant="label" color={difference.tone}>
-                {difference.value}
+              <Text variant="label" color={distance.tone}>
+                {distance.value}
               </Text>
               <Text variant="caption" color="quiet">
-                {from}
+                {distance.from}
               </Text>
             </>
           )}
-        </Inline>
+          <RowMark mileage={mileage} />
+          <RowFuel fuel={row.fuel} />
+        </RowLine>
+        {showsAgreement && <RowAgreement row={row} />}
+        <RowUpdateHint row={row} />
       </Stack>
     </TouchableCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 12 },
+  card: { gap: 10, padding: 11 },
   thumbnail: { width: "22%", maxWidth: 84, height: 60 },
-  wrapping: { flexWrap: "wrap", rowGap: 0 },
 });

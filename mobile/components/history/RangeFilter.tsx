@@ -2,7 +2,8 @@ import { localDate, toInstant } from "@onceover/core";
 import { max, min, subDays } from "date-fns";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Chip, DateField, Inline, layout, Sheet } from "@/components/ui";
+import { StyleSheet } from "react-native";
+import { Button, Chip, DateField, Inline, Sheet } from "@/components/ui";
 import { dayText } from "@/locales/wording";
 
 export interface DateRange {
@@ -40,7 +41,7 @@ export function RangeFilter({
   }
 
   return (
-    <Inline role="radiogroup" aria-label={t("history.period")} style={layout.wrap}>
+    <Inline role="radiogroup" aria-label={t("history.period")} gap={6} style={styles.chips}>
       <Chip label={t("history.all")} isOn={period === "all"} onPress={() => onChange("all")} />
       <Chip
         label={t("history.today")}
@@ -54,7 +55,7 @@ export function RangeFilter({
         onPress={() => setEdited(range ?? lastWeek())}
       />
       {edited && (
-        <Sheet title={t("history.dates")} onClose={() => setEdited(null)}>
+        <Sheet title={t("history.dateRange")} onClose={() => setEdited(null)}>
           {/* Each end pushes the other along, so the range can never end before it starts. */}
           <DateField
             label={t("history.from")}
@@ -72,3 +73,7 @@ export function RangeFilter({
     </Inline>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { flexWrap: "wrap", maxWidth: "100%" },
+});

@@ -1,35 +1,24 @@
-import { formatAsRecorded, type Search } from "@onceover/core";
-import { useTranslation } from "react-i18next";
+import { formatAsRecorded, type Search, type SearchedDate, type TimeSpan } from "@onceover/core";
 import { Notice } from "@/components/ui";
+import { t } from "@/locales";
 import { joined, timeText } from "@/locales/wording";
 
-const LEAP_YEAR = 2024;
+const LEAP_YEAR = "2024";
+
+function dateText({ year, month, day }: SearchedDate) {
+  const pattern = day
+    ? t(year ? "format.longDayWithYear" : "format.longDay")
+    : t(year ? "history.monthWithYear" : "history.month");
+  return formatAsRecorded(`${year ?? LEAP_YEAR}-${month}-${day ?? "01"}T00:00`, pattern);
+}
+
+const spanText = ({ from, to }: TimeSpan) =>
+  [...new Set([from, to])].map((time) => timeText(`${LEAP_YEAR}-01-01T${time}`)).join(" – ");
 
 /** Shows how a date or time in the search box was read. */
-export function SearchInterpretation({
-  search: { mvaPart, day, times, impossible },
-}: {
-  search: Search;
-}) {
-  const { t } = useTranslation();
-  if (impossible)
-    return (
-      <Notice
-        tone="error"
-        icon="alert-circle-outline"
-        text={t("history.impossible", { words: impossible })}
-      />
-    );
-  if (!day && times.length === 0) return null;
-
-  const reading = joined(
-    mvaPart && t("history.mvaPart", { mvaPart }),
-    day &&
-      formatAsRecorded(
-        `${day.year ?? LEAP_YEAR}-${day.monthDay}T00:00`,
-        t(day.year ? "format.longDayWithYear" : "format.longDay"),
-      ),
-    times.map((time) => timeText(`${LEAP_YEAR}-01-01T${time}`)).join(t("history.or")),
-  );
+export function SearchInterpretation({ search: { dated } }: { search: Search }) {
+  if (!dated) return null;
+  const { code, date, times } = dated;
+  const reading = joined(code, date && dateText(date), times.map(spanText).join(t("history.or")));
   return <Notice tone="primary" icon="search" text={t("history.searchingFor", { reading })} />;
 }

@@ -7,7 +7,7 @@ import { useUnsent } from "@/hooks/useUnsent";
 import { today } from "@/locales/wording";
 import { useStack } from "@/hooks/useStack";
 
-export function TodayCard({ list: { rows, request } }: { list: InspectionList }) {
+export function TodayCard({ list: { rows, lastFetched, request } }: { list: InspectionList }) {
   const { t } = useTranslation();
   const stack = useStack();
   const waiting = useUnsent().length;
@@ -16,8 +16,8 @@ export function TodayCard({ list: { rows, request } }: { list: InspectionList })
   const count = (kind: InspectionKind) => todays.filter((row) => row.kind === kind).length;
 
   // A busy day fills more than one page.
-  const { hasNextPage, isFetching, isError, fetchNextPage } = request;
-  const mayHaveMore = hasNextPage && !isFetching && !isError && rows.at(-1) === todays.at(-1);
+  const { isFetching, isError, fetchNextPage } = request;
+  const mayHaveMore = !isFetching && !isError && todays.some(({ id }) => id === lastFetched?.id);
   useEffect(() => {
     if (mayHaveMore) void fetchNextPage();
   }, [mayHaveMore, rows.length, fetchNextPage]);

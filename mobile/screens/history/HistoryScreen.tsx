@@ -1,28 +1,33 @@
-import { LIMITS, parseSearch } from "@onceover/core";
+import { LIMITS } from "@onceover/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDebounce } from "use-debounce";
 import {
   datesOf,
   DayHeading,
+  EmptyHistory,
+  GapNotice,
   InspectionCard,
+  ListNotices,
   RangeFilter,
   SearchInterpretation,
-  StaleListNotice,
   type Period,
 } from "@/components/history";
 import {
+  Chip,
   EmptyState,
   Field,
   Header,
+  Inline,
+  layout,
   PagedList,
   Screen,
   Stack,
-  QueryFallback,
 } from "@/components/ui";
 import { useInspections } from "@/hooks/useInspections";
 import { useLocation } from "@/hooks/useSession";
 import { WRITES_DAY_FIRST } from "@/locales";
+import { latestDayFirst, searchOf } from "@/services/history";
 
 const TYPING_PAUSE_MS = 200;
 
@@ -30,14 +35,12 @@ export function HistoryScreen() {
   const { t } = useTranslation();
   const [typed, setTyped] = useState("");
   const [period, setPeriod] = useState<Period>("all");
+  const [newDamage, setNewDamage] = useState(false);
   const [q] = useDebounce(typed.trim(), TYPING_PAUSE_MS);
-  const search = parseSearch(q, { dayFirst: WRITES_DAY_FIRST });
-  const isSearching = q !== "" && !search.impossible;
-  const list = useInspections({
-    ...datesOf(period),
-    ...(isSearching && { q, dayFirst: WRITES_DAY_FIRST }),
-  });
-  const rows = search.impossible ? [] : list.rows;
+  const filter = { q, dayFirst: WRITES_DAY_FIRST, newDamage, ...datesOf(period) };
+  const search = searchOf(filter);
+  const list = useInspections(latestDayFirst, filter);
+  const { rows } = list;
 
   return (
     <Screen>
@@ -61,33 +64,37 @@ export function HistoryScreen() {
         paging={list.request}
         top={
           <>
-            <RangeFilter period={period} onChange={setPeriod} />
+            <Inline gap={6} style={layout.wrap}>
+              <RangeFilter period={period} onChange={setPeriod} />
+              <Chip
+                role="switch"
+                label={t("history.newDamage")}
+                isOn={newDamage}
+                onPress={() => setNewDamage(!newDamage)}
+              />
+            </Inline>
             <SearchInterpretation search={search} />
-            <StaleListNotice list={list} />
+            <ListNotices list={list} />
           </>
         }
         renderItem={(row, index) => (
           <Stack gap={10}>
+            {row === list.firstBeyondGap && <GapNotice />}
             <DayHeading at={row.completedAt} above={rows[index - 1]?.completedAt} />
-            <InspectionCard row={row} isUnderDay />
+            <InspectionCard row={row} isUnderDay showsAgreement={q !== ""} />
           </Stack>
         )}
         empty={
-          <QueryFallback request={list.request}>
-            {q === "" && period === "all" ? (
-              <EmptyState
-                icon="car-outline"
-                title={t("history.emptyTitle")}
-                body={t("history.emptyBody")}
-              />
-            ) : (
-              <EmptyState
-                icon="search"
-                title={t("history.noMatchTitle")}
-                body={t("history.noMatchBody")}
-              />
-            )}
-          </QueryFallback>
+          search.impossible ? (
+            <EmptyState
+              icon="calendar-outline"
+              tone="warning"
+              title={t("history.impossible", { words: search.impossible })}
+              body={t("history.noMatchBody")}
+            />
+          ) : (
+            <EmptyHistory list={list} isFiltered={q !== "" || period !== "all" || newDamage} />
+          )
         }
       />
     </Screen>

@@ -1,25 +1,18 @@
 import { useTranslation } from "react-i18next";
-import { InspectionCard, StaleListNotice } from "@/components/history";
+import { EmptyHistory, InspectionCard, ListNotices } from "@/components/history";
 import { Drafts, HomeHeader, HomeNotices, TodayCard } from "@/components/home";
-import {
-  Body,
-  Button,
-  EmptyState,
-  Screen,
-  SectionTitle,
-  TextLink,
-  QueryFallback,
-} from "@/components/ui";
+import { Body, Button, Screen, SectionTitle, TextLink } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
 import { useInspections } from "@/hooks/useInspections";
 import type { ScreenProps } from "@/constants/routes";
+import { lastFinishedFirst } from "@/services/history";
 
 const RECENT_COUNT = 5;
 
 export function HomeScreen({ navigation }: ScreenProps<"Home">) {
   const { t } = useTranslation();
   const { sync } = useServices();
-  const list = useInspections();
+  const list = useInspections(lastFinishedFirst);
 
   return (
     <Screen
@@ -44,17 +37,8 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">) {
             onPress={() => navigation.navigate("History")}
           />
         </SectionTitle>
-        {list.rows.length > 0 ? (
-          <StaleListNotice list={list} />
-        ) : (
-          <QueryFallback request={list.request}>
-            <EmptyState
-              icon="car-outline"
-              title={t("history.emptyTitle")}
-              body={t("history.emptyBody")}
-            />
-          </QueryFallback>
-        )}
+        <ListNotices list={list} />
+        {list.rows.length === 0 && <EmptyHistory list={list} />}
         {list.rows.slice(0, RECENT_COUNT).map((row) => (
           <InspectionCard key={row.id} row={row} />
         ))}

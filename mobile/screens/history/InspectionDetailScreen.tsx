@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { DeleteInspection, PhotoBrowser, StatusBadge } from "@/components/history";
+import { DeleteInspection, PhotoBrowser } from "@/components/history";
 import { MileageFigures, ReadingBadges } from "@/components/mileage";
 import {
   Body,
@@ -16,14 +16,13 @@ import { useInspection } from "@/hooks/useInspections";
 import { useIsOnline, useUser } from "@/hooks/useSession";
 import { dayAndTimeText, joined, NO_VALUE, photographedText, skippedText } from "@/locales/wording";
 import type { ScreenProps } from "@/constants/routes";
-import { isGone } from "@/services/history";
 
 export function InspectionDetailScreen({
   navigation,
   route: { params },
 }: ScreenProps<"InspectionDetail">) {
   const { t } = useTranslation();
-  const { inspection, isUnsent, request } = useInspection(params.inspectionId);
+  const { inspection, isUnsent, isDeleted, request } = useInspection(params.inspectionId);
   const mayDelete = useUser().role === "manager" && !isUnsent;
   const isOnline = useIsOnline();
 
@@ -31,7 +30,7 @@ export function InspectionDetailScreen({
     return (
       <Screen>
         <Header title={t("detail.title")} />
-        {isGone(request.error) ? (
+        {isDeleted ? (
           <EmptyState
             icon="trash-outline"
             title={t("detail.goneTitle")}
@@ -56,9 +55,7 @@ export function InspectionDetailScreen({
       <Body onRefresh={isUnsent ? undefined : request.refetch}>
         <Card>
           <MileageFigures reading={inspection} readAt={completedAt} />
-          <ReadingBadges readings={inspection}>
-            <StatusBadge status={inspection.status} />
-          </ReadingBadges>
+          <ReadingBadges readings={inspection}></ReadingBadges>
           {isUnsent && <UploadStatus inspectionId={inspection.id} />}
         </Card>
         {!isUnsent && !isOnline && (

@@ -1,62 +1,56 @@
-import { formatMileage } from "@onceover/core";
 import { useTranslation } from "react-i18next";
-import { StaleListNotice, TimelineEntry } from "@/components/history";
+import { GapNotice, ListNotices, TimelineEntry, VehicleSummary } from "@/components/history";
 import { StartButtons } from "@/components/scanner";
 import {
-  Card,
   EmptyState,
-  Figures,
   Header,
+  Notice,
   PagedList,
-  Screen,
   QueryFallback,
+  Screen,
+  Stack,
 } from "@/components/ui";
-import { useInspections } from "@/hooks/useInspections";
-import { useVehicle } from "@/hooks/useVehicle";
-import { useLocation } from "@/hooks/useSession";
-import { NO_VALUE } from "@/locales/wording";
 import type { ScreenProps } from "@/constants/routes";
+import { useLocation } from "@/hooks/useSession";
+import { useVehicleHistory } from "@/hooks/useVehicleHistory";
 
 export function VehicleHistoryScreen({ route: { params } }: ScreenProps<"VehicleHistory">) {
   const { t } = useTranslation();
-  const { known } = useVehicle(params.mva);
-  const { lastMileage, lastInspection, inspectionCount } = known.vehicle;
-  const list = useInspections({ mva: params.mva });
+  const { known, list, lacksLatest, refetch } = useVehicleHistory(params.mva);
+  const hasHistory = known.vehicle.inspectionCount > 0;
 
   return (
     <Screen footer={<StartButtons known={known} />}>
-      <Header joinsBody title={params.mva} subtitle={useLocation().name} />
+      <Header joinsBody={hasHistory} title={params.mva} subtitle={useLocation().name} />
       <PagedList
-        joinsHeader
+        joinsHeader={hasHistory}
         items={list.rows}
         paging={list.request}
+        onRefresh={refetch}
         top={
           <>
-            <Card>
-              <Figures
-                figures={[
-                  {
-                    label: t("vehicle.lastMileage"),
-                    value: lastMileage === null ? NO_VALUE : formatMileage(lastMileage),
-                  },
-                  { label: t("vehicle.inspections"), value: inspectionCount },
-                  { label: t("damage.marks"), value: lastInspection?.damageCount ?? NO_VALUE },
-                ]}
-              />
-            </Card>
-            <StaleListNotice list={list} />
+            {hasHistory && <VehicleSummary vehicle={known.vehicle} />}
+            <ListNotices list={list} />
+            {lacksLatest && list.rows.length > 0 && (
+              <Notice tone="quiet" icon="time-outline" text={t("vehicle.lacksLatest")} />
+            )}
           </>
         }
-        renderItem={(row, index) => (
-          <TimelineEntry row={row} earlier={list.rows.slice(index + 1)} />
+        renderItem={(row) => (
+          <Stack gap={10}>
+            {row === list.firstBeyondGap && <GapNotice />}
+            <TimelineEntry row={row} isLast={row === list.rows.at(-1)} />
+          </Stack>
         )}
         empty={
           <QueryFallback request={list.request}>
-            <EmptyState
-              icon="time-outline"
-              title={t("vehicle.emptyTitle")}
-              body={t("vehicle.emptyBody")}
-            />
+            {!hasHistory && (
+              <EmptyState
+                icon="time-outline"
+                title={t("vehicle.emptyTitle")}
+                body={t("vehicle.emptyBody")}
+              />
+            )}
           </QueryFallback>
         }
       />

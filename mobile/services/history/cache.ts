@@ -1,20 +1,20 @@
 import { newestFirst, type Inspection } from "@onceover/core";
 import type { Stores } from "@/stores";
 
-// With 500 unsent inspections and 5,000 cars, this keeps storage under Android's default 6 MB.
+// All of it is read at launch, which more would slow.
 const BUDGET_CHARACTERS = 1_000_000;
 // These outrank whatever a search of old reports brings in.
 const NEWEST_KEPT_FIRST = 200;
 
-/** Saves the server's inspections for offline lists, and drops those that no longer fit. */
+export const cachedInspections = ({ cached }: Stores) =>
+  cached.all().map(({ inspection }) => inspection);
+
+/** Saves the server's inspections for offline lists, and drops those that do not fit. */
 export async function cacheInspections({ cached, hasAccessTo }: Stores, inspections: Inspection[]) {
   const changed = inspections.flatMap((inspection) => {
-    const saved = cached.get(inspection.id)?.inspection;
     const text = JSON.stringify(inspection);
-    // A slow list can arrive after the upload that it knows nothing of.
-    const isOutdated = saved?.status === "uploaded" && inspection.status !== "uploaded";
-    if (isOutdated || text === JSON.stringify(saved) || !hasAccessTo(inspection.locationId))
-      return [];
+    const isSaved = text === JSON.stringify(cached.get(inspection.id)?.inspection);
+    if (isSaved || !hasAccessTo(inspection.locationId)) return [];
     return [[inspection.id, { inspection, savedAt: Date.now(), size: text.length }] as const];
   });
   const newest = Object.values({ ...cached.getState(), ...Object.fromEntries(changed) }).sort(

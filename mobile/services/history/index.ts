@@ -1,81 +1,99 @@
 import { newestFirst, toInstant, type Inspection } from "@onceover/core";
+import pLimit from "p-limit";
 import { isDeleted, problemCode } from "../api";
 import type { Context } from "../context";
-import { folderOf, type InspectionRef } from "../paths";
-import { cacheInspections } from "./cache";
+import type { InspectionRef } from "../paths";
+import { cachedInspections } from "./cache";
+import { createCopies } from "./copies";
 import { belongsIn, type ListQuery } from "./listItems";
 
 export * from "./listItems";
 
+const CHECKS_AT_ONCE = 4;
+
 /** Where a later page starts. */
 export interface PageStart {
   cursor: string;
-  after: Inspection;
+  /** The last row before it that this app could read. */
+  after?: Inspection;
 }
-
-export const isGone = (error: unknown) => isDeleted(error) || problemCode(error) === "not_found";
 
 export type History = ReturnType<typeof createHistory>;
 
-/** Reads inspections from the server, and keeps the phone's copies in step with what it reads. */
-export function createHistory({ device, stores, api, log }: Context) {
-  // A full disk costs the offline copy, not the list on screen.
-  const cache = (inspections: Inspection[]) =>
-    cacheInspections(stores, inspections).catch(log.failed("Saving inspections for offline use"));
+/** Reads and changes inspections on the server, and keeps the phone's copies in step. */
+export function createHistory(context: Context) {
+  const { stores, api, log } = context;
+  const copies = createCopies(context);
+  const checks = pLimit(CHECKS_AT_ONCE);
+  /** Those that the server lacks are not asked for with every list. */
+  const absentIds = new Set<string>();
 
-  async function removeFromPhone(deleted: InspectionRef) {
-    await stores.cached.remove(deleted.id);
-    await stores.unsent.remove(deleted.id);
-    await device.files.remove(folderOf(deleted));
+  const removeFromPhone = ({ id, locationId }: InspectionRef) => copies.remove(id, locationId);
+
+  /** Makes a request about one inspection, and does to the phone's copy what the answer says. */
+  async function follow(id: string, request: typeof api.inspection) {
+    const save = copies.expectAnswer();
+    try {
+      const inspection = await request(id);
+      await save([inspection]);
+      return inspection;
+    } catch (error) {
+      if (isDeleted(error)) await copies.remove(id).catch(log.failed("Removing an inspection"));
+      throw error;
+    }
   }
 
-  /** For one that the server no longer shows. Unsent work goes only when its upload is told so. */
-  async function dropCopy(id: string) {
-    const saved = stores.cached.get(id)?.inspection;
-    if (saved && !stores.unsent.get(id))
-      await removeFromPhone(saved).catch(log.failed("Removing a deleted inspection"));
+  const fetchOne = (id: string) => follow(id, api.inspection);
+
+  /** Finds out whether it was deleted, or the server merely lacks it, as after a restore. */
+  async function verify(id: string) {
+    try {
+      await fetchOne(id);
+    } catch (error) {
+      if (isDeleted(error)) return;
+      if (problemCode(error) !== "not_found") throw error;
+      await copies.serverLacks(id);
+      absentIds.add(id);
+    }
   }
 
   return {
-    cache,
+    deletions: copies.deletions,
+    onServerLacks: copies.onServerLacks,
+    cache: (inspections: Inspection[]) => copies.expectAnswer()(inspections),
     removeFromPhone,
+    fetchOne,
 
     async fetchPage(query: ListQuery, start: PageStart | null) {
-      const expected = stores.cached
-        .all()
-        .map(({ inspection }) => inspection)
-        .filter(belongsIn(query));
-      const { items, nextCursor } = await api.inspections({ ...query, cursor: start?.cursor });
-      const last = items.at(-1);
-      const next: PageStart | null =
-        nextCursor && last ? { cursor: nextCursor, after: last } : null;
+      const expected = cachedInspections(stores).filter(belongsIn(query));
+      const save = copies.expectAnswer();
+      const { nextCursor, ...page } = await api.inspections({ ...query, cursor: start?.cursor });
+      const next: PageStart | null = nextCursor
+        ? { cursor: nextCursor, after: page.items.at(-1) ?? start?.after }
+        : null;
+      await save(page.items);
+      for (const { id } of page.items) absentIds.delete(id);
 
       const isMissing = (saved: Inspection) =>
-        (!start || newestFirst(saved, start.after) > 0) &&
-        (!next || newestFirst(saved, next.after) < 0) &&
-        !items.some(({ id }) => id === saved.id);
-      await Promise.all(expected.filter(isMissing).map(({ id }) => dropCopy(id)));
-      await cache(items);
+        (!start?.after || newestFirst(saved, start.after) > 0) &&
+        (!next?.after || newestFirst(saved, next.after) < 0) &&
+        !page.items.some(({ id }) => id === saved.id) &&
+        !absentIds.has(saved.id);
+      await checks.map(expected.filter(isMissing), ({ id }) =>
+        verify(id).catch(log.failed("Checking a missing inspection")),
+      );
       await stores.listSavedAt
         .put(query.locationId, toInstant(new Date()))
         .catch(log.failed("Saving the list's time"));
-      return { items, next };
+      return { ...page, next };
     },
 
-    async fetchOne(id: string): Promise<Inspection> {
-      try {
-        const inspection = await api.inspection(id);
-        await cache([inspection]);
-        return inspection;
-      } catch (error) {
-        if (isGone(error)) await dropCopy(id);
-        throw error;
-      }
-    },
+    voidMileage: (id: string, reason: string) => follow(id, () => api.voidMileage(id, reason)),
+    restoreMileage: (id: string) => follow(id, api.restoreMileage),
 
-    async delete(inspection: InspectionRef) {
-      await api.deleteInspection(inspection.id);
-      await removeFromPhone(inspection);
+    async delete(ref: InspectionRef) {
+      await api.deleteInspection(ref.id);
+      await removeFromPhone(ref);
     },
   };
 }

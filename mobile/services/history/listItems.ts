@@ -1,46 +1,83 @@
 import {
+  localDate,
   matchesFilter,
   newestFirst,
   parseSearch,
-  type Inspection,
+  recordedDate,
+  seenAt,
   type InspectionQuery,
   type InspectionRecord,
+  type ReadableInspection,
 } from "@onceover/core";
+import type { Stores } from "@/stores";
 import type { Unsent } from "@/stores/unsent";
 
 /** An inspection as lists and the detail screen show it, from this phone or from the server. */
-export type InspectionListItem = InspectionRecord & Pick<Inspection, "status" | "orderedAt">;
+export type InspectionListItem = InspectionRecord &
+  Pick<ReadableInspection, "status" | "orderedAt" | "mileageVoid" | "revised" | "needsUpdate">;
 
-export type ListQuery = { locationId: string } & Pick<
-  InspectionQuery,
-  "q" | "dayFirst" | "mva" | "from" | "to"
->;
+export type ListQuery = { locationId: string } & Omit<InspectionQuery, "cursor" | "limit">;
 
-export const unsentListItem = ({ record, orderedAt }: Unsent): InspectionListItem => ({
-  ...record,
-  orderedAt,
-  status: "completed",
-});
+/** The server's copy wins, since it knows the car's whole history. The queue has the status. */
+export function listItemOf(
+  unsent: Unsent | undefined,
+  fromServer: ReadableInspection | undefined,
+): InspectionListItem | undefined {
+  if (!unsent) return fromServer;
+  const { record, orderedAt, revised } = unsent;
+  return { ...record, orderedAt, revised, mileageVoid: null, ...fromServer, status: "completed" };
+}
 
-export function belongsIn({ locationId, q = "", dayFirst, ...filter }: ListQuery) {
-  const search = parseSearch(q, { dayFirst });
-  return (row: InspectionListItem) =>
+/** One row for each inspection that the phone holds or has just fetched, in no order. */
+export function listItemsOnPhone({ cached, unsent }: Stores, fetched: ReadableInspection[] = []) {
+  // A fetched page may have been on screen for a while. The cache has the latest answers.
+  const fromServer = new Map(fetched.map((inspection) => [inspection.id, inspection]));
+  for (const { inspection } of cached.all()) fromServer.set(inspection.id, inspection);
+  const ids = new Set([...fromServer.keys(), ...Object.keys(unsent.getState())]);
+  return [...ids].flatMap((id) => listItemOf(unsent.get(id), fromServer.get(id)) ?? []);
+}
+
+export const searchOf = ({ q = "", dayFirst }: Pick<ListQuery, "q" | "dayFirst">) =>
+  parseSearch(q, { dayFirst, today: localDate(new Date()) });
+
+export function belongsIn({ locationId, ...filter }: ListQuery) {
+  const search = searchOf(filter);
+  return (row: InspectionRecord) =>
     row.locationId === locationId && matchesFilter(row, { ...filter, search });
 }
 
-/** One row for each inspection, newest first. The phone's own state of it is the freshest. */
-export function mergeListItems(
+export const listItems = (stores: Stores, query: ListQuery, fetched: ReadableInspection[]) =>
+  listItemsOnPhone(stores, fetched).filter(belongsIn(query));
+
+/** When Finish was tapped, by the server's clock. A draft can lie for days after its photos. */
+const finishedAt = (row: InspectionListItem) =>
+  Date.parse(row.orderedAt) + Math.max(0, Date.parse(row.completedAt) - Date.parse(seenAt(row)));
+
+export type ListOrder = (a: InspectionListItem, b: InspectionListItem) => number;
+
+export const lastFinishedFirst: ListOrder = (a, b) =>
+  finishedAt(b) - finishedAt(a) || newestFirst(a, b);
+
+/** Keeps together the rows whose reports print the same day. */
+export const latestDayFirst: ListOrder = (a, b) =>
+  Date.parse(recordedDate(b.completedAt)) - Date.parse(recordedDate(a.completedAt)) ||
+  lastFinishedFirst(a, b);
+
+/** Whether rows that have not been fetched may belong between the last one fetched and this one. */
+export const isBeyond = (lastFetched: InspectionListItem | undefined, row: InspectionListItem) =>
+  lastFetched !== undefined &&
+  newestFirst(row, lastFetched) > 0 &&
+  lastFinishedFirst(row, lastFetched) > 0;
+
+export const unsentListItem = (unsent: Unsent) =>
+  listItemOf(unsent, undefined) as InspectionListItem;
+export const mergeListItems = (
   query: ListQuery,
   {
     fetched,
-    hasMore,
     onPhone,
   }: { fetched: InspectionListItem[]; hasMore: boolean; onPhone: InspectionListItem[] },
-): InspectionListItem[] {
-  // A saved row from beyond the last page would hide the gap before it.
-  const edge = hasMore ? fetched.at(-1) : undefined;
-  const own = onPhone
+) =>
+  [...new Map([...fetched, ...onPhone].map((row) => [row.id, row])).values()]
     .filter(belongsIn(query))
-    .filter((row) => !edge || newestFirst(row, edge) <= 0);
-  return [...new Map([...fetched, ...own].map((row) => [row.id, row])).values()].sort(newestFirst);
-}
+    .sort(newestFirst);

@@ -1,0 +1,28 @@
+import { compareMileage } from "@onceover/core";
+import { t } from "@/locales";
+import { mileageWording } from "@/locales/mileageWording";
+import { joined, whenText } from "@/locales/wording";
+import type { InspectionListItem } from "@/services/history";
+
+export type RowMileage = ReturnType<typeof rowMileage>;
+
+/** What every list says of an inspection's mileage, and of the distance that led to it. */
+export function rowMileage(row: InspectionListItem) {
+  const comparison = compareMileage(row, row.completedAt);
+  const { previous, difference, mark } = mileageWording(comparison, whenText);
+  const { current, isVoid } = comparison;
+  const shown = {
+    isVoid,
+    reading: current ?? t("history.noMileage"),
+    distance: comparison.difference && {
+      ...difference,
+      from: t("mileage.from", { previous: previous.value }),
+    },
+    mark: isVoid ? t("history.voided") : current && mark,
+  };
+  const { reading, distance } = shown;
+  return {
+    ...shown,
+    spoken: joined(reading, distance && `${distance.value} ${distance.from}`, shown.mark),
+  };
+}
