@@ -18,6 +18,8 @@ export function inspectionModels(
     inspections: {
       add: (row, content) => inspections.push({ ...row, content }),
       find: (id) => inspections.find(having({ id })),
+      findAll: (locationId, ids) =>
+        inspections.filter(having({ locationId })).filter(({ id }) => ids.includes(id)),
       historyOf: (locationId, mva) => inspections.filter(having({ locationId, mva })),
       search(locationId, filter, slice) {
         const matching = inspections
