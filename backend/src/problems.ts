@@ -29,10 +29,10 @@ function inWords(seconds: number): string {
 const refusal = (status: number, code: string, message: string) => (cause?: unknown) =>
   new Problem(status, code, message, { cause });
 
-const wait = (code: string, reason: string) => (milliseconds: number) => {
+const wait = (status: number, code: string, why: string) => (milliseconds: number) => {
   const retryAfterSeconds = Math.max(1, Math.ceil(milliseconds / 1000));
-  const message = `${reason} Try again in ${inWords(retryAfterSeconds)}.`;
-  return new Problem(429, code, message, { retryAfterSeconds });
+  const message = `${why} Try again in ${inWords(retryAfterSeconds)}.`;
+  return new Problem(status, code, message, { retryAfterSeconds });
 };
 
 const invalidInput = (...errors: { path: string; message: string }[]) =>
@@ -42,9 +42,15 @@ const invalidInput = (...errors: { path: string; message: string }[]) =>
 export const problems = {
   invalidInput,
   unreadable: () => invalidInput({ path: "", message: "The request could not be read" }),
+  mailboxRefused: () =>
+    invalidInput({
+      path: "email",
+      message: "That address does not accept e-mail. Check it for typos.",
+    }),
 
   unauthenticated: refusal(401, "unauthenticated", "Sign in to continue."),
   wrongCode: refusal(401, "wrong_code", "That code is not right. Check the latest e-mail."),
+  lastWrongCode: wait(401, "wrong_code", "Too many wrong codes, so sign-in is locked."),
   codeExpired: refusal(401, "code_expired", "That code has expired. Ask for a new one."),
 
   managersOnly: refusal(403, "forbidden", "Only a manager can do this."),
@@ -72,6 +78,13 @@ export const problems = {
   operatorAsManager: refusal(409, "cannot_manage", "An operator cannot manage a location."),
   alreadyDecided: (status: string) =>
     new Problem(409, "already_decided", `This request was already ${status}.`),
+  notRejected: refusal(409, "not_rejected", "Only a rejected request can be dismissed."),
+  tooManyPending: (limit: number) =>
+    new Problem(
+      409,
+      "too_many_pending",
+      `You have ${limit} requests waiting. Send this one when one of them is answered.`,
+    ),
   recordChanged: refusal(409, "record_changed", "A finished inspection cannot be changed."),
   noMileage: refusal(409, "no_mileage", "This inspection has no mileage to void."),
   fileMismatch: refusal(409, "file_mismatch", "This is not the file that the inspection recorded."),
@@ -81,10 +94,11 @@ export const problems = {
     new Problem(413, "too_large", `The ${thing} is larger than ${limit / 1024 ** 2} MB.`),
   tooManyPixels: (limit: number) =>
     new Problem(413, "too_large", `The picture is larger than ${limit / 1e6} megapixels.`),
+  logoTooDetailed: refusal(413, "too_large", "That logo is too large to open. Use a smaller copy."),
 
-  locked: wait("locked", "Too many wrong codes."),
-  tooManyCodes: wait("too_many_codes", "This address has had too many codes today."),
-  rateLimited: wait("rate_limited", "Too many requests."),
+  locked: wait(429, "locked", "Too many wrong codes."),
+  tooManyCodes: wait(429, "too_many_codes", "This address has had too many codes today."),
+  rateLimited: wait(429, "rate_limited", "Too many requests."),
 
   internal: refusal(500, "internal", "Something went wrong on the server. Try again."),
   unavailable: refusal(503, "unavailable", "The server cannot do this right now. Try again soon."),

@@ -1,3 +1,4 @@
+import { endOfDay } from "date-fns";
 import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 import type { Location } from "./schemas/locations";
 
@@ -10,6 +11,10 @@ export function trialDaysLeft(trialEndsAt: string, now: Date): number {
   if (remaining <= 0) return 0;
   return Math.max(1, Math.ceil((remaining - ROUNDING_SLACK_MS) / millisecondsInDay));
 }
+
+/** Counts 24 hours a day, so that a change of clocks on the way cannot round 14 days up to 15. */
+export const trialEndIn = (days: number, now: Date): Date =>
+  days === 0 ? endOfDay(now) : new Date(now.getTime() + days * millisecondsInDay);
 
 export type StartBlock = "suspended" | "trialEnded";
 

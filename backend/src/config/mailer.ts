@@ -1,4 +1,6 @@
 import { createTransport } from "nodemailer";
+import addressParser from "nodemailer/lib/addressparser";
+import { z } from "zod";
 
 export interface Mail {
   to: string;
@@ -8,6 +10,8 @@ export interface Mail {
 }
 
 export interface Mailer {
+  /** Where replies go, if anyone reads them. */
+  replyAddress?: string;
   send(mail: Mail): Promise<void>;
 }
 
@@ -33,8 +37,19 @@ export const smtpOptions = (url: string) => {
 export function createSmtpMailer(url: string, from: string): Mailer {
   const transport = createTransport(smtpOptions(url));
   return {
+    replyAddress: addressParser(from, { flatten: true })[0]?.address,
     async send(mail) {
       await transport.sendMail({ ...mail, from });
     },
   };
 }
+
+// A 530 or a 5.7.x turns away the sender, whoever the recipient is.
+const refusedMailboxSchema = z.object({
+  command: z.literal("RCPT TO"),
+  response: z.string().regex(/^5(?!30|\d\d.5\.7\.)/),
+});
+
+/** Whether a mail failed because of its recipient's address, so that trying again cannot help. */
+export const isMailboxRefused = (error: unknown): boolean =>
+  refusedMailboxSchema.safeParse(error).success;

@@ -1,13 +1,20 @@
-import { codeRequestSchema, profileChangeSchema, verificationSchema } from "@onceover/core";
+import {
+  codeRequestSchema,
+  profileChangeSchema,
+  revocationSchema,
+  verificationSchema,
+} from "@onceover/core";
 import type { RequestHandler } from "express";
+import { ipKeyGenerator } from "express-rate-limit";
 import { bearerToken } from "../middlewares/authenticate";
-import { closeSession } from "../services/sessions";
+import { closeSession, revokeSession } from "../services/sessions";
 import { sendCode, verifyCode } from "../services/signIn";
 import { changeProfile, deleteAccount, presentUser } from "../services/users";
 import { parse } from "./input";
 
 export const askForCode: RequestHandler = async (req, res) => {
-  await sendCode(req.context, parse(codeRequestSchema, req.body).email);
+  const { email } = parse(codeRequestSchema, req.body);
+  await sendCode(req.context, email, ipKeyGenerator(req.ip ?? ""));
   res.sendStatus(204);
 };
 
@@ -18,6 +25,11 @@ export const signIn: RequestHandler = async (req, res) => {
 
 export const signOut: RequestHandler = async (req, res) => {
   await closeSession(req.context, bearerToken(req));
+  res.sendStatus(204);
+};
+
+export const revoke: RequestHandler = async (req, res) => {
+  await revokeSession(req.context, parse(revocationSchema, req.body).tokenHash);
   res.sendStatus(204);
 };
 

@@ -5,7 +5,8 @@ import {
   rejectionSchema,
 } from "@onceover/core";
 import type { RequestHandler } from "express";
-import { listRequests, openRequestLogo, submitRequest } from "../services/locationRequests";
+import { dismissRequest, listRequests, openRequestLogo } from "../services/locationRequests";
+import { submitRequest } from "../services/locationRequestSubmission";
 import { approveRequest, rejectRequest } from "../services/requestReview";
 import { parse, pathId } from "./input";
 import { LOGO_FIELD, withUpload } from "./multipart";
@@ -24,6 +25,12 @@ export const list: RequestHandler = async (req, res) => {
 
 export const showLogo: RequestHandler = async (req, res) => {
   await sendFile(res, await openRequestLogo(req.authenticated, pathId(req)));
+};
+
+export const dismiss: RequestHandler = async (req, res) => {
+  const { models, caller } = req.authenticated;
+  await dismissRequest(models, caller.id, pathId(req));
+  res.sendStatus(204);
 };
 
 export const approve: RequestHandler = async (req, res) => {

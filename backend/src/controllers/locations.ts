@@ -1,11 +1,11 @@
-import { locationChangeSchema, newLocationSchema, pageQuerySchema } from "@onceover/core";
+import { locationChangeSchema, locationQuerySchema, newLocationSchema } from "@onceover/core";
 import type { RequestHandler } from "express";
 import { changeLocation, createLocation, listLocations } from "../services/locations";
 import { parse, pathId } from "./input";
 import { LOGO_FIELD, withUpload } from "./multipart";
 
 export const list: RequestHandler = async (req, res) => {
-  res.json(await listLocations(req.authenticated, parse(pageQuerySchema, req.query)));
+  res.json(await listLocations(req.authenticated, parse(locationQuerySchema, req.query)));
 };
 
 export const create: RequestHandler = async (req, res) => {

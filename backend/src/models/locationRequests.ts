@@ -1,7 +1,7 @@
-import { and, eq, getTableColumns } from "drizzle-orm";
+import { and, eq, getTableColumns, isNotNull, lt, sql } from "drizzle-orm";
 import type { Database } from "./database";
 import { newestFirstBy, type Slice } from "./slice";
-import { locationRequests as requests, users, type LocationRequestRow } from "./tables";
+import { companies, locationRequests as requests, users, type LocationRequestRow } from "./tables";
 import { contactColumns, type Contact } from "./users";
 
 export interface RequestWithRequester extends LocationRequestRow {
@@ -14,9 +14,14 @@ const { order, resume } = newestFirstBy(requests.createdAt, requests.id);
 
 const withRequesters = (db: Database) =>
   db
-    .select({ ...getTableColumns(requests), requester: contactColumns })
+    .select({
+      ...getTableColumns(requests),
+      companyName: sql<string>`coalesce(${companies.name}, ${requests.companyName})`,
+      requester: contactColumns,
+    })
     .from(requests)
-    .innerJoin(users, eq(users.id, requests.requesterId));
+    .innerJoin(users, eq(users.id, requests.requesterId))
+    .leftJoin(companies, eq(companies.id, requests.companyId));
 
 export const locationRequestModel = (db: Database) => ({
   async add(request: LocationRequestRow) {
@@ -38,6 +43,14 @@ export const locationRequestModel = (db: Database) => ({
 
   async update(id: string, change: Partial<LocationRequestRow>) {
     await db.update(requests).set(change).where(eq(requests.id, id));
+  },
+
+  async dropRejectedLogos(madeBefore: Date) {
+    const isOld = lt(requests.createdAt, madeBefore);
+    await db
+      .update(requests)
+      .set({ logoId: null })
+      .where(and(eq(requests.status, "rejected"), isOld, isNotNull(requests.logoId)));
   },
 
   async removeAllOf(requesterId: string) {

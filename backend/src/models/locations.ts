@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, inArray, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, inArray, sql } from "drizzle-orm";
 import type { Database } from "./database";
 import { isPresent } from "./memberships";
 import { newestFirstBy, type Slice } from "./slice";
@@ -10,43 +10,57 @@ import {
   type CompanyRow,
   type LocationRow,
 } from "./tables";
-import { contactColumns, type Contact } from "./users";
+import type { Contact } from "./users";
 
 export interface LocationOverview extends LocationRow {
   company: CompanyRow;
   memberCount: number;
-  /** The manager who was named last. */
-  manager: Contact | null;
+  /** The one who was named last comes first. */
+  managers: (Contact & { id: string })[];
+}
+
+interface Filter {
+  ids?: string[];
+  /** Each is part of the store's details, its company's name, or a manager's name or address. */
+  words?: string[];
 }
 
 const { order, resume } = newestFirstBy(locations.createdAt, locations.id);
 const isOnTeam = and(eq(memberships.locationId, locations.id), isPresent);
+
+const fromManagers = sql`
+  from ${memberships} m join ${users} u on u.id = m.user_id
+  where m.location_id = ${locations}.id and m.role = 'manager' and m.left_at is null
+  order by m.joined_at desc`;
+
+const managersAsJson = sql<LocationOverview["managers"]>`to_json(array(
+  select json_build_object('id', u.id, 'displayName', u.display_name, 'email', u.email)
+  ${fromManagers}
+))`;
+
+const searchedText = sql`concat_ws(' ',
+  ${locations.name}, ${locations.address}, ${locations.phone}, ${companies.name},
+  array_to_string(array(select u.display_name || ' ' || u.email ${fromManagers}), ' ')
+)`;
+
+const mentions = (word: string) => sql`strpos(lower(${searchedText}), lower(${word})) > 0`;
 
 export const locationModel = (db: Database) => ({
   async add(location: LocationRow) {
     await db.insert(locations).values(location);
   },
 
-  async list({ ids }: { ids?: string[] }, slice: Slice): Promise<LocationOverview[]> {
-    const manager = db
-      .select(contactColumns)
-      .from(memberships)
-      .innerJoin(users, eq(users.id, memberships.userId))
-      .where(and(isOnTeam, eq(memberships.role, "manager")))
-      .orderBy(desc(memberships.joinedAt))
-      .limit(1)
-      .as("manager");
+  async list({ ids, words = [] }: Filter, slice: Slice): Promise<LocationOverview[]> {
     return db
       .select({
         ...getTableColumns(locations),
         company: companies,
         memberCount: db.$count(memberships, isOnTeam),
-        manager: { displayName: manager.displayName, email: manager.email },
+        managers: managersAsJson,
       })
       .from(locations)
       .innerJoin(companies, eq(companies.id, locations.companyId))
-      .leftJoinLateral(manager, sql`true`)
-      .where(and(ids && inArray(locations.id, ids), resume(slice)))
+      .where(and(ids && inArray(locations.id, ids), ...words.map(mentions), resume(slice)))
       .orderBy(...order)
       .limit(slice.limit);
   },

@@ -30,6 +30,7 @@ const members = (db: Database) =>
       id: users.id,
       ...contactColumns,
       role: memberships.role,
+      wasEmployee: memberships.wasEmployee,
       joinedAt: memberships.joinedAt,
     })
     .from(memberships)

@@ -9,7 +9,8 @@ const sessionByToken = preparedOnce((db) =>
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(eq(sessions.tokenHash, sql.placeholder("tokenHash")))
-    .prepare("session_by_token"),
+    // A named statement fails behind PgBouncer.
+    .prepare(""),
 );
 
 export const sessionModel = (db: Database) => ({

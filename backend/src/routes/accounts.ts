@@ -7,6 +7,7 @@ export const accountRoutes = ({ signedIn, signInLimit }: Guards) =>
     .post("/auth/code", signInLimit, accounts.askForCode)
     .post("/auth/verify", signInLimit, accounts.signIn)
     .post("/auth/sign-out", signedIn, accounts.signOut)
+    .post("/auth/revoke", signInLimit, accounts.revoke)
 
     .get("/me", signedIn, accounts.show)
     .patch("/me", signedIn, accounts.change)

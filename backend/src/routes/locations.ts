@@ -12,6 +12,7 @@ export const locationRoutes = ({ signedIn, inviteLimit, storeFormLimit }: Guards
     .get("/location-requests", signedIn, requests.list)
     .post("/location-requests", signedIn, storeFormLimit, requests.submit)
     .get("/location-requests/:id/logo", signedIn, documentHeaders, requests.showLogo)
+    .post("/location-requests/:id/dismiss", signedIn, requests.dismiss)
     .post("/operator/requests/:id/approve", signedIn, requests.approve)
     .post("/operator/requests/:id/reject", signedIn, requests.reject)
 
@@ -21,6 +22,7 @@ export const locationRoutes = ({ signedIn, inviteLimit, storeFormLimit }: Guards
 
     .get("/locations/:id/members", signedIn, members.list)
     .delete("/locations/:id/members/:userId", signedIn, members.remove)
+    .delete("/locations/:id/managers/:userId", signedIn, members.removeAsManager)
 
     .get("/locations/:id/invites", signedIn, invites.list)
     .post("/locations/:id/invites", signedIn, invites.create)

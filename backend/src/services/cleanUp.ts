@@ -1,7 +1,10 @@
-import { subHours } from "date-fns";
+import { subDays, subHours } from "date-fns";
 import type { Context } from "../context";
 import { removeStaleScratchFiles } from "../media";
 import { logoFolder } from "./logos";
+
+// Long enough to resubmit a request with its logo.
+const REJECTED_LOGO_DAYS = 30;
 
 /** Clears what has expired and what a crash left behind. Several servers may do so at once. */
 export async function cleanUp({ models, media, clock }: Context): Promise<void> {
@@ -10,8 +13,9 @@ export async function cleanUp({ models, media, clock }: Context): Promise<void> 
   await models.signIns.removeExpired(subHours(now, 24));
   await models.sessions.removeExpired(now);
   await models.invites.removeExpired(now);
+  await models.locationRequests.dropRejectedLogos(subDays(now, REJECTED_LOGO_DAYS));
 
-  // No request lasts an hour, so none is still at work on anything older.
+  // No request is still at work on anything that has lain untouched for an hour.
   const settled = subHours(now, 1);
   await removeStaleScratchFiles(media, settled);
   for (const { folder } of await models.discards.list(settled)) {

@@ -1,6 +1,11 @@
-import type { Company, CompanyChange } from "@onceover/core";
+import {
+  readsAlike,
+  type Company,
+  type CompanyChange,
+  type NewLocationRequest,
+} from "@onceover/core";
 import type { AuthenticatedContext } from "../context";
-import type { CompanyRow } from "../models";
+import type { CompanyRow, Queries } from "../models";
 import { problems } from "../problems";
 import { requireManager, requireMember } from "./access";
 import { logoPathOf, openLogo, storeLogo } from "./logos";
@@ -10,6 +15,21 @@ export const presentCompany = ({ logoId, createdAt, ...company }: CompanyRow): C
   ...company,
   logoPath: logoPathOf(`/companies/${company.id}`, logoId),
 });
+
+export type CompanyChoice = Pick<NewLocationRequest, "companyId" | "companyName">;
+
+/** Which of a manager's own companies a store is meant for, if any. */
+export async function findOwnCompany(
+  { memberships, companies }: Queries,
+  managerId: string,
+  { companyId, companyName }: CompanyChoice,
+) {
+  const seats = await memberships.seatsOf(managerId);
+  const own = await companies.findAll(seats.map((seat) => seat.companyId));
+  return (
+    own.find(({ id }) => id === companyId) ?? own.find(({ name }) => readsAlike(name, companyName))
+  );
+}
 
 /** A company is reached through any of its locations where the caller has a seat. */
 const ownLocationIn = ({ caller }: AuthenticatedContext, companyId: string) =>

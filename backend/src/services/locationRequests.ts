@@ -1,20 +1,12 @@
-import { randomUUID } from "node:crypto";
-import type {
-  LocationRequest,
-  LocationRequestQuery,
-  NewLocationRequest,
-  Page,
-} from "@onceover/core";
+import { LIMITS, type LocationRequest, type LocationRequestQuery, type Page } from "@onceover/core";
 import type { AuthenticatedContext } from "../context";
-import type { LocationRequestRow, RequestWithRequester } from "../models";
+import type { Queries, RequestWithRequester } from "../models";
 import { problems } from "../problems";
-import { isManager } from "./access";
-import { logoPathOf, openLogo, storeLogo } from "./logos";
+import { logoPathOf, openLogo } from "./logos";
 import { readPage } from "./paging";
-import type { Upload } from "./uploads";
 
 export function presentRequest(row: RequestWithRequester): LocationRequest {
-  const { logoId, locationId, createdAt, ...request } = row;
+  const { logoId, companyId, locationId, createdAt, ...request } = row;
   const logoPath = logoPathOf(`/location-requests/${request.id}`, logoId);
   return { ...request, logoPath, createdAt: createdAt.toISOString() };
 }
@@ -26,30 +18,18 @@ export async function findRequest({ models, caller }: AuthenticatedContext, id: 
   throw problems.notFound("request");
 }
 
-export async function submitRequest(
-  context: AuthenticatedContext,
-  form: NewLocationRequest,
-  logo?: Upload,
-) {
-  const { models, clock, caller } = context;
-  if (caller.isOperator) throw problems.notForOperators();
-  if (!caller.seats.every(isManager)) throw problems.managersOnly();
+export const pendingRequestsOf = ({ locationRequests }: Queries, requesterId: string) =>
+  locationRequests.list({ requesterId, status: "pending" }, { limit: LIMITS.largestPageSize });
 
-  const { logoFromRequestId, ...store } = form;
-  const earlier = logoFromRequestId ? await findRequest(context, logoFromRequestId) : null;
-  const request: LocationRequestRow = {
-    ...store,
-    id: randomUUID(),
-    requesterId: caller.id,
-    logoId: logo ? await storeLogo(context, logo) : (earlier?.logoId ?? null),
-    status: "pending",
-    reason: null,
-    locationId: null,
-    createdAt: clock(),
-  };
-  await models.locationRequests.add(request);
-  const { displayName, email } = caller;
-  return presentRequest({ ...request, requester: { displayName, email } });
+export async function dismissRequest(
+  { locationRequests }: Queries,
+  requesterId: string,
+  id: string,
+) {
+  const request = await locationRequests.find(id);
+  if (request?.requesterId !== requesterId) throw problems.notFound("request");
+  if (request.status !== "rejected") throw problems.notRejected();
+  await locationRequests.update(id, { dismissed: true });
 }
 
 export function listRequests(

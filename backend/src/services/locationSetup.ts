@@ -1,41 +1,26 @@
 import { randomUUID } from "node:crypto";
 import type { StoreDetails } from "@onceover/core";
 import type { Context } from "../context";
-import type { Transaction, UserRow } from "../models";
-import { problems } from "../problems";
-import { isManager } from "./access";
+import type { Transaction } from "../models";
+import { findOwnCompany, type CompanyChoice } from "./companies";
+import { pendingRequestsOf } from "./locationRequests";
+import { requireCanManage, type Person } from "./managers";
 import { takeSeat } from "./team";
-
-type Person = Pick<UserRow, "id" | "email">;
 
 interface LocationSetup {
   manager: Person;
-  store: StoreDetails;
+  store: StoreDetails & CompanyChoice;
   logoId: string | null;
   trialEndsAt: string;
-}
-
-/** Nobody is a manager in one place and an employee in another, so that each user has one role. */
-export async function requireCanManage(
-  { operatorEmails }: Context,
-  tx: Transaction,
-  person: Person,
-  locationId: string,
-) {
-  if (operatorEmails.includes(person.email)) throw problems.operatorAsManager();
-  await tx.lock(person.id);
-  const seats = await tx.memberships.seatsOf(person.id);
-  const elsewhere = seats.filter((seat) => seat.locationId !== locationId);
-  if (!elsewhere.every(isManager)) throw problems.employedElsewhere();
 }
 
 /** Creates a location with its manager in the first seat, and gives its id. */
 export async function createLocationWithManager(
   context: Context,
   tx: Transaction,
-  founding: LocationSetup,
+  setup: LocationSetup,
 ) {
-  const { manager, store, trialEndsAt } = founding;
+  const { manager, store, trialEndsAt } = setup;
   const id: string = randomUUID();
   const now = context.clock();
   await requireCanManage(context, tx, manager, id);
@@ -44,30 +29,34 @@ export async function createLocationWithManager(
     name: store.name,
     address: store.address,
     phone: store.phone,
-    companyId: await findOrCreateCompany(tx, founding, now),
+    companyId: await findOrCreateCompany(tx, setup, now),
     status: "active",
     trialEndsAt: new Date(trialEndsAt),
     createdBy: manager.id,
     createdAt: now,
   });
   await takeSeat(tx, { locationId: id, userId: manager.id, role: "manager", joinedAt: now });
+  await linkPendingRequests(tx, manager.id);
   return id;
 }
 
-// "O’Neil Rentals, Inc." and "o'neil rentals inc" are one company.
-const names = new Intl.Collator("en", { sensitivity: "base", ignorePunctuation: true });
-
-async function findOrCreateCompany(tx: Transaction, founding: LocationSetup, createdAt: Date) {
-  const { manager, store, logoId } = founding;
-  const { companyName: name, address, phone } = store;
-  const seats = await tx.memberships.seatsOf(manager.id);
-  const own = await tx.companies.findAll(seats.map(({ companyId }) => companyId));
-  const namesake = own.find((company) => names.compare(company.name, name) === 0);
-  if (namesake) {
-    if (logoId && !namesake.logoId) await tx.companies.update(namesake.id, { logoId });
-    return namesake.id;
+async function findOrCreateCompany(tx: Transaction, setup: LocationSetup, createdAt: Date) {
+  const { manager, store, logoId } = setup;
+  const own = await findOwnCompany(tx, manager.id, store);
+  if (own) {
+    if (logoId && !own.logoId) await tx.companies.update(own.id, { logoId });
+    return own.id;
   }
   const id = randomUUID();
+  const { companyName: name, address, phone } = store;
   await tx.companies.add({ id, name, address, phone, logoId, ownerId: manager.id, createdAt });
   return id;
+}
+
+/** Requests that were made before their company existed join it too, whatever it is renamed to. */
+async function linkPendingRequests(tx: Transaction, managerId: string) {
+  for (const request of await pendingRequestsOf(tx, managerId)) {
+    const company = await findOwnCompany(tx, managerId, request);
+    if (company) await tx.locationRequests.update(request.id, { companyId: company.id });
+  }
 }

@@ -1,37 +1,47 @@
-import type { Location, LocationChange, NewLocation, Page, PageQuery } from "@onceover/core";
-import type { AuthenticatedContext } from "../context";
-import type { LocationOverview, Queries } from "../models";
+import type { Location, LocationChange, LocationQuery, NewLocation, Page } from "@onceover/core";
+import type { AuthenticatedContext, Context } from "../context";
+import type { LocationOverview, Transaction } from "../models";
 import { problems } from "../problems";
-import { locationIdsOf, requireMember, requireOperator } from "./access";
+import { isManager, locationIdsOf, requireManager, requireOperator } from "./access";
 import { presentCompany } from "./companies";
-import { createLocationWithManager, requireCanManage } from "./locationSetup";
+import { createLocationWithManager } from "./locationSetup";
 import { storeLogo } from "./logos";
+import { addManager } from "./managers";
 import { readPage } from "./paging";
-import { takeSeat } from "./team";
+import { lockTeam } from "./team";
 import type { Upload } from "./uploads";
 import { userWithEmail } from "./users";
 
-const presentLocation = ({ createdAt, ...location }: LocationOverview): Location => ({
-  ...location,
-  trialEndsAt: location.trialEndsAt?.toISOString() ?? null,
-  company: presentCompany(location.company),
-});
+function presentLocation(
+  { mailer }: Context,
+  { createdAt, ...location }: LocationOverview,
+): Location {
+  const [manager] = location.managers;
+  return {
+    ...location,
+    trialEndsAt: location.trialEndsAt?.toISOString() ?? null,
+    company: presentCompany(location.company),
+    manager: manager ? { displayName: manager.displayName, email: manager.email } : null,
+    supportEmail: mailer.replyAddress ?? null,
+  };
+}
 
-export async function readLocation({ locations }: Queries, id: string): Promise<Location> {
-  const [location] = await locations.list({ ids: [id] }, { limit: 1 });
+export async function readLocation(context: Context, tx: Transaction, id: string) {
+  const [location] = await tx.locations.list({ ids: [id] }, { limit: 1 });
   if (!location) throw problems.notFound("location");
-  return presentLocation(location);
+  return presentLocation(context, location);
 }
 
 export function listLocations(
-  { models, caller }: AuthenticatedContext,
-  query: PageQuery,
+  context: AuthenticatedContext,
+  query: LocationQuery,
 ): Promise<Page<Location>> {
-  const filter = caller.isOperator ? {} : { ids: locationIdsOf(caller) };
+  const { models, caller } = context;
+  const ids = caller.isOperator ? undefined : locationIdsOf(caller);
   return readPage(query, {
-    read: (slice) => models.locations.list(filter, slice),
+    read: (slice) => models.locations.list({ ids, words: query.q?.split(/\s+/) }, slice),
     positionOf: ({ createdAt, id }) => ({ at: createdAt, id }),
-    present: presentLocation,
+    present: (location) => presentLocation(context, location),
   });
 }
 
@@ -45,44 +55,32 @@ export async function createLocation(
   const logoId = logo ? await storeLogo(context, logo) : null;
   return context.models.transaction(async (tx) => {
     const manager = await userWithEmail(tx, managerEmail, context.clock());
-    const id = await createLocationWithManager(context, tx, {
-      manager,
-      store,
-      trialEndsAt,
-      logoId,
-    });
-    return readLocation(tx, id);
+    const setup = { manager, store, trialEndsAt, logoId };
+    return readLocation(context, tx, await createLocationWithManager(context, tx, setup));
   });
 }
 
 export function changeLocation(
   context: AuthenticatedContext,
   id: string,
-  change: LocationChange,
+  { managerEmail, status, trialEndsAt, ...details }: LocationChange,
 ): Promise<Location> {
-  const { models, clock, caller } = context;
-  // An outsider gets a 404, and a member a 403.
-  if (!caller.isOperator) requireMember(caller, id);
-  requireOperator(caller);
+  const { models, caller } = context;
+  if (!caller.isOperator) requireManager(caller, id);
+  if (managerEmail || status || trialEndsAt !== undefined) requireOperator(caller);
 
-  const { managerEmail, status, trialEndsAt } = change;
   return models.transaction(async (tx) => {
-    const named = managerEmail ? await userWithEmail(tx, managerEmail, clock()) : null;
-    if (named) await requireCanManage(context, tx, named, id);
+    // An unknown location is a 404 before anyone is seated there.
+    await readLocation(context, tx, id);
+    if (managerEmail) await addManager(context, tx, id, managerEmail);
 
-    await tx.lock(id);
-    const hadManager = (await readLocation(tx, id)).manager !== null;
-    if (status === "active" && !hadManager && !named) throw problems.noManager();
-
-    // An earlier manager keeps their seat until the new one removes them.
-    if (named) {
-      await takeSeat(tx, { locationId: id, userId: named.id, role: "manager", joinedAt: clock() });
-    }
+    const team = await lockTeam(tx, id);
+    if (status === "active" && !team.some(isManager)) throw problems.noManager();
     await tx.locations.update(id, {
-      ...(named && !hadManager && { status: "active" }),
+      ...details,
       ...(status && { status }),
       ...(trialEndsAt !== undefined && { trialEndsAt: trialEndsAt ? new Date(trialEndsAt) : null }),
     });
-    return readLocation(tx, id);
+    return readLocation(context, tx, id);
   });
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
-import sharp from "sharp";
+import pLimit from "p-limit";
+import sharp, { type Metadata } from "sharp";
 import type { Context } from "../context";
 import { putBytes } from "../media";
 import { orUnavailable, problems } from "../problems";
@@ -9,20 +10,39 @@ import { checkUpload, LOGO, wrongFormat, type Upload } from "./uploads";
 // Sharp in a report's header, and small enough to travel inside every PDF.
 const LARGEST = { width: 800, height: 400 };
 
+// A file of 2 MB can unpack to gigabytes, so logos are opened one at a time, and only up to a size.
+const oneAtATime = pLimit(1);
+const MAX_DECODING_BYTES = 128 * 1024 * 1024;
+const ROWS_HELD_WHILE_SHRINKING = 1500;
+
 export const logoFolder = (id: string) => `logos/${id}`;
 
 const logoKey = (id: string) => `${logoFolder(id)}/logo.png`;
 
-/** Stores a logo as an upright PNG, and gives its id. */
-export async function storeLogo({ models, media, clock }: Context, upload: Upload) {
-  await checkUpload(upload, LOGO);
-  const png = await sharp(upload.path, { autoOrient: true, failOn: "error" })
+/** An interlaced picture is held whole, and any other only a band at a time. */
+function decodingBytes({ width, height, channels, depth, format, isProgressive }: Metadata) {
+  const rows = ROWS_HELD_WHILE_SHRINKING + (isProgressive ? height : 0);
+  const bytesPerSample = depth === "ushort" || format === "jpeg" ? 2 : 1;
+  return rows * width * channels * bytesPerSample;
+}
+
+async function shrink(upload: Upload): Promise<Buffer> {
+  const picture = sharp(upload.path, { autoOrient: true, failOn: "error" });
+  if (decodingBytes(await picture.metadata()) > MAX_DECODING_BYTES)
+    throw problems.logoTooDetailed();
+  return picture
     .resize({ ...LARGEST, fit: "inside", withoutEnlargement: true })
     .png()
     .toBuffer()
     .catch(() => {
       throw wrongFormat(upload, LOGO);
     });
+}
+
+/** Stores a logo as an upright PNG, and gives its id. */
+export async function storeLogo({ models, media, clock }: Context, upload: Upload) {
+  await checkUpload(upload, LOGO);
+  const png = await oneAtATime(shrink, upload);
   const id: string = randomUUID();
   await models.logos.add({ id, createdAt: clock() });
   await orUnavailable(putBytes(media, logoKey(id), png));

@@ -17,7 +17,7 @@ export const approveRequest = (
 ): Promise<Location> =>
   decide(context, id, async (tx, request) => {
     if (request.status === "rejected") throw problems.alreadyDecided(request.status);
-    if (request.locationId) return { answer: await readLocation(tx, request.locationId) };
+    if (request.locationId) return { answer: await readLocation(context, tx, request.locationId) };
 
     const { requesterId, requester, logoId } = request;
     const manager = { id: requesterId, email: requester.email };
@@ -28,7 +28,7 @@ export const approveRequest = (
       trialEndsAt,
     });
     await tx.locationRequests.update(id, { status: "approved", locationId });
-    const location = await readLocation(tx, locationId);
+    const location = await readLocation(context, tx, locationId);
     return { answer: location, mail: approvalMail(requester.email, location, context.clock()) };
   });
 

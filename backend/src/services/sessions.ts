@@ -43,5 +43,9 @@ export async function resumeSession(context: Context, token: string): Promise<Ca
   return asCaller(context, session.user, session.seats);
 }
 
-export const closeSession = ({ models }: Context, token: string) =>
-  models.sessions.remove(hashOf(token));
+/** A hash can end its session and do nothing else, so a signed-out phone may keep it. */
+export const revokeSession = ({ models }: Context, tokenHash: string) =>
+  models.sessions.remove(tokenHash);
+
+export const closeSession = (context: Context, token: string) =>
+  revokeSession(context, hashOf(token));

@@ -11,11 +11,22 @@ export async function lockTeam(tx: Transaction, locationId: string) {
   return tx.memberships.listTeam(locationId, { limit: LIMITS.seats });
 }
 
-export async function takeSeat(tx: Transaction, membership: Omit<MembershipRow, "leftAt">) {
+export async function takeSeat(
+  tx: Transaction,
+  membership: Omit<MembershipRow, "leftAt" | "wasEmployee">,
+) {
   const team = await lockTeam(tx, membership.locationId);
-  const others = team.filter(({ id }) => id !== membership.userId);
-  if (others.length >= LIMITS.seats) throw problems.locationFull();
-  await tx.memberships.begin(membership);
+  const seat = team.find(({ id }) => id === membership.userId);
+  if (!seat && team.length >= LIMITS.seats) throw problems.locationFull();
+  const wasEmployee = seat !== undefined && (seat.wasEmployee || !isManager(seat));
+  await tx.memberships.begin({ ...membership, wasEmployee });
+}
+
+export async function suspendIfUnmanaged(tx: Transaction, locationId: string) {
+  if ((await lockTeam(tx, locationId)).some(isManager)) return;
+  await tx.locations.update(locationId, { status: "suspended" });
+  // The free seat is kept for the next manager.
+  await tx.invites.removeAllOf(locationId);
 }
 
 export function listMembers(
@@ -27,7 +38,7 @@ export function listMembers(
   return readPage(query, {
     read: (slice) => models.memberships.listTeam(locationId, slice),
     positionOf: ({ joinedAt, id }) => ({ at: joinedAt, id }),
-    present: ({ joinedAt, ...member }) => member,
+    present: ({ joinedAt, wasEmployee, ...member }) => member,
   });
 }
 

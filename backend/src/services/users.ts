@@ -3,7 +3,7 @@ import type { ProfileChange, User } from "@onceover/core";
 import type { AuthenticatedContext, Caller } from "../context";
 import type { Queries } from "../models";
 import { currentLocationOf, isManager, locationIdsOf, requireMember } from "./access";
-import { lockTeam } from "./team";
+import { suspendIfUnmanaged } from "./team";
 
 export function presentUser(caller: Caller): User {
   const teamRole = caller.seats.some(isManager) ? "manager" : "employee";
@@ -46,12 +46,9 @@ export function deleteAccount({
     await tx.lock(id);
     const seats = await tx.memberships.seatsOf(id);
     for (const locationId of seats.map((seat) => seat.locationId).sort()) {
-      const others = (await lockTeam(tx, locationId)).filter((member) => member.id !== id);
+      await tx.lock(locationId);
       await tx.memberships.end(locationId, id, clock());
-      if (others.some(isManager)) continue;
-      await tx.locations.update(locationId, { status: "suspended" });
-      // The free seat is kept for the next manager.
-      await tx.invites.removeAllOf(locationId);
+      await suspendIfUnmanaged(tx, locationId);
     }
     await tx.locationRequests.removeAllOf(id);
     await tx.sessions.removeAllOf(id);

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
 import { compactCode } from "../mva";
-import { emailSchema, idSchema, instantSchema, lineSchema } from "./fields";
+import { emailSchema, idSchema, instantSchema, lineSchema, sha256Schema } from "./fields";
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const INVITE_CODE_LENGTH = 8;
@@ -27,6 +27,8 @@ export const verificationSchema = codeRequestSchema.extend({
 });
 
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });
+
+export const revocationSchema = z.object({ tokenHash: sha256Schema });
 
 export const displayNameSchema = lineSchema("Enter your name", LIMITS.nameLength);
 

@@ -7,6 +7,7 @@ import {
   idSchema,
   instantSchema,
   lineSchema,
+  orNull,
   phoneSchema,
   textSchema,
 } from "./fields";
@@ -34,7 +35,15 @@ export const locationSchema = z.object({
   memberCount: z.int(),
   createdBy: idSchema,
   company: companySchema,
+  /** The manager who was named last. */
   manager: contactSchema.nullable(),
+  managers: z.array(memberSchema.omit({ role: true })).default([]),
+  /** Where to ask about the trial or a suspension. */
+  supportEmail: orNull(z.string()),
+});
+
+export const locationQuerySchema = pageQuerySchema.extend({
+  q: textSchema(LIMITS.searchLength).optional(),
 });
 
 export const storeDetailsSchema = z.object({
@@ -43,6 +52,8 @@ export const storeDetailsSchema = z.object({
   address: lineSchema("Enter the address", LIMITS.addressLength),
   phone: phoneSchema,
 });
+
+export const locationDetailsSchema = storeDetailsSchema.omit({ companyName: true });
 
 export const companyDetailsSchema = storeDetailsSchema.omit({ name: true });
 
@@ -55,6 +66,10 @@ export const companyChangeSchema = storeDetailsSchema.partial().extend({
 export const newLocationRequestSchema = storeDetailsSchema.extend({
   /** The requester's own earlier request, whose logo this one keeps unless it brings another. */
   logoFromRequestId: idSchema.nullish(),
+  /** The rejected request that this one corrects, and so dismisses. */
+  replacesId: idSchema.nullish(),
+  /** The requester's own company, in case it has been renamed since they read its name. */
+  companyId: idSchema.nullish(),
 });
 
 export const locationRequestSchema = z.object({
@@ -69,6 +84,8 @@ export const locationRequestSchema = z.object({
   logoPath: z.string().nullable(),
   status: z.enum(["pending", "approved", "rejected"]),
   reason: z.string().nullable(),
+  /** Whether the requester is done with a rejection. */
+  dismissed: z.boolean().default(false),
   createdAt: instantSchema,
 });
 
@@ -87,17 +104,28 @@ export const newLocationSchema = storeDetailsSchema.extend({
   trialEndsAt: instantSchema,
 });
 
-export const locationChangeSchema = z.object({
+/** A manager may change the details, and only an operator the rest. */
+export const locationChangeSchema = locationDetailsSchema.partial().extend({
   trialEndsAt: instantSchema.nullable().optional(),
   status: z.enum(["active", "suspended"]).optional(),
   managerEmail: emailSchema.optional(),
 });
+
+const bare = (text: string) =>
+  text
+    .normalize("NFKD")
+    .replace(/[\u0300-\u036f]|[\p{P}\s]/gu, "")
+    .toLowerCase();
+
+/** "O’Neil Rentals, Inc." and "o'neil rentals inc" are one company. */
+export const readsAlike = (a: string, b: string): boolean => bare(a) === bare(b);
 
 export type Company = z.infer<typeof companySchema>;
 export type CompanyDetails = z.infer<typeof companyDetailsSchema>;
 export type CompanyChange = z.infer<typeof companyChangeSchema>;
 export type Location = z.infer<typeof locationSchema>;
 export type LocationChange = z.infer<typeof locationChangeSchema>;
+export type LocationQuery = z.infer<typeof locationQuerySchema>;
 export type LocationRequest = z.infer<typeof locationRequestSchema>;
 export type LocationRequestQuery = z.infer<typeof locationRequestQuerySchema>;
 export type NewLocationRequest = z.infer<typeof newLocationRequestSchema>;

@@ -1,6 +1,21 @@
-import type { LocationRequestRow, LocationRow } from "../../../backend/src/models";
+import type {
+  LocationOverview,
+  LocationRequestRow,
+  LocationRow,
+} from "../../../backend/src/models";
 import { byId, having, remove, sliceBy, update, type Immediate, type Tables } from "./tables";
 import { contactOf } from "./teams";
+
+const searchedText = ({ name, address, phone, company, managers }: LocationOverview) =>
+  [
+    name,
+    address,
+    phone,
+    company.name,
+    ...managers.flatMap((each) => [each.displayName, each.email]),
+  ]
+    .join(" ")
+    .toLowerCase();
 
 export function locationModels(
   tables: Tables,
@@ -9,19 +24,23 @@ export function locationModels(
 
   function overviewOf(location: LocationRow) {
     const team = memberships.filter(having({ locationId: location.id, leftAt: null }));
-    const manager = team.findLast(({ role }) => role === "manager");
+    const managers = team.filter(having({ role: "manager" })).reverse();
     return {
       ...location,
       company: byId(companies, location.companyId),
       memberCount: team.length,
-      manager: manager ? contactOf(tables, manager.userId) : null,
+      managers: managers.map(({ userId: id }) => ({ id, ...contactOf(tables, id) })),
     };
   }
 
   const withRequesters = (filter: Partial<LocationRequestRow>) =>
-    requests
-      .filter(having(filter))
-      .map((request) => ({ ...request, requester: contactOf(tables, request.requesterId) }));
+    requests.filter(having(filter)).map((request) => ({
+      ...request,
+      companyName: request.companyId
+        ? byId(companies, request.companyId).name
+        : request.companyName,
+      requester: contactOf(tables, request.requesterId),
+    }));
 
   const isUsed = (id: string) => [...companies, ...requests].some(({ logoId }) => logoId === id);
 
@@ -41,9 +60,12 @@ export function locationModels(
 
     locations: {
       add: (location) => locations.push(location),
-      list({ ids }, slice) {
-        const matching = locations.filter(({ id }) => !ids || ids.includes(id));
-        return sliceBy("createdAt", slice, matching).map(overviewOf);
+      list({ ids, words = [] }, slice) {
+        const matching = locations
+          .filter(({ id }) => !ids || ids.includes(id))
+          .map(overviewOf)
+          .filter((each) => words.every((word) => searchedText(each).includes(word.toLowerCase())));
+        return sliceBy("createdAt", slice, matching);
       },
       update: (id, change) => update(locations, { id }, change),
     },
@@ -53,6 +75,10 @@ export function locationModels(
       find: (id) => withRequesters({ id })[0],
       list: (filter, slice) => sliceBy("createdAt", slice, withRequesters(filter)),
       update: (id, change) => update(requests, { id }, change),
+      dropRejectedLogos(before) {
+        const old = requests.filter(({ createdAt }) => createdAt < before);
+        update(old, { status: "rejected" }, { logoId: null });
+      },
       removeAllOf: (requesterId) => remove(requests, having({ requesterId })),
     },
   };

@@ -27,7 +27,11 @@ export function teamModels(tables: Tables): Immediate<"memberships" | "invites">
   const members = (filter: Partial<MembershipRow>) =>
     memberships
       .filter(having(filter))
-      .map(({ userId: id, role, joinedAt }) => ({ id, ...contactOf(tables, id), role, joinedAt }));
+      .map(({ userId: id, locationId, leftAt, ...seat }) => ({
+        id,
+        ...contactOf(tables, id),
+        ...seat,
+      }));
   const openInvites = (now: Date) =>
     invites.filter(({ usedBy, expiresAt }) => !usedBy && expiresAt > now);
 

@@ -1,4 +1,4 @@
-import { index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { index, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { moment } from "./columns";
 
 /** A user's role is not stored: it follows from their seats and the server's settings. */
@@ -10,12 +10,23 @@ export const users = pgTable("users", {
   createdAt: moment().notNull(),
 });
 
+export interface SentCode {
+  /** Null once the code is used or void. */
+  hash: string | null;
+  /** Of the network address that asked for it. */
+  networkHash: string;
+  sentAt: string;
+}
+
 /** One row for each address that is signing in, whether or not it has an account. */
 export const signIns = pgTable("sign_ins", {
   email: text().primaryKey(),
+  /** Those of the last day, oldest first. */
+  codes: jsonb().$type<SentCode[]>().notNull().default([]),
   codeHash: text(),
-  expiresAt: moment().notNull(),
   codesSentAt: moment().array().notNull(),
+  /** When the newest code expires. */
+  expiresAt: moment().notNull(),
   wrongTries: integer().notNull(),
   lockedUntil: moment(),
 });

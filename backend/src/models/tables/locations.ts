@@ -1,4 +1,4 @@
-import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { users } from "./accounts";
 import { moment } from "./columns";
 import { logos } from "./media";
@@ -43,9 +43,12 @@ export const locationRequests = pgTable(
       .notNull()
       .references(() => users.id),
     companyName: text().notNull(),
+    /** The requester's own company, which the location will join. */
+    companyId: uuid().references(() => companies.id),
     logoId: uuid().references(() => logos.id),
     status: text({ enum: ["pending", "approved", "rejected"] }).notNull(),
     reason: text(),
+    dismissed: boolean().notNull().default(false),
     /** The location that its approval created. */
     locationId: uuid().references(() => locations.id),
   },

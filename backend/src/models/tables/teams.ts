@@ -1,4 +1,4 @@
-import { index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { users } from "./accounts";
 import { moment } from "./columns";
 import { locations } from "./locations";
@@ -14,6 +14,8 @@ export const memberships = pgTable(
       .notNull()
       .references(() => users.id),
     role: text({ enum: ["employee", "manager"] }).notNull(),
+    /** A manager who was named from the team, and returns to it if that is undone. */
+    wasEmployee: boolean().notNull().default(false),
     joinedAt: moment().notNull(),
     leftAt: moment(),
   },
