@@ -4,9 +4,8 @@ import { ownRequestsQuery } from "./queries/accounts";
 
 export function useOwnRequests() {
   const request = useQuery(ownRequestsQuery(useServices()));
-  // A rejection is settled by any later request.
   const unsettled = request.data?.filter(
-    ({ status }, index) => status === "pending" || (status === "rejected" && index === 0),
+    ({ status, dismissed }) => status !== "approved" && !dismissed,
   );
   return { unsettled: unsettled ?? [], request };
 }

@@ -13,15 +13,16 @@ import { useSync } from "@/hooks/useSync";
 import { ErrorScreen } from "@/screens/ErrorScreen";
 import { isStale } from "@/services/walkAround";
 import type { Stores } from "@/stores";
+import { currentLocation } from "@/stores/session";
 import { RootStack } from "./RootStack";
 import { routesForDraft } from "@/hooks/useStack";
-import { accessStateOf } from "./accessState";
+import { accessStateOf, type AccessState } from "./accessState";
 
 /** If the app was killed in the middle of a walk-around, it opens there again. */
 function interruptedStack({ drafts, preferences, session }: Stores) {
   const draft = drafts.get(preferences.getState().openDraftId ?? "");
-  const isOwn = session.getState().locations.some(({ id }) => id === draft?.locationId);
-  return draft && isOwn && !isStale(draft)
+  const isHere = draft?.locationId === currentLocation(session.getState())?.id;
+  return draft && isHere && !isStale(draft)
     ? { routes: [{ name: "Home" }, ...routesForDraft(draft)] }
     : undefined;
 }
@@ -32,10 +33,17 @@ function openDraftIn(state: NavigationState | undefined): string | null {
 }
 
 export function Navigation({ token }: { token: string | null }) {
-  const { stores, log } = useServices();
-  const accessState = useStore(stores.session, (session) => accessStateOf(session, token));
-  const [initialState, setInitialState] = useState(() => interruptedStack(stores));
+  const { session } = useServices().stores;
+  const accessState = useStore(session, (state) => accessStateOf(state, token));
+  const locationId = useStore(session, (state) => currentLocation(state)?.id);
   useSync();
+  // No screen that was opened for one location stays open at another.
+  return <Screens key={locationId} accessState={accessState} />;
+}
+
+function Screens({ accessState }: { accessState: AccessState }) {
+  const { stores, log } = useServices();
+  const [initialState, setInitialState] = useState(() => interruptedStack(stores));
 
   return (
     <ErrorBoundary

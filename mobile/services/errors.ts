@@ -9,11 +9,12 @@ const DISK_FULL = /ENOSPC|no space|out of space|enough space|SQLITE_FULL|disk is
 
 export const isDiskFull = (error: unknown): boolean => DISK_FULL.test(String(error));
 
-export function signInErrorMessage({ problem, retryAfterSeconds }: ApiError): string | undefined {
-  if (problem?.code === "wrong_code") return t("signIn.wrong");
+export function codeErrorMessage({ problem, retryAfterSeconds }: ApiError): string | undefined {
   if (problem?.code === "code_expired") return t("signIn.expired");
-  if (problem?.code === "locked")
-    return t("signIn.locked", { count: Math.ceil((retryAfterSeconds ?? 60) / 60) });
+  if (problem?.code !== "wrong_code" && problem?.code !== "locked") return undefined;
+  return retryAfterSeconds
+    ? t("signIn.locked", { count: Math.ceil(retryAfterSeconds / 60) })
+    : t("signIn.wrong");
 }
 
 /** Says what went wrong, and what to do next, in the user's words. */

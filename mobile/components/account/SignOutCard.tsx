@@ -1,23 +1,22 @@
 import { useTranslation } from "react-i18next";
 import { Card, Row, useConfirm } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
+import { useKeptWork } from "@/hooks/useKeptWork";
 import { useUser } from "@/hooks/useSession";
-import { useUnsent } from "@/hooks/useUnsent";
+import { keptWorkText, sentences } from "@/locales/accessWording";
 
-/** Sign-out and account deletion, each saying what happens to unsent work. */
+/** Sign-out and account deletion, each saying what happens to drafts and unsent inspections. */
 export function useSignOut() {
   const { t } = useTranslation();
   const { account } = useServices();
   const { ask, sheet } = useConfirm();
   const { role } = useUser();
-  const count = useUnsent().length;
-  const withUnsent = (text: string) =>
-    count > 0 ? `${t("profile.unsentStay", { count })} ${text}` : text;
+  const keptWork = keptWorkText(useKeptWork());
 
   const signOut = () =>
     ask({
       title: t("profile.signOutTitle"),
-      body: withUnsent(t("profile.signOutBody")),
+      body: sentences(keptWork, t("profile.signOutBody")),
       confirmLabel: t("profile.signOut"),
       onConfirm: account.signOut,
     });
@@ -25,7 +24,10 @@ export function useSignOut() {
   const deleteAccount = () =>
     ask({
       title: t("profile.deleteTitle"),
-      body: withUnsent(t(role === "manager" ? "profile.deleteManagerBody" : "profile.deleteBody")),
+      body: sentences(
+        keptWork,
+        t(role === "manager" ? "profile.deleteManagerBody" : "profile.deleteBody"),
+      ),
       confirmLabel: t("profile.deleteConfirm"),
       onConfirm: account.deleteAccount,
     });

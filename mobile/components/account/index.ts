@@ -3,3 +3,4 @@ export * from "./SignOutCard";
 export * from "./LegalLinks";
 export * from "./NameForm";
 export * from "./ThemeChoice";
+export * from "./LapsedNotice";

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { RequestBadge } from "@/components/locations";
-import { Button, Icon, Row, Sheet } from "@/components/ui";
+import { Rejection, RequestBadge } from "@/components/locations";
+import { Button, Icon, Row, Sheet, Stack } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
 import { useOwnRequests } from "@/hooks/useOwnRequests";
 import { useLocation, useSession } from "@/hooks/useSession";
@@ -35,19 +35,19 @@ export function LocationMenu({ onClose }: { onClose: () => void }) {
         />
       ))}
       {unsettled.map((request) => (
-        <Row
-          key={request.id}
-          icon="hourglass-outline"
-          tone="secondary"
-          title={request.name}
-          detail={request.reason ?? request.address}
-          trailing={<RequestBadge status={request.status} />}
-          onPress={
-            request.status === "rejected"
-              ? closeAnd(() => stack.navigate("LocationRequest", { rejected: request }))
-              : undefined
-          }
-        />
+        <Stack key={request.id} role="group" aria-label={request.name}>
+          <Row
+            icon={request.status === "pending" ? "hourglass-outline" : "close-circle-outline"}
+            tone="quiet"
+            title={request.name}
+            detail={request.address}
+            trailing={<RequestBadge status={request.status} />}
+          />
+          <Rejection
+            request={request}
+            onResubmit={closeAnd(() => stack.navigate("LocationRequest", { rejected: request }))}
+          />
+        </Stack>
       ))}
       <Button
         variant="soft"

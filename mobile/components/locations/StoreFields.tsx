@@ -1,37 +1,25 @@
-import type { CompanyDetails } from "@onceover/core";
+import type { StoreDetails } from "@onceover/core";
 import type { Control, Path } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { FormField } from "@/components/ui";
 
-const FIELDS = [
-  {
-    name: "companyName",
-    icon: "business-outline",
-    autoComplete: "organization",
-    autoCapitalize: "words",
-  },
-  {
-    name: "address",
-    icon: "location-outline",
-    autoComplete: "street-address",
-    autoCapitalize: "words",
-  },
-  { name: "phone", icon: "call-outline", autoComplete: "tel", inputMode: "tel" },
-] as const;
+const FIELDS = {
+  name: { icon: "storefront-outline", autoCapitalize: "words" },
+  companyName: { icon: "business-outline", autoComplete: "organization", autoCapitalize: "words" },
+  address: { icon: "location-outline", autoComplete: "street-address", autoCapitalize: "words" },
+  phone: { icon: "call-outline", autoComplete: "tel", inputMode: "tel" },
+} as const;
 
-export function CompanyFields<Values extends CompanyDetails>({
-  form,
-}: {
+interface StoreFieldsProps<Values extends Partial<StoreDetails>> {
   form: { control: Control<Values> };
-}) {
+  names: (keyof StoreDetails & Path<Values>)[];
+}
+
+export function StoreFields<Values extends Partial<StoreDetails>>({
+  form,
+  names,
+}: StoreFieldsProps<Values>) {
   const { t } = useTranslation();
-  return FIELDS.map(({ name, ...props }) => (
-    <FormField
-      key={name}
-      form={form}
-      name={name as Path<Values>}
-      label={t(`store.${name}`)}
-      {...props}
-    />
-  ));
+  const propsOf = (name: keyof StoreDetails) => ({ label: t(`store.${name}`), ...FIELDS[name] });
+  return names.map((name) => <FormField key={name} form={form} name={name} {...propsOf(name)} />);
 }

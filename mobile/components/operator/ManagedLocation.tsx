@@ -1,43 +1,21 @@
-import {
-  emailSchema,
-  LIMITS,
-  trialDaysLeft,
-  type Location,
-  type LocationChange,
-} from "@onceover/core";
+import { LIMITS, type Location, type LocationChange } from "@onceover/core";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
 import { StoreCard, TrialBadge } from "@/components/locations";
-import {
-  Chip,
-  Fact,
-  FormField,
-  Inline,
-  layout,
-  Sheet,
-  showSuccess,
-  SubmitButton,
-  Text,
-  useConfirm,
-} from "@/components/ui";
+import { Chip, Fact, Inline, layout, showSuccess, useConfirm } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
-import { useServerForm } from "@/hooks/useServerForm";
-import { useServerNow } from "@/hooks/useSession";
-import { joined } from "@/locales/wording";
+import { Managers } from "./Managers";
+import { ManagerSheet } from "./ManagerSheet";
 import { TrialSheet } from "./TrialSheet";
-
-const managerSchema = z.object({ managerEmail: emailSchema });
 
 export function ManagedLocation({ location }: { location: Location }) {
   const { t } = useTranslation();
   const { api } = useServices();
-  const now = useServerNow();
   const { ask, sheet } = useConfirm();
   const [editing, setEditing] = useState<"trial" | "manager">();
   const close = () => setEditing(undefined);
-  const { id, name, manager, trialEndsAt } = location;
+  const { id, name, trialEndsAt } = location;
 
   const { mutateAsync: change } = useMutation({
     mutationFn: (fields: LocationChange) => api.changeLocation(id, fields),
@@ -53,10 +31,6 @@ export function ManagedLocation({ location }: { location: Location }) {
 
   return (
     <StoreCard store={{ ...location, companyName: location.company.name }}>
-      <Fact
-        icon="person-outline"
-        text={manager ? joined(manager.displayName, manager.email) : t("operator.noManager")}
-      />
       <Inline style={[layout.spread, layout.wrap]}>
         <Fact
           icon="people-outline"
@@ -64,6 +38,7 @@ export function ManagedLocation({ location }: { location: Location }) {
         />
         <TrialBadge location={location} />
       </Inline>
+      <Managers location={location} />
       <Inline gap={6} style={layout.wrap}>
         <Chip kind="action" label={t("operator.moveTrial")} onPress={() => setEditing("trial")} />
         <Chip
@@ -85,44 +60,13 @@ export function ManagedLocation({ location }: { location: Location }) {
         <TrialSheet
           title={t("operator.trialTitle", { name })}
           submitLabel={t("action.save")}
-          firstDays={trialEndsAt ? trialDaysLeft(trialEndsAt, now) : undefined}
+          currentEnd={trialEndsAt}
           onSubmit={(endsAt) => change({ trialEndsAt: endsAt })}
           onClose={close}
         />
       )}
-      {editing === "manager" && <ManagerSheet onSubmit={change} onClose={close} />}
+      {editing === "manager" && <ManagerSheet storeName={name} onSubmit={change} onClose={close} />}
       {sheet}
     </StoreCard>
-  );
-}
-
-interface ManagerSheetProps {
-  onSubmit: (change: LocationChange) => Promise<unknown>;
-  onClose: () => void;
-}
-
-function ManagerSheet({ onSubmit, onClose }: ManagerSheetProps) {
-  const { t } = useTranslation();
-  const form = useServerForm({
-    schema: managerSchema,
-    initial: { managerEmail: "" },
-    send: (change) => onSubmit(change).then(onClose),
-  });
-  return (
-    <Sheet title={t("operator.managerTitle")} onClose={onClose}>
-      <Text color="quiet">{t("operator.managerBody")}</Text>
-      <FormField
-        form={form}
-        name="managerEmail"
-        label={t("operator.managerEmail")}
-        icon="mail-outline"
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoFocus
-        onSubmitEditing={form.submit}
-      />
-      <SubmitButton form={form} label={t("action.save")} />
-    </Sheet>
   );
 }

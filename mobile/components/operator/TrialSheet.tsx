@@ -1,38 +1,33 @@
+import { toInstant, trialDaysLeft, trialEndIn } from "@onceover/core";
 import { addDays, differenceInCalendarDays } from "date-fns";
-import { millisecondsInDay } from "date-fns/constants";
 import { useController, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { Chip, DateField, Inline, layout, Sheet, SubmitButton } from "@/components/ui";
+import { Chip, DateField, Inline, layout, Sheet, SubmitButton, Text } from "@/components/ui";
 import { useServerForm } from "@/hooks/useServerForm";
 import { useServerNow } from "@/hooks/useSession";
+import { dayAndTimeText } from "@/locales/wording";
 
-const USUAL_LENGTHS = [14, 30, 90];
+const USUAL_LENGTHS = [14, 30, 90] as const;
 const trialSchema = z.object({ days: z.int() });
 
 interface TrialSheetProps {
   title: string;
   submitLabel: string;
-  firstDays?: number;
+  /** Where the date starts, unless it has passed. */
+  currentEnd?: string | null;
   onSubmit: (trialEndsAt: string) => Promise<unknown>;
   onClose: () => void;
 }
 
 /** Asks for the day on which a trial ends. */
-export function TrialSheet({
-  title,
-  submitLabel,
-  firstDays = 14,
-  onSubmit,
-  onClose,
-}: TrialSheetProps) {
+export function TrialSheet({ title, submitLabel, currentEnd, onSubmit, onClose }: TrialSheetProps) {
   const now = useServerNow();
+  const isRunning = currentEnd && trialDaysLeft(currentEnd, now) > 0;
   const form = useServerForm({
     schema: trialSchema,
-    initial: { days: firstDays },
-    // Whole days from now, so that a change of clocks on the way cannot round 14 up to 15.
-    send: ({ days }) =>
-      onSubmit(new Date(now.getTime() + days * millisecondsInDay).toISOString()).then(onClose),
+    initial: { days: isRunning ? differenceInCalendarDays(currentEnd, now) : USUAL_LENGTHS[0] },
+    send: ({ days }) => onSubmit(trialEndIn(days, now).toISOString()).then(onClose),
   });
   return (
     <Sheet title={title} onClose={onClose}>
@@ -63,6 +58,9 @@ function TrialField({ control, now }: { control: Control<{ days: number }>; now:
           />
         ))}
       </Inline>
+      <Text variant="caption" color="quiet">
+        {t("operator.trialLastsUntil", { time: dayAndTimeText(toInstant(trialEndIn(days, now))) })}
+      </Text>
     </>
   );
 }

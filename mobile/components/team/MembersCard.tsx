@@ -1,25 +1,16 @@
 import { LIMITS, type Member } from "@onceover/core";
 import { useTranslation } from "react-i18next";
-import {
-  Avatar,
-  Badge,
-  Card,
-  IconButton,
-  Row,
-  SectionTitle,
-  Segments,
-  Text,
-  useConfirm,
-} from "@/components/ui";
+import { Badge, Card, IconButton, SectionTitle, Segments, Text, useConfirm } from "@/components/ui";
 import { usePalette } from "@/contexts/ThemeContext";
 import { useUser } from "@/hooks/useSession";
+import { nameOf } from "@/locales/accessWording";
+import { PersonRow } from "./PersonRow";
 
 interface MembersCardProps {
   members: Member[];
   onRemove: (member: Member) => Promise<unknown>;
 }
 
-const nameOf = ({ displayName, email }: Member) => displayName || email;
 const managersFirst = (a: Member, b: Member) =>
   Number(b.role === "manager") - Number(a.role === "manager");
 
@@ -29,9 +20,16 @@ export function MembersCard({ members, onRemove }: MembersCardProps) {
   const user = useUser();
   const { ask, sheet } = useConfirm();
 
+  function distinctName(member: Member) {
+    const hasNamesake = members.some(
+      (other) => other !== member && nameOf(other) === nameOf(member),
+    );
+    return hasNamesake ? `${nameOf(member)} (${member.email})` : nameOf(member);
+  }
+
   const askToRemove = (member: Member) =>
     ask({
-      title: t("team.removeTitle", { name: nameOf(member) }),
+      title: t("team.removeTitle", { name: distinctName(member) }),
       body: t("team.removeBody"),
       confirmLabel: t("team.removeConfirm"),
       onConfirm: () => onRemove(member),
@@ -50,11 +48,9 @@ export function MembersCard({ members, onRemove }: MembersCardProps) {
         )}
       />
       {[...members].sort(managersFirst).map((member) => (
-        <Row
+        <PersonRow
           key={member.id}
-          leading={<Avatar name={nameOf(member)} />}
-          title={nameOf(member)}
-          detail={t(`role.${member.role}`)}
+          person={member}
           trailing={
             member.id === user.id ? (
               <Badge text={t("team.you")} />
@@ -62,7 +58,7 @@ export function MembersCard({ members, onRemove }: MembersCardProps) {
               <IconButton
                 icon="person-remove-outline"
                 tone="quiet"
-                label={t("team.remove", { name: nameOf(member) })}
+                label={t("team.remove", { name: distinctName(member) })}
                 onPress={() => askToRemove(member)}
               />
             )

@@ -1,2 +1,3 @@
 export * from "./InviteCard";
 export * from "./MembersCard";
+export * from "./PersonRow";

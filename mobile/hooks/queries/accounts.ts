@@ -25,11 +25,11 @@ export const ownRequestsQuery = ({ api, account }: Services) =>
   });
 
 export const operatorListQuery = <Item>(
-  name: string,
+  key: string[],
   fetchPage: (cursor: string | null) => Promise<Page<Item>>,
 ) =>
   infiniteQueryOptions({
-    queryKey: ["operator", name],
+    queryKey: ["operator", ...key],
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: null as string | null,
     getNextPageParam: ({ nextCursor }) => nextCursor,

@@ -14,8 +14,10 @@ export const accounts = {
     otherEmail: "Use another e-mail",
     wrong: "That code is not right. Check the newest e-mail.",
     expired: "That code has expired. Send a new one.",
-    locked_one: "Too many wrong codes. Wait a minute, then send a new one.",
-    locked_other: "Too many wrong codes. Wait {{count}} minutes, then send a new one.",
+    locked_one: "Too many wrong codes. Wait a minute for the lock to end, then send a new code.",
+    locked_other:
+      "Too many wrong codes. Wait {{count}} minutes for the lock to end, then send a new code.",
+    lapsed: "Your session has expired, so you were signed out. Sign in again to continue.",
   },
   name: {
     title: "What is your name?",
@@ -49,6 +51,29 @@ export const accounts = {
     addLogo: "Add a logo",
     changeLogo: "Change",
     removeLogo: "Remove logo",
+    title: "Store details",
+    subtitle: "This store's name, address and phone",
+    lead: "New reports print these details. Finished reports stay as they are.",
+    isCompanyContact: "Use this address and phone for the company too",
+    saved: "Store details saved",
+  },
+  access: {
+    added: "{{name}} is ready",
+    addedBody: "You are still working at {{current}}.",
+    switch: "Switch to it",
+    stay: "Stay here",
+    lost: "You were removed from {{name}}",
+    lostBody: "Drafts and inspections that are not uploaded are kept on this phone for its team.",
+    nowAt: "You are working at {{current}}.",
+    understood: "Got it",
+  },
+  keptWork: {
+    unsent_one: "1 inspection is not uploaded yet.",
+    unsent_other: "{{count}} inspections are not uploaded yet.",
+    drafts_one: "1 draft is not finished.",
+    drafts_other: "{{count}} drafts are not finished.",
+    stay_one: "It is kept on this phone until you or a teammate signs in.",
+    stay_other: "They are kept on this phone until you or a teammate signs in.",
   },
   request: {
     title: "Location request",
@@ -61,6 +86,8 @@ export const accounts = {
     rejectedTitle: "Request not approved",
     rejectedLead: "Correct the details and send it again.",
     resubmit: "Resubmit",
+    joinsCompany: "This store joins {{name}}. Its reports carry the logo in your company profile.",
+    startsCompany: "This is not one of your companies, so it starts a new one.",
   },
   profile: {
     title: "Profile",
@@ -71,10 +98,6 @@ export const accounts = {
     signOut: "Sign out",
     signOutTitle: "Sign out?",
     signOutBody: "Saved lists and uploaded photos are cleared from this phone.",
-    unsentStay_one:
-      "1 inspection is not uploaded yet. It stays on this phone until you or a teammate signs in.",
-    unsentStay_other:
-      "{{count}} inspections are not uploaded yet. They stay on this phone until you or a teammate signs in.",
     delete: "Delete account",
     deleteTitle: "Delete your account?",
     deleteBody: "Reports that you made stay with their location. This cannot be undone.",

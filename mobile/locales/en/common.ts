@@ -53,6 +53,9 @@ export const common = {
       "The trial has ended, so new inspections cannot start. You can still view and share reports.",
     suspended:
       "This location is suspended, so new inspections cannot start. You can still view and share reports.",
+    askManager: "Ask your manager, {{name}}.",
+    askSupport: "To continue, ask Onceover at {{email}}.",
+    askByReply: "To continue, ask Onceover: reply to any e-mail from us.",
   },
   failure: {
     offline: "The server cannot be reached. Check your signal and try again.",

@@ -1,6 +1,7 @@
-import { companyDetailsSchema } from "@onceover/core";
+import { companyDetailsSchema, type CompanyDetails } from "@onceover/core";
+import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { CompanyFields, LetterheadPreview, LogoField, useLogoChoice } from "@/components/locations";
+import { LetterheadPreview, LogoField, StoreFields, useLogoChoice } from "@/components/locations";
 import {
   Body,
   Card,
@@ -21,19 +22,21 @@ export function CompanyProfileScreen({ navigation }: ScreenProps<"CompanyProfile
   const { api, account } = useServices();
   const { id, name, address, phone, logoPath } = useLocation().company;
   const logo = useLogoChoice(logoPath);
-  const form = useServerForm({
-    schema: companyDetailsSchema,
-    initial: { companyName: name, address, phone },
-    async send(details) {
+  const saving = useMutation({
+    async mutationFn(details: CompanyDetails) {
       await api.changeCompany(id, {
         ...details,
         logo: logo.formPart(),
         removeLogo: logo.isRemoved,
       });
       await account.refresh();
-      showSuccess(t("company.saved"));
-      navigation.goBack();
     },
+    onSuccess: () => showSuccess(t("company.saved")),
+  });
+  const form = useServerForm({
+    schema: companyDetailsSchema,
+    initial: { companyName: name, address, phone },
+    send: (details) => saving.mutateAsync(details).then(navigation.goBack),
   });
   const leaveSheet = useLeaveGuard((form.isDirty || logo.isChanged) && !form.isSubmitting);
 
@@ -45,7 +48,7 @@ export function CompanyProfileScreen({ navigation }: ScreenProps<"CompanyProfile
         <LetterheadPreview control={form.control} logo={logo} />
         <SectionTitle title={t("company.details")} />
         <Card>
-          <CompanyFields form={form} />
+          <StoreFields form={form} names={["companyName", "address", "phone"]} />
           <LogoField logo={logo} />
         </Card>
       </Body>

@@ -1,11 +1,13 @@
-import type { Location, LocationRequest } from "@onceover/core";
+import { LIMITS, type Location, type LocationRequest } from "@onceover/core";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useDebounce } from "use-debounce";
 import { ManagedLocation, PendingRequest } from "@/components/operator";
 import {
   Chip,
   EmptyState,
+  Field,
   Header,
   IconButton,
   Inline,
@@ -20,19 +22,26 @@ import type { ScreenProps } from "@/constants/routes";
 import { errorMessage } from "@/services/errors";
 
 const LISTS = ["requests", "locations"] as const;
-const ICONS = { requests: "file-tray-outline", locations: "storefront-outline" } as const;
+const ICONS = {
+  requests: "file-tray-outline",
+  locations: "storefront-outline",
+  search: "search",
+} as const;
+const TYPING_PAUSE_MS = 200;
 
 export function OperatorReviewScreen({ navigation }: ScreenProps<"OperatorReview">) {
   const { t } = useTranslation();
   const { api } = useServices();
   const [shown, setShown] = useState<(typeof LISTS)[number]>("requests");
+  const [typed, setTyped] = useState("");
+  const [q] = useDebounce(typed.trim(), TYPING_PAUSE_MS);
   const request = useInfiniteQuery(
-    operatorListQuery<LocationRequest | Location>(
-      shown,
-      shown === "requests" ? api.pendingRequests : api.allLocations,
+    operatorListQuery<LocationRequest | Location>([shown, q], (cursor) =>
+      shown === "requests" ? api.pendingRequests(cursor) : api.searchLocations(q, cursor),
     ),
   );
   const items = request.data ?? [];
+  const emptyKind = shown === "locations" && q ? "search" : shown;
 
   return (
     <Screen>
@@ -63,6 +72,21 @@ export function OperatorReviewScreen({ navigation }: ScreenProps<"OperatorReview
                 />
               ))}
             </Inline>
+            {shown === "locations" && (
+              <Field
+                label={t("operator.search.title")}
+                hidesLabel
+                icon="search"
+                placeholder={t("operator.search.placeholder")}
+                maxLength={LIMITS.searchLength}
+                autoCapitalize="none"
+                autoCorrect={false}
+                clearButtonMode="while-editing"
+                returnKeyType="search"
+                value={typed}
+                onChangeText={setTyped}
+              />
+            )}
             {request.isError && items.length > 0 && (
               <Notice icon="cloud-offline-outline" text={errorMessage(request.error)} />
             )}
@@ -78,9 +102,9 @@ export function OperatorReviewScreen({ navigation }: ScreenProps<"OperatorReview
         empty={
           <QueryFallback request={request}>
             <EmptyState
-              icon={ICONS[shown]}
-              title={t(`operator.${shown}.emptyTitle`)}
-              body={t(`operator.${shown}.emptyBody`)}
+              icon={ICONS[emptyKind]}
+              title={t(`operator.${emptyKind}.emptyTitle`)}
+              body={t(`operator.${emptyKind}.emptyBody`)}
             />
           </QueryFallback>
         }

@@ -29,6 +29,13 @@ export function ProfileScreen({ navigation }: ScreenProps<"Profile">) {
                   onPress={() => navigation.navigate("Team")}
                 />
                 <Row
+                  icon="storefront-outline"
+                  tone="warning"
+                  title={t("store.title")}
+                  detail={t("store.subtitle")}
+                  onPress={() => navigation.navigate("StoreDetails")}
+                />
+                <Row
                   icon="business-outline"
                   tone="secondary"
                   title={t("company.title")}

@@ -14,7 +14,7 @@ import { CODE_TYPE } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
 import { useServerForm } from "@/hooks/useServerForm";
 import type { ScreenProps } from "@/constants/routes";
-import { signInErrorMessage } from "@/services/errors";
+import { codeErrorMessage } from "@/services/errors";
 
 const codeSchema = verificationSchema.pick({ code: true });
 
@@ -30,7 +30,7 @@ export function CodeScreen({
     schema: codeSchema,
     initial: { code: "" },
     send: ({ code }) => account.signIn(email, code),
-    fieldErrorFor: signInErrorMessage,
+    fieldErrorFor: codeErrorMessage,
   });
 
   async function resend() {

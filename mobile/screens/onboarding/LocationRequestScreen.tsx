@@ -1,11 +1,11 @@
-import { storeDetailsSchema } from "@onceover/core";
+import { readsAlike, storeDetailsSchema, type StoreDetails } from "@onceover/core";
 import { useMutation } from "@tanstack/react-query";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { CompanyFields, LogoField, useLogoChoice } from "@/components/locations";
+import { LogoField, StoreFields, useLogoChoice } from "@/components/locations";
 import {
   Body,
   Card,
-  FormField,
   Header,
   Notice,
   Screen,
@@ -14,42 +14,45 @@ import {
   Text,
   useLeaveGuard,
 } from "@/components/ui";
+import type { ScreenProps } from "@/constants/routes";
 import { useServices } from "@/contexts/ServicesContext";
 import { useServerForm } from "@/hooks/useServerForm";
 import { useSession } from "@/hooks/useSession";
-import type { ScreenProps } from "@/constants/routes";
 import { currentLocation } from "@/stores/session";
 
-export function LocationRequestScreen({
-  navigation,
-  route: {
-    params: { rejected },
-  },
-}: ScreenProps<"LocationRequest">) {
+export function LocationRequestScreen({ navigation, route }: ScreenProps<"LocationRequest">) {
   const { t } = useTranslation();
   const { api } = useServices();
+  const session = useSession();
+  const { rejected } = route.params;
+  const logo = useLogoChoice(rejected?.logoPath);
+  const companies = session.locations.map(({ company }) => company);
+  const ownCompanyNamed = (typed: string) => companies.find(({ name }) => readsAlike(name, typed));
+
+  /** A store joins one of the manager's companies, or starts a new one with its logo. */
+  function companyFields(companyName: string) {
+    const company = ownCompanyNamed(companyName);
+    if (company) return { companyId: company.id };
+    return logo.isChanged ? { logo: logo.formPart() } : { logoFromRequestId: rejected?.id };
+  }
+
   const request = useMutation({
-    mutationFn: api.requestLocation,
+    mutationFn: (details: StoreDetails) =>
+      api.requestLocation({
+        ...details,
+        ...companyFields(details.companyName),
+        replacesId: rejected?.id,
+      }),
     onSuccess: () => showSuccess(t("request.sent")),
   });
-  const ownCompany = currentLocation(useSession())?.company.name ?? "";
-  const {
-    name = "",
-    companyName = ownCompany,
-    address = "",
-    phone = "",
-    logoPath,
-  } = rejected ?? {};
-  const logo = useLogoChoice(logoPath);
+  const currentCompany = currentLocation(session)?.company.name ?? "";
+  const { name = "", address = "", phone = "", companyName = currentCompany } = rejected ?? {};
   const form = useServerForm({
     schema: storeDetailsSchema,
-    initial: { name, companyName, address, phone },
-    async send(details) {
-      const logoFromRequestId = logoPath && !logo.isChanged ? rejected?.id : undefined;
-      await request.mutateAsync({ ...details, logo: logo.formPart(), logoFromRequestId });
-      navigation.goBack();
-    },
+    initial: { name, address, phone, companyName },
+    send: (details) => request.mutateAsync(details).then(navigation.goBack),
   });
+  const ownCompany = ownCompanyNamed(useWatch({ control: form.control, name: "companyName" }));
   const leaveSheet = useLeaveGuard((form.isDirty || logo.isChanged) && !form.isSubmitting);
 
   return (
@@ -62,15 +65,15 @@ export function LocationRequestScreen({
           <Text color="quiet">{t("request.lead")}</Text>
         )}
         <Card>
-          <FormField
-            form={form}
-            name="name"
-            label={t("store.name")}
-            icon="storefront-outline"
-            autoCapitalize="words"
-          />
-          <CompanyFields form={form} />
-          <LogoField logo={logo} />
+          <StoreFields form={form} names={["name", "address", "phone", "companyName"]} />
+          {companies.length > 0 && (
+            <Text variant="caption" color="quiet">
+              {ownCompany
+                ? t("request.joinsCompany", { name: ownCompany.name })
+                : t("request.startsCompany")}
+            </Text>
+          )}
+          {!ownCompany && <LogoField logo={logo} />}
         </Card>
       </Body>
       {leaveSheet}

@@ -1,11 +1,10 @@
 import { codeRequestSchema } from "@onceover/core";
 import { useTranslation } from "react-i18next";
-import { LegalLinks } from "@/components/account";
+import { LapsedNotice, LegalLinks } from "@/components/account";
 import { OnboardingLayout, Card, FormField, Logo, SubmitButton, Text } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
 import { useServerForm } from "@/hooks/useServerForm";
 import type { ScreenProps } from "@/constants/routes";
-import { signInErrorMessage } from "@/services/errors";
 
 export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
   const { t } = useTranslation();
@@ -14,7 +13,6 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
     schema: codeRequestSchema,
     initial: { email: "" },
     send: ({ email }) => api.requestCode(email).then(() => navigation.navigate("Code", { email })),
-    fieldErrorFor: signInErrorMessage,
   });
 
   return (
@@ -25,6 +23,7 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
       lead={t("app.tagline")}
       endnote={<LegalLinks />}
     >
+      <LapsedNotice />
       <Card>
         <FormField
           form={form}

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useSignOut } from "@/components/account";
-import { RequestBadge, StoreCard } from "@/components/locations";
+import { LocationNotices, Rejection, RequestBadge, StoreCard } from "@/components/locations";
 import {
   Button,
   OnboardingLayout,
@@ -19,13 +19,10 @@ import { useOwnRequests } from "@/hooks/useOwnRequests";
 import type { ScreenProps } from "@/constants/routes";
 import { errorMessage } from "@/services/errors";
 
-/** For a user with no location: the two ways in, or where their request stands. */
+/** For a user with no location: the two ways in, or where their requests stand. */
 export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
   const { t } = useTranslation();
-  const {
-    unsettled: [latest],
-    request,
-  } = useOwnRequests();
+  const { unsettled, request } = useOwnRequests();
   const { signOut, sheet } = useSignOut();
   const join = () => navigation.navigate("Join");
   const endnote = (
@@ -36,8 +33,8 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
     </Inline>
   );
 
-  if (latest) {
-    const state = latest.status === "rejected" ? "rejected" : "pending";
+  if (unsettled.length > 0) {
+    const state = unsettled.some(({ status }) => status === "pending") ? "pending" : "rejected";
     const emblem =
       state === "rejected" ? (
         <IconTile name="close-circle-outline" tone="error" size={96} />
@@ -54,16 +51,16 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
         {request.isError && (
           <Notice icon="cloud-offline-outline" text={errorMessage(request.error)} />
         )}
-        <StoreCard store={latest} badge={<RequestBadge status={latest.status} />}>
-          {latest.reason && <Notice tone="error" icon="chatbox-outline" text={latest.reason} />}
-        </StoreCard>
+        <LocationNotices />
+        {unsettled.map((store) => (
+          <StoreCard key={store.id} store={store} badge={<RequestBadge status={store.status} />}>
+            <Rejection
+              request={store}
+              onResubmit={() => navigation.navigate("LocationRequest", { rejected: store })}
+            />
+          </StoreCard>
+        ))}
         <UnsentNotice />
-        {state === "rejected" && (
-          <Button
-            label={t("request.resubmit")}
-            onPress={() => navigation.navigate("LocationRequest", { rejected: latest })}
-          />
-        )}
         <Button variant="plain" label={t("join.title")} onPress={join} />
       </OnboardingLayout>
     );
@@ -76,6 +73,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
       lead={t(request.data ? "welcome.lead" : "app.tagline")}
       endnote={endnote}
     >
+      <LocationNotices />
       <QueryFallback request={request}>
         <Card>
           <Row

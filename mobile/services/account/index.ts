@@ -1,21 +1,32 @@
-import type { User } from "@onceover/core";
+import type { Location, User } from "@onceover/core";
 import pLimit from "p-limit";
 import { SIGNED_OUT } from "@/stores/session";
-import type { Context } from "./context";
-import type { StorageCleanup } from "./storageCleanup";
-import type { Logos } from "./logos";
-import { singleFlight } from "./singleFlight";
+import type { Context } from "../context";
+import type { StorageCleanup } from "../storageCleanup";
+import type { Logos } from "../logos";
+import { singleFlight } from "../singleFlight";
+import { countKeptWork } from "./keptWork";
+import { withLocations, withoutNotice } from "./ownLocations";
+import { createSignOuts } from "./signOuts";
+
+// A restore from backup makes sessions lapse, and these files may then be the last copies.
+const KEEP_UPLOADED = { keepsUploadedFiles: true };
 
 export type Account = ReturnType<typeof createAccount>;
 
 /** Who is signed in on this phone, and where they work. */
 export function createAccount(
-  { device, stores, api, log }: Context,
+  context: Context,
   { storageCleanup, logos }: { storageCleanup: StorageCleanup; logos: Logos },
 ) {
+  const { device, stores, api, log } = context;
   const { session, runtime } = stores;
+  const signOuts = createSignOuts(context);
   // A slow refresh must not undo a newer change.
   const serially = pLimit(1);
+
+  const applyLocations = (locations: Location[]) =>
+    session.update(withLocations(session.getState(), locations));
 
   // Here and in `clearSession` the wipe comes before the last write, so one that is cut short is redone.
   async function applyUser(user: User) {
@@ -26,7 +37,7 @@ export function createAccount(
     try {
       await storageCleanup.wipeOtherLocations();
     } finally {
-      await session.update({ locations: stillOwn });
+      await applyLocations(stillOwn);
     }
   }
 
@@ -43,15 +54,18 @@ export function createAccount(
       const user = await api.me();
       await applyUser(user);
       if (user.locationIds.length === 0) return;
-      await session.update({ locations: await api.ownLocations(token) });
+      await applyLocations(await api.ownLocations(token));
       await logos.refresh();
     });
 
   /** Ends the session on this phone. Drafts and unsent inspections stay. */
-  const clearSession = singleFlight(async () => {
+  const clearSession = singleFlight(async (wipe: typeof KEEP_UPLOADED | void) => {
     runtime.setState({ token: null });
     try {
-      await Promise.all([device.keychain.deleteToken(), storageCleanup.wipeOtherLocations()]);
+      await Promise.all([
+        device.keychain.deleteToken(),
+        storageCleanup.wipeOtherLocations({ ...wipe }),
+      ]);
     } finally {
       await session.update(SIGNED_OUT);
     }
@@ -61,23 +75,33 @@ export function createAccount(
     check,
     refresh,
     clearSession,
+    sendSignOuts: signOuts.sendAll,
 
     async signIn(email: string, code: string) {
       const { token, user } = await api.verifyCode(email, code);
-      // The code is spent, so neither of these may fail the sign-in; both are tried again later.
-      await clearSession().catch(log.failed("Clearing the last session"));
+      // The code is spent, so no tidying up and no fetch may fail the sign-in.
+      await clearSession(KEEP_UPLOADED).catch(log.failed("Clearing the last session"));
       const isMember = user.locationIds.length > 0;
       const locations =
         (isMember && (await api.ownLocations(token).catch(log.failed("Fetching locations")))) || [];
       await session.update({ user, locations, chosenLocationId: user.currentLocationId });
       await device.keychain.saveToken(token);
       runtime.setState({ token });
+      await storageCleanup.wipeOtherLocations().catch(log.failed("Wiping other locations"));
     },
 
     async signOut() {
-      // With no signal the server's session is left to lapse; the phone forgets it either way.
-      api.signOut().catch(log.failed("Ending the session"));
-      await clearSession();
+      const { token } = runtime.getState();
+      const tokenHash = token && (await signOuts.add(token));
+      // Sent afterwards, because clearing the session cancels every request.
+      await clearSession().finally(() => tokenHash && void signOuts.send(tokenHash));
+    },
+
+    /** The server no longer knows this session. Sign-in says so, and what is kept. */
+    async lapse() {
+      const lapsed = countKeptWork(session.getState(), stores.drafts.all(), stores.unsent.all());
+      await clearSession(KEEP_UPLOADED);
+      await session.update({ lapsed });
     },
 
     async deleteAccount() {
@@ -90,8 +114,14 @@ export function createAccount(
 
     join: (code: string) => serially(async () => applyUser(await api.redeemInvite(code))),
 
+    dismissNotice: (locationId: string) =>
+      session.update(withoutNotice(session.getState(), locationId)),
+
     async switchLocation(locationId: string) {
-      await session.update({ chosenLocationId: locationId });
+      await session.update({
+        ...withoutNotice(session.getState(), locationId),
+        chosenLocationId: locationId,
+      });
       // The server's copy is only the default for the next sign-in.
       api
         .changeProfile({ currentLocationId: locationId })

@@ -13,8 +13,8 @@ export const accountCalls = (send: Send) => ({
     send(noContent, { method: "post", url: "/auth/code", data: { email } }),
   verifyCode: (email: string, code: string) =>
     send(sessionSchema, { method: "post", url: "/auth/verify", data: { email, code } }),
-  // The one request that the end of the session must not cancel.
-  signOut: () => send(noContent, { method: "post", url: "/auth/sign-out", signal: undefined }),
+  revokeSession: (tokenHash: string) =>
+    send(noContent, { method: "post", url: "/auth/revoke", data: { tokenHash } }),
 
   me: () => send(userSchema, { url: "/me" }),
   changeProfile: (data: ProfileChange) => send(userSchema, { method: "patch", url: "/me", data }),
@@ -24,6 +24,8 @@ export const accountCalls = (send: Send) => ({
     everyPage(send, memberSchema, `/locations/${locationId}/members`),
   removeMember: (locationId: string, userId: string) =>
     send(noContent, { method: "delete", url: `/locations/${locationId}/members/${userId}` }),
+  removeManager: (locationId: string, userId: string) =>
+    send(noContent, { method: "delete", url: `/locations/${locationId}/managers/${userId}` }),
 
   invites: (locationId: string) =>
     everyPage(send, inviteSchema, `/locations/${locationId}/invites`),

@@ -8,19 +8,28 @@ import {
   type StoreDetails,
 } from "@onceover/core";
 import { authorization, type Send } from "./client";
-import { everyPage, FILE_TIMEOUT_MS, fileMarked, formOf } from "./shapes";
+import { everyPage, FILE_TIMEOUT_MS, fileMarked, formOf, noContent } from "./shapes";
+
+type RequestForm = StoreDetails & {
+  logo?: Blob;
+  logoFromRequestId?: string;
+  replacesId?: string;
+  companyId?: string;
+};
 
 export const locationCalls = (send: Send) => ({
   ownLocations: (token: string) =>
     everyPage(send, locationSchema, "/locations", authorization(token)),
   ownRequests: () => everyPage(send, locationRequestSchema, "/location-requests"),
-  requestLocation: (fields: StoreDetails & { logo?: Blob; logoFromRequestId?: string }) =>
+  requestLocation: (fields: RequestForm) =>
     send(locationRequestSchema, {
       method: "post",
       url: "/location-requests",
       data: formOf(fields),
       timeout: FILE_TIMEOUT_MS,
     }),
+  dismissRequest: (id: string) =>
+    send(noContent, { method: "post", url: `/location-requests/${id}/dismiss` }),
 
   changeCompany: (id: string, fields: CompanyChange & { logo?: Blob }) =>
     send(companySchema, {
@@ -48,8 +57,8 @@ export const locationCalls = (send: Send) => ({
       url: `/operator/requests/${id}/reject`,
       data: { reason },
     }),
-  allLocations: (cursor: string | null) =>
-    send(pageOf(locationSchema), { url: "/locations", params: { cursor } }),
+  searchLocations: (q: string, cursor: string | null) =>
+    send(pageOf(locationSchema), { url: "/locations", params: { q, cursor } }),
   changeLocation: (id: string, data: LocationChange) =>
     send(locationSchema, { method: "patch", url: `/locations/${id}`, data }),
 });
