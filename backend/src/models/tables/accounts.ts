@@ -23,8 +23,6 @@ export const signIns = pgTable("sign_ins", {
   email: text().primaryKey(),
   /** Those of the last day, oldest first. */
   codes: jsonb().$type<SentCode[]>().notNull().default([]),
-  codeHash: text(),
-  codesSentAt: moment().array().notNull(),
   /** When the newest code expires. */
   expiresAt: moment().notNull(),
   wrongTries: integer().notNull(),
