@@ -66,6 +66,8 @@ export const common = {
     needsUpdate: "Update the app to see this.",
     unexpected: "That did not work, and nothing was lost. Try again.",
     notAnImage: "{{step}}: that picture could not be read. Take it again.",
+    photoFailed:
+      "{{photo}}: that picture could not be read. Retake it, or open it in Review to try again or skip it.",
     logoNotAnImage: "That file is not a picture. Choose a PNG, JPEG or WebP image.",
     report: "The PDF could not be made. The inspection is saved; tap Share PDF to try again.",
     fileMissing: "The file is no longer on this phone.",
