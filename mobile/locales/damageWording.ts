@@ -1,6 +1,11 @@
-import { groupDamage, type DamageFields } from "@onceover/core";
+import {
+  groupDamage,
+  type DamageFields,
+  type KnownDamage,
+  type KnownHistory,
+} from "@onceover/core";
 import { t } from ".";
-import { joined } from "./wording";
+import { dayAndTimeText, dayText, joined, stepName } from "./wording";
 
 /** For a list row: "1 new dent", "3 new", "2 existing", or nothing for a clean car. */
 export function damageBadge(inspection: DamageFields) {
@@ -33,3 +38,28 @@ export function damageCounts(inspection: DamageFields) {
 /** "1 new · 2 existing", or "No damage marked". */
 export const damageSummary = (inspection: DamageFields): string =>
   joined(...damageCounts(inspection).map(({ text }) => text)) || t("damage.none");
+
+/** "Dent · Passenger side". */
+export const damageTitle = ({ type, step }: KnownDamage) =>
+  joined(t(`damage.${type}`), stepName(step));
+
+export const sinceText = ({ recordedAt }: KnownDamage) =>
+  t("damage.since", { day: dayText(recordedAt) });
+
+/** Why a list of existing damage may not be all of it. */
+export function damageCaveats({
+  unlistedDamageCount,
+  previousMileageOffline,
+  lastSyncAt,
+  existingDamage,
+}: KnownHistory): string[] {
+  const caveats = [
+    unlistedDamageCount && t("damage.unlisted", { count: unlistedDamageCount }),
+    existingDamage &&
+      previousMileageOffline &&
+      (lastSyncAt
+        ? t("damage.asOfLastSync", { time: dayAndTimeText(lastSyncAt) })
+        : t("damage.neverSynced")),
+  ];
+  return caveats.flatMap((caveat) => caveat || []);
+}

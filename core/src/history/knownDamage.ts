@@ -1,6 +1,6 @@
 import { isSameSpot } from "../damage";
 import type { InspectionRecord } from "../schemas/inspections";
-import type { Damage, KnownDamage } from "../schemas/photos";
+import type { Damage, KnownDamage, Photo } from "../schemas/photos";
 
 type DamageRecord = Pick<
   InspectionRecord,
@@ -30,7 +30,7 @@ export function knownDamageOf(
         ? Date.parse(mark.recordedAt) <= Date.parse(inspection.completedAt)
         : mark.inspectionId !== inspection.id;
     for (const damage of inspection.damages) {
-      const mark = asKnown(damage, inspection);
+      const mark = asKnownDamage(damage, inspection);
       const first =
         mayBeRepinned(damage, inspection) &&
         [...known.values()].find(
@@ -50,9 +50,13 @@ export function knownDamageOf(
 const mayBeRepinned = ({ isNew }: Damage, { existingDamage }: DamageRecord) =>
   !existingDamage && !isNew;
 
-const asKnown = (
+export const asKnownDamage = (
   { isNew, ...mark }: Damage,
-  { id, photos, completedAt }: DamageRecord,
+  {
+    id,
+    photos,
+    completedAt,
+  }: { id: string; completedAt: string; photos: Pick<Photo, "id" | "step">[] },
 ): KnownDamage => ({
   ...mark,
   inspectionId: id,

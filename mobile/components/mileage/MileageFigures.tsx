@@ -1,39 +1,50 @@
-import { compareMileage, type Instant } from "@onceover/core";
+import { compareMileage, type Instant, type Reading } from "@onceover/core";
 import { useTranslation } from "react-i18next";
-import { Figures, Text } from "@/components/ui";
+import { Figures, Stack } from "@/components/ui";
 import { mileageWording } from "@/locales/mileageWording";
 import { dayAndTimeText, dayText } from "@/locales/wording";
-
-export function Caveat({ text }: { text?: string }) {
-  return (
-    text && (
-      <Text variant="caption" color="quiet" centered>
-        {text}
-      </Text>
-    )
-  );
-}
+import { Caveat } from "./Caveat";
+import { OdometerDigits, type OdometerProof } from "./OdometerDigits";
+import { usePreviousFigure } from "./usePreviousFigure";
 
 interface MileageFiguresProps {
-  reading: Parameters<typeof compareMileage>[0];
+  reading: Reading;
   readAt: Instant;
+  /** Left out where the mileage has a field of its own. */
+  proof?: OdometerProof;
 }
 
-/** Previous, now and the difference, side by side. */
-export function MileageFigures({ reading, readAt }: MileageFiguresProps) {
+/** The previous mileage, the mileage and the difference, with a sentence for what is unknown. */
+export function MileageFigures({ reading, readAt, proof }: MileageFiguresProps) {
   const { t } = useTranslation();
   const comparison = compareMileage(reading, readAt);
-  const { previous, current, difference } = mileageWording(comparison, dayText);
+  const { current, difference, origin, caveat } = mileageWording(comparison, dayAndTimeText);
+  const previous = usePreviousFigure(comparison, (reading.revised ?? reading).previousReadingId);
+  const hasMileage = reading.mileage !== null;
+
+  const figures = [
+    comparison.previous && {
+      ...previous.figure,
+      label: t(proof ? "mileage.previousShort" : "mileage.previous"),
+    },
+    proof &&
+      hasMileage && {
+        label: t("mileage.label"),
+        value: current,
+        note: comparison.isVoid ? t("mileage.voided") : dayText(readAt),
+        isStruck: comparison.isVoid,
+        picture: <OdometerDigits proof={proof} label={t("mileage.digits")} />,
+      },
+    comparison.difference && { label: t("mileage.difference"), ...difference },
+  ].flatMap((figure) => figure || []);
+
   return (
-    <>
-      <Figures
-        figures={[
-          { label: t("mileage.previousShort"), ...previous },
-          { label: t("mileage.label"), value: current, note: dayText(readAt) },
-          { label: t("mileage.difference"), ...difference },
-        ]}
-      />
-      <Caveat text={mileageWording(comparison, dayAndTimeText).caveat} />
-    </>
+    <Stack gap={8}>
+      {figures.length > 0 && <Figures figures={figures} />}
+      {proof && !hasMileage && <Caveat text={t("mileage.notRecorded")} />}
+      <Caveat text={origin} />
+      <Caveat text={caveat} />
+      {previous.sheet}
+    </Stack>
   );
 }

@@ -1,21 +1,25 @@
-import type { FuelLevel } from "@onceover/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Badge, Inline, layout } from "@/components/ui";
+import { fuelWording } from "@/locales/mileageWording";
+import type { Draft } from "@/stores/draft";
 
 interface ReadingBadgesProps {
-  readings: { fuel: FuelLevel | null; warningLights: boolean; lowTire: boolean };
+  readings: Pick<Draft, "fuel" | "warningLights" | "lowTire" | "previousInspection">;
   children?: ReactNode;
 }
 
-export function ReadingBadges({
-  readings: { fuel, warningLights, lowTire },
-  children,
-}: ReadingBadgesProps) {
+export function ReadingBadges({ readings, children }: ReadingBadgesProps) {
   const { t } = useTranslation();
+  const { fuel, warningLights, lowTire } = readings;
   return (
     <Inline gap={6} style={[layout.wrap, layout.centered]}>
-      {fuel && <Badge icon="water-outline" text={t("readings.fuelLevel", { fuel })} />}
+      {fuel && (
+        <Badge
+          icon="water-outline"
+          text={t("readings.fuelLevel", { fuel: fuelWording(fuel, readings).levels })}
+        />
+      )}
       {warningLights && (
         <Badge tone="warning" icon="warning-outline" text={t("readings.warningLights")} />
       )}

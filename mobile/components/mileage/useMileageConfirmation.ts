@@ -5,7 +5,7 @@ import { mileageWording } from "@/locales/mileageWording";
 import { dayText } from "@/locales/wording";
 import { draftMileage, needsMileageConfirmed } from "@/services/walkAround";
 
-/** Goes on at once, unless the mileage is below the previous one and nobody has vouched for it. */
+/** Goes on at once, unless the mileage is below the previous one and nobody has confirmed it. */
 export function useMileageConfirmation(draftId: string) {
   const { t } = useTranslation();
   const { stores, walkAround } = useServices();

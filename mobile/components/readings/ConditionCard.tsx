@@ -2,6 +2,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Card, Chip, Inline, layout, Text } from "@/components/ui";
 import { useEditDraft } from "@/hooks/useDraft";
+import { fuelWording } from "@/locales/mileageWording";
+import { joined } from "@/locales/wording";
 import type { Draft } from "@/stores/draft";
 import { FuelGauge } from "./FuelGauge";
 
@@ -13,12 +15,14 @@ const FLAGS = [
 export function ConditionCard({ draft }: { draft: Draft }) {
   const { t } = useTranslation();
   const edit = useEditDraft(draft);
+  const before = draft.previousInspection?.fuel;
+  const hint = joined(before && t("readings.fuelBefore", { fuel: before }), t("readings.fuelHint"));
   return (
     <Card>
       <Inline style={layout.spread}>
         <Text variant="strong">{t("readings.fuel")}</Text>
         <Text variant={draft.fuel ? "strong" : "caption"} color={draft.fuel ? "primary" : "quiet"}>
-          {draft.fuel ?? t("readings.fuelHint")}
+          {draft.fuel ? fuelWording(draft.fuel, draft).levels : hint}
         </Text>
       </Inline>
       <FuelGauge fuel={draft.fuel} onChange={(fuel) => edit({ fuel })} />

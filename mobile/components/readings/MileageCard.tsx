@@ -1,29 +1,21 @@
-import { formatMileage } from "@onceover/core";
+import { formatMileage, toInstant } from "@onceover/core";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Caveat, MileageConcern } from "@/components/mileage";
-import { Card, Chip, Field, Figures, Icon, Inline, Inset, layout, Text } from "@/components/ui";
+import { Caveat, MileageConcern, MileageFigures } from "@/components/mileage";
+import { Card, Chip, Field, Icon, Inline, Inset, layout, Notice, Text } from "@/components/ui";
 import { FONTS } from "@/constants/theme";
-import { useIsNarrow } from "@/hooks/useIsNarrow";
-import type { MileageEntry } from "./useMileageEntry";
-import { mileageWording } from "@/locales/mileageWording";
-import { dayAndTimeText } from "@/locales/wording";
-import { draftMileage } from "@/services/walkAround";
+import { contradictingReading, draftMileage } from "@/services/walkAround";
 import type { Draft } from "@/stores/draft";
 import { OdometerPhoto } from "./OdometerPhoto";
+import type { MileageEntry } from "./useMileageEntry";
 
 export function MileageCard({ draft, entry }: { draft: Draft; entry: MileageEntry }) {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrow();
-  const { odometer, mileage, mileageSource } = draft;
-  const comparison = draftMileage(draft);
-  const { previous, difference, caveat } = mileageWording(comparison, dayAndTimeText);
-  const others = [odometer?.value ?? [], odometer?.alternatives.map(({ value }) => value) ?? []]
-    .flat()
-    .filter((value) => value !== mileage);
-  const source = mileage !== null && mileageSource === "ocr" && (
-    <Caveat text={t("mileage.source.ocr")} />
-  );
+  const { odometer, mileage } = draft;
+  const contradicting = contradictingReading(draft);
+  const others = (odometer ? [odometer, ...odometer.alternatives] : [])
+    .flatMap(({ value }) => value ?? [])
+    .filter((value) => value !== mileage && value !== contradicting);
 
   return (
     <Card style={styles.card}>
@@ -41,15 +33,18 @@ export function MileageCard({ draft, entry }: { draft: Draft; entry: MileageEntr
         onChangeText={entry.type}
         onBlur={entry.tidy}
         style={styles.digits}
-        trailing={
-          <>
-            {!isNarrow && source}
-            <Icon name="pencil" color="primary" size={18} />
-          </>
-        }
+        trailing={<Icon name="pencil" color="primary" size={18} />}
       />
-      {isNarrow && source}
-      {odometer?.value === null && entry.text === "" && <Caveat text={t("readings.notRead")} />}
+      {contradicting !== null && (
+        <Notice
+          icon="camera-outline"
+          text={t("mileage.contradicted", { mileage: formatMileage(contradicting) })}
+          onPress={() => entry.choose(contradicting)}
+        />
+      )}
+      {odometer?.value === null && entry.text === "" && (
+        <Caveat text={t(others.length > 0 ? "readings.notSure" : "readings.notRead")} />
+      )}
       {others.length > 0 && (
         <Inline style={layout.wrap}>
           <Text variant="caption" color="quiet">
@@ -65,16 +60,10 @@ export function MileageCard({ draft, entry }: { draft: Draft; entry: MileageEntr
           ))}
         </Inline>
       )}
+      <MileageConcern comparison={draftMileage(draft)} />
       <Inset>
-        <Figures
-          figures={[
-            { label: t("mileage.previous"), ...previous },
-            { label: t("mileage.difference"), ...difference },
-          ]}
-        />
-        <Caveat text={caveat} />
+        <MileageFigures reading={draft} readAt={toInstant(new Date())} />
       </Inset>
-      <MileageConcern comparison={comparison} />
     </Card>
   );
 }

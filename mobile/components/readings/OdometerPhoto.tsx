@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { Prompt } from "@/components/camera";
 import {
   EmptyTile,
+  PhotoCaption,
   Thumbnail,
   ZoomablePhoto,
   zoomHolding,
@@ -16,7 +17,7 @@ import { RADIUS, CAMERA_COLORS } from "@/constants/theme";
 import type { Size } from "@/device/types";
 import { stepName } from "@/locales/wording";
 import { useStack } from "@/hooks/useStack";
-import { isStamped, pictureOf } from "@/services/walkAround";
+import { isStamped, odometerFrameOf, pictureOf } from "@/services/walkAround";
 import type { Draft } from "@/stores/draft";
 
 const DIGITS_SHARE_OF_WIDTH = 0.3;
@@ -38,7 +39,7 @@ export function OdometerPhoto({ draft }: { draft: Draft }) {
       </View>
     );
   }
-  if (!isStamped(picture)) {
+  if (!isStamped(picture) || !draft.odometer) {
     return (
       <View style={[styles.photo, layout.centered]}>
         <Thumbnail inspection={draft} photo={picture} style={layout.overlay} />
@@ -47,17 +48,23 @@ export function OdometerPhoto({ draft }: { draft: Draft }) {
     );
   }
 
-  const digits = draft.odometer?.frame && asFractions(draft.odometer.frame, picture);
+  const frame =
+    odometerFrameOf(draft) ?? draft.odometer.frame ?? draft.odometer.alternatives[0]?.frame;
+  const digits = frame && asFractions(frame, picture);
   return (
-    <ZoomablePhoto
-      inspection={draft}
-      photo={picture}
-      label={stepName(ODOMETER_STEP)}
-      firstZoom={(fit) => zoomTo(digits, fit)}
-      style={styles.photo}
-    >
-      {(surface) => digits && <DigitsFrame digits={digits} {...surface} />}
-    </ZoomablePhoto>
+    <View style={styles.photo}>
+      <ZoomablePhoto
+        key={JSON.stringify(frame)}
+        inspection={draft}
+        photo={picture}
+        label={stepName(ODOMETER_STEP)}
+        firstZoom={(fit) => zoomTo(digits, fit)}
+        style={layout.fill}
+      >
+        {(surface) => digits && <DigitsFrame digits={digits} {...surface} />}
+      </ZoomablePhoto>
+      {odometerFrameOf(draft) && <PhotoCaption text={t("mileage.source.ocr")} />}
+    </View>
   );
 }
 

@@ -3,3 +3,4 @@ export * from "./FuelGauge";
 export * from "./MileageCard";
 export * from "./OdometerPhoto";
 export * from "./useMileageEntry";
+export * from "./ContinueButton";

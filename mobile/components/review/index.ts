@@ -1,3 +1,4 @@
+export * from "./Agreement";
 export * from "./DraftMenu";
 export * from "./PhotoGrid";
 export * from "./useDiscard";

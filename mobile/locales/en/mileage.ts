@@ -9,7 +9,7 @@ export const mileage = {
     inDays_zero: "same day",
     inDays_one: "in 1 day",
     inDays_other: "in {{count}} days",
-    none: "No previous reading",
+    none: "No previous reading. This car's mileage has not been recorded here before.",
     unavailable: "Previous mileage unavailable (offline)",
     asOfLastSync: "Previous mileage as of last sync, {{time}}",
     neverSynced: "Previous mileage from this phone alone, before its first sync",
@@ -43,6 +43,14 @@ export const mileage = {
     anotherRental:
       "The check-out was for another rental, {{agreement}}, so the difference is not this rental's alone.",
     source: { ocr: "Read from the photo", manual: "Typed", none: "Not recorded" },
+    notRecorded: "No mileage was recorded.",
+    voided: "Voided",
+    digits: "The odometer's digits",
+    previousDigits: "The previous reading's digits",
+    printed: "The report printed a previous mileage of {{previous}}.",
+    printed_difference: "The report printed {{difference}} from {{previous}}.",
+    printedNone: "The report printed no previous mileage.",
+    contradicted: "The photo reads {{mileage}}. Tap to use that.",
     notANumber: "Enter the odometer's whole number, like 48500",
     tooLarge: "A mileage has at most seven digits",
     concern: {

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, type ScrollView } from "react-native";
 import { RetakeButton } from "@/components/capture";
 import { useMileageConfirmation } from "@/components/mileage";
-import { ConditionCard, MileageCard, useMileageEntry } from "@/components/readings";
+import { ConditionCard, ContinueButton, MileageCard, useMileageEntry } from "@/components/readings";
 import { Body, Button, Header, Screen } from "@/components/ui";
 import { useDraft } from "@/hooks/useDraft";
 import { inspectionTitle } from "@/locales/wording";
@@ -24,8 +24,8 @@ export function ReadingsScreen({ navigation, route: { params } }: ScreenProps<"R
   }
 
   let footer = (
-    <Button
-      label={t("action.continue")}
+    <ContinueButton
+      draft={draft}
       onPress={() => onceConfirmed(() => navigation.navigate("Review", params))}
     />
   );

@@ -1,12 +1,14 @@
 import { LIMITS, toInstant } from "@onceover/core";
 import { useTranslation } from "react-i18next";
+import { DamageList } from "@/components/damage";
 import {
   MileageConcern,
   MileageFigures,
   ReadingBadges,
+  RentalNotes,
   useMileageConfirmation,
 } from "@/components/mileage";
-import { DraftMenu, PhotoGrid } from "@/components/review";
+import { Agreement, DraftMenu, PhotoGrid } from "@/components/review";
 import {
   Body,
   Button,
@@ -20,16 +22,25 @@ import {
 } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
 import { useDraft } from "@/hooks/useDraft";
-import { inspectionTitle } from "@/locales/wording";
+import { useStoreName } from "@/hooks/useStoreName";
+import { inspectionTitle, joined } from "@/locales/wording";
 import type { ScreenProps } from "@/constants/routes";
 import { useResetAboveHome } from "@/hooks/useStack";
-import { draftMileage, picturesOf, whatIsMissing } from "@/services/walkAround";
+import {
+  agreementOf,
+  draftMileage,
+  odometerFrameOf,
+  picturesOf,
+  whatIsMissing,
+  withCleared,
+} from "@/services/walkAround";
 
 export function ReviewScreen({ navigation, route: { params } }: ScreenProps<"Review">) {
   const { t } = useTranslation();
   const { walkAround, uploads } = useServices();
   const resetAboveHome = useResetAboveHome();
   const draft = useDraft(params.draftId);
+  const storeName = useStoreName(draft.locationId);
   const { onceConfirmed, sheet } = useMileageConfirmation(draft.id);
 
   async function finish() {
@@ -64,17 +75,30 @@ export function ReviewScreen({ navigation, route: { params } }: ScreenProps<"Rev
     >
       <Header
         title={t("review.title")}
-        subtitle={inspectionTitle(draft)}
+        subtitle={joined(inspectionTitle(draft), storeName)}
         action={<DraftMenu draft={draft} />}
       />
       <Body>
         <Card>
-          <MileageFigures reading={draft} readAt={toInstant(new Date())} />
+          <MileageFigures
+            reading={draft}
+            proof={{ ...draft, odometerFrame: odometerFrameOf(draft) }}
+            readAt={toInstant(new Date())}
+          />
           <MileageConcern comparison={draftMileage(draft)} />
+          <RentalNotes inspection={{ ...draft, agreement: agreementOf(draft) }} />
           <ReadingBadges readings={draft}>
+            <Agreement draft={draft} />
             <TextLink small isInline label={t("review.edit")} onPress={() => navigation.goBack()} />
           </ReadingBadges>
         </Card>
+        <DamageList
+          inspection={draft}
+          onEdit={({ photoId }) =>
+            navigation.navigate("DamageMarker", { ...params, pictureId: photoId })
+          }
+          onClear={({ id }, isCleared) => walkAround.edit(draft.id, withCleared(id, isCleared))}
+        />
         <SectionTitle title={t("review.photos")}>
           <Text variant="caption" color="quiet">
             {t("review.tapToMark")}

@@ -15,7 +15,7 @@ import { createCaptures } from "./captures";
 
 export type { DraftEdit } from "./editDraft";
 export * from "./edits";
-export { WAIT_FOR_SERVER_MS } from "./knownHistory";
+export { isOvertaken, WAIT_FOR_SERVER_MS } from "./knownHistory";
 export * from "./pinEdits";
 export * from "./progress";
 export * from "./readings";

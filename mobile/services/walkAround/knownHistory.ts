@@ -1,4 +1,4 @@
-import type { KnownHistory } from "@onceover/core";
+import type { KnownHistory, Vehicle } from "@onceover/core";
 import pTimeout from "p-timeout";
 import type { Draft } from "@/stores/draft";
 import { serverNow } from "@/stores/session";
@@ -55,3 +55,10 @@ export function createHistoryCheck({ stores, log }: Context, fleet: Fleet, edit:
     },
   };
 }
+
+/** Whether the car has been inspected since this draft was started. */
+export const isOvertaken = (draft: Draft, { lastInspection }: Vehicle): boolean =>
+  draft.laterInspection !== null ||
+  (lastInspection !== null &&
+    lastInspection.id !== draft.previousInspectionId &&
+    Date.parse(lastInspection.orderedAt) > Date.parse(draft.serverStartedAt ?? draft.startedAt));

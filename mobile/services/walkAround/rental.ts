@@ -4,7 +4,7 @@ import type { DraftEdit } from "./editDraft";
 
 /** The agreement of the check-out that this check-in follows, as far as the phone knows. */
 export const checkOutAgreement = (draft: Draft): string | null =>
-  followsCheckOut(draft) ? (draft.previousInspection?.agreement ?? null) : null;
+  followsCheckOut(draft) ? draft.previousInspection?.agreement || null : null;
 
 /** What was entered, or else the agreement of a check-out that the server has confirmed. */
 export function agreementOf(draft: Draft): string | null {

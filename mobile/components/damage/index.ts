@@ -1,0 +1,3 @@
+export * from "./DamageDetails";
+export * from "./DamageList";
+export * from "./DamageListRow";
