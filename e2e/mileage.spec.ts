@@ -67,7 +67,7 @@ test("from 48213, 53213 passes, 53214 warns, and 48212 is confirmed and prints â
   expect((await phone.sharePdf()).pages[0]).toContain("Difference âˆ’1");
 });
 
-test("a reading that arrives late leaves typing alone, and is offered as a chip", async ({
+test("a reading that arrives late leaves typing alone, and is offered beside it", async ({
   phone,
 }) => {
   const recognition = await phone.page.evaluateHandle(() => {
@@ -84,9 +84,9 @@ test("a reading that arrives late leaves typing alone, and is offered as a chip"
   await phone.field("Mileage").fill("48500");
   await recognition.evaluate(({ resolve }) => resolve(null));
 
-  await expect(phone.button("48,213")).toBeVisible();
+  await expect(phone.button(/^The photo reads 48,213/)).toBeVisible();
   await expect(phone.field("Mileage")).toHaveValue("48500");
-  await phone.tap("48,213");
+  await phone.tap(/^The photo reads/);
   await expect(phone.field("Mileage")).toHaveValue("48,213");
 });
 

@@ -42,7 +42,12 @@ export async function startDevServer({
     .use(
       API_PATH,
       injectFaults(state),
-      createApp({ ...storage, clock, mailer: { send }, operatorEmails: [LOGINS.operator] }),
+      createApp({
+        ...storage,
+        clock,
+        mailer: { replyAddress: "support@example.com", send },
+        operatorEmails: [LOGINS.operator],
+      }),
     )
     .use("/dev/vendor", vendorRoutes())
     .use("/dev", devRoutes(state, printer.print))

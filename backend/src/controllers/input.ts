@@ -31,8 +31,10 @@ export const pathId = (req: Request, name = "id") => pathPart(req, name, idSchem
 const DEVICE_TIME = "x-device-time";
 const deviceTimeSchema = z.object({ [DEVICE_TIME]: instantSchema.optional() });
 
+export const deviceTimeOf = (req: Request) => parse(deviceTimeSchema, req.headers)[DEVICE_TIME];
+
 /** The milliseconds to add to the calling phone's clock to get the server's. */
 export function clockCorrectionOf(req: Request): number {
-  const deviceTime = parse(deviceTimeSchema, req.headers)[DEVICE_TIME];
+  const deviceTime = deviceTimeOf(req);
   return deviceTime ? clockCorrection(Date.parse(deviceTime), req.context.clock().getTime()) : 0;
 }

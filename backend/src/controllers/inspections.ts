@@ -4,7 +4,7 @@ import { deleteInspection } from "../services/deletion";
 import { findInspection, listInspections, presentInspection } from "../services/inspections";
 import { setMileageVoid } from "../services/mileageVoids";
 import { receiveRecord } from "../services/records";
-import { clockCorrectionOf, parse, pathId } from "./input";
+import { clockCorrectionOf, deviceTimeOf, parse, pathId } from "./input";
 
 export const receive: RequestHandler = async (req, res) => {
   res.json(
@@ -13,7 +13,8 @@ export const receive: RequestHandler = async (req, res) => {
 };
 
 export const list: RequestHandler = async (req, res) => {
-  res.json(await listInspections(req.authenticated, parse(inspectionQuerySchema, req.query)));
+  const query = parse(inspectionQuerySchema, req.query);
+  res.json(await listInspections(req.authenticated, query, deviceTimeOf(req)));
 };
 
 export const show: RequestHandler = async (req, res) => {

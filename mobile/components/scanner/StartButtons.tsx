@@ -1,11 +1,12 @@
 import type { InspectionKind } from "@onceover/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StartBlockNotice } from "@/components/locations";
 import { Button, Notice } from "@/components/ui";
 import { KIND_STYLES } from "@/constants/kinds";
 import { useServices } from "@/contexts/ServicesContext";
 import { useDrafts } from "@/hooks/useDraft";
-import { useLocation, useSession, useStartBlock } from "@/hooks/useSession";
+import { useLocation, useStartBlock } from "@/hooks/useSession";
 import { routesForDraft, useResetAboveHome } from "@/hooks/useStack";
 import { errorMessage } from "@/services/errors";
 import type { KnownVehicle } from "@/services/fleet";
@@ -33,7 +34,6 @@ export function StartButtons({ known, offersBothKinds }: StartButtonsProps) {
   const isOut = known.vehicle.lastInspection?.kind === "checkout";
   const kinds: InspectionKind[] = isOut ? ["checkin", "checkout"] : ["checkout", "checkin"];
   const offered = offersBothKinds ? kinds : kinds.slice(0, resumes ? 0 : 1);
-  const refusal = block ? t(`block.${block}`) : failure;
 
   async function start(kind: InspectionKind) {
     try {
@@ -67,7 +67,8 @@ export function StartButtons({ known, offersBothKinds }: StartButtonsProps) {
 
   return (
     <>
-      {refusal && <Notice tone="error" icon="lock-closed-outline" text={refusal} />}
+      <StartBlockNotice />
+      {failure && !block && <Notice tone="error" icon="alert-circle-outline" text={failure} />}
       {!known.history.previousMileageOffline && <ClockNotice />}
       {resumes && <ResumeButton draft={draft} />}
       {!block &&

@@ -1,7 +1,7 @@
-import { compareMileage, takenPhotos } from "@onceover/core";
+import { compareMileage, newestFirst, takenPhotos } from "@onceover/core";
 import { afterAll, expect, vi } from "vitest";
 import { errorMessage } from "@/services/errors";
-import { mergeListItems, unsentListItem } from "@/services/history";
+import { listItems } from "@/services/history";
 import { folderOf, photoPaths } from "@/services/paths";
 import { locationOf, startWorld, type Phone } from "../support";
 
@@ -51,14 +51,10 @@ export const photoFilesOf = (record) =>
 export const figuresOf = (record) => compareMileage(record, record.completedAt);
 
 /** The rows of History, from what the phone holds and what it has fetched. */
-export function historyRows(phone: Phone, filter = {}, fetched = []) {
-  const { cached, unsent } = phone.app.stores;
-  const saved = cached.all().map(({ inspection }) => inspection);
-  return mergeListItems(
-    { locationId: locationOf(phone).id, ...filter },
-    { fetched, hasMore: false, onPhone: [...saved, ...unsent.all().map(unsentListItem)] },
+export const historyRows = (phone: Phone, filter = {}, fetched = []) =>
+  listItems(phone.app.stores, { locationId: locationOf(phone).id, ...filter }, fetched).sort(
+    newestFirst,
   );
-}
 
 export const fetchHistory = (phone: Phone, filter = {}, start = null) =>
   phone.app.history.fetchPage({ locationId: locationOf(phone).id, ...filter }, start);
