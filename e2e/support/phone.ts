@@ -1,11 +1,12 @@
 import { readFile } from "node:fs/promises";
 import { STEPS } from "@onceover/core";
-import type { Browser, BrowserContextOptions, Page } from "@playwright/test";
+import { expect, type Browser, type BrowserContextOptions, type Page } from "@playwright/test";
 import type { DevControls } from "../../dev/page/devControls";
 import { Pdf } from "./pdf";
 import { TIME_ZONE, type Site } from "./site";
 
 type Name = string | RegExp;
+type PinDetails = { note?: string; closeUp?: boolean; isNew?: boolean };
 
 /** One phone with the app on it, used as a person would: by what is on the screen. */
 export class Phone {
@@ -104,7 +105,9 @@ export class Phone {
   ) {
     for (const { name } of STEPS.slice(STEPS.findIndex((step) => step.name === from))) {
       await this.heading(new RegExp(`^(\\d/\\d )?${name}$`)).waitFor();
-      await this.tap(photographed.includes(name) ? "Take photo" : "Skip");
+      if (photographed.includes(name)) await this.tap("Take photo");
+      // A key, unlike a finger, need not pause to show that it is no double tap.
+      else await this.button("Skip").press("Enter");
     }
     await this.heading("Dashboard readings").waitFor();
   }
@@ -129,15 +132,53 @@ export class Phone {
   /** The place on screen of a point of the open photo, given as fractions of it. */
   async pointOn(photo: string, x: number, y: number) {
     await this.settle();
+    await expect(this.page.getByTestId("double-tap-shield").last()).not.toBeInViewport();
     const box = await this.role("img", photo).boundingBox();
     return { x: box.x + x * box.width, y: box.y + y * box.height };
   }
 
-  async dropPin(photo: string, x: number, y: number, type: string) {
+  async tapPhoto(photo: string, x: number, y: number) {
     await this.role("img", photo).waitFor();
     const point = await this.pointOn(photo, x, y);
     await this.page.mouse.click(point.x, point.y);
+  }
+
+  /** Leaves the pin's editor open, having saved any that was. */
+  async dropPin(photo: string, x: number, y: number, type: string) {
+    if (await this.button("Save").isVisible()) await this.savePin();
+    await this.tapPhoto(photo, x, y);
+    const different = this.button("No, different");
+    await this.role("radio", type).or(different).waitFor();
+    if (await different.isVisible()) await different.click();
     await this.choose(type);
+  }
+
+  async savePin() {
+    await this.tap("Save");
+    await this.button("Next photo").waitFor();
+  }
+
+  async takeCloseUp() {
+    await this.tap("Close-up");
+    await this.tap("Take photo");
+    await this.button("View close-up").waitFor();
+  }
+
+  /** From Review or Extra photos to the marker, and back. */
+  async markDamage(photo: string, x: number, y: number, type: string, details: PinDetails = {}) {
+    await this.tap(`Mark damage: ${photo}`);
+    await this.dropPin(photo, x, y, type);
+    if (details.isNew !== undefined) await this.sayIsNew(details.isNew);
+    if (details.note) await this.field("Note").fill(details.note);
+    if (details.closeUp) await this.takeCloseUp();
+    await this.savePin();
+    await this.tap(/^Back to/);
+  }
+
+  private async sayIsNew(isNew: boolean) {
+    const toggle = this.role("switch", /^New/);
+    if (await toggle.isVisible()) await toggle.setChecked(isNew);
+    else await this.choose(isNew ? "Yes" : "No");
   }
 
   async finish() {

@@ -12,7 +12,13 @@ export type Routes = {
   Home: undefined;
   Scanner: undefined;
   Capture: { draftId: string };
-  SinglePhoto: { draftId: string; step: PhotoStep; replacesId?: string };
+  SinglePhoto: {
+    draftId: string;
+    step: PhotoStep;
+    replacesId?: string;
+    damageId?: string;
+    prompt?: string;
+  };
   Readings: { draftId: string };
   Review: { draftId: string };
   DamageMarker: { draftId: string; pictureId: string };

@@ -1,5 +1,6 @@
 import pTimeout from "p-timeout";
 import { useEffect, useRef, useState } from "react";
+import { create } from "zustand";
 import { useServices } from "@/contexts/ServicesContext";
 import type { Shutter } from "@/device/types";
 import { t } from "@/locales";
@@ -9,7 +10,14 @@ import { useOnForeground } from "./useOnForeground";
 
 const CAMERA_TIMEOUT_MS = 8000;
 // High enough that the stamped copy loses nothing visible, and quicker to save than full quality.
-const PICTURE_OPTIONS = { quality: 0.92, imageType: "jpg" } as const;
+const QUALITY = 0.92;
+// Android would otherwise decode, turn and encode the whole picture before it answers.
+const PICTURE_OPTIONS = { quality: QUALITY, imageType: "jpg", skipProcessing: true } as const;
+
+// Shared by every screen's camera, so that it stays on from the scan to the last close-up.
+const useIsFlashlightOn = create<boolean>(() => false);
+const toggleFlashlight = () => useIsFlashlightOn.setState((isOn) => !isOn);
+export const turnFlashlightOff = () => useIsFlashlightOn.setState(false);
 
 export type CameraControl = ReturnType<typeof useCamera>;
 
@@ -21,7 +29,7 @@ export function useCamera() {
   const [isAllowed, setIsAllowed] = useState<boolean | null>(null);
   const [state, setState] = useState<"off" | "starting" | "ready" | "failed">("off");
   const [mounts, setMounts] = useState(0);
-  const [isFlashlightOn, setIsTorchOn] = useState(false);
+  const isFlashlightOn = useIsFlashlightOn();
 
   useEffect(() => {
     camera.askPermission().then(setIsAllowed, (error: unknown) => {
@@ -54,7 +62,6 @@ export function useCamera() {
     }
   }
 
-  const toggleFlashlight = () => setIsTorchOn(!isFlashlightOn);
   return {
     isAllowed,
     state,

@@ -1,7 +1,5 @@
 import { useRef, useState } from "react";
 
-export const DOUBLE_TAP_MS = 350;
-
 /** Ignores further presses while the first one's work goes on. */
 export function useSinglePress(work: () => unknown) {
   // A second tap can arrive before React has drawn the disabled button.

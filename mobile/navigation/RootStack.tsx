@@ -7,6 +7,7 @@ import {
   CompanyProfileScreen,
   OperatorReviewScreen,
   ProfileScreen,
+  StoreDetailsScreen,
   TeamScreen,
 } from "@/screens/account";
 import {
@@ -34,7 +35,9 @@ import {
   ScannerScreen,
   SinglePhotoScreen,
 } from "@/screens/walkAround";
+import { DoubleTapShield } from "@/components/ui";
 import type { Routes } from "@/constants/routes";
+import { turnFlashlightOff } from "@/hooks/useCamera";
 import type { AccessState } from "./accessState";
 
 const { Navigator, Group, Screen } = createStackNavigator<Routes>();
@@ -65,7 +68,7 @@ const SCREENS: Record<AccessState, React.ReactNode> = {
   ),
   member: (
     <>
-      <Screen name="Home" component={HomeScreen} />
+      <Screen name="Home" component={HomeScreen} listeners={{ focus: turnFlashlightOff }} />
       <Group screenOptions={NO_BACK_SWIPE}>
         <Screen name="Scanner" component={ScannerScreen} />
         <Screen name="Capture" component={CaptureScreen} />
@@ -80,6 +83,7 @@ const SCREENS: Record<AccessState, React.ReactNode> = {
       <Screen name="VehicleHistory" component={VehicleHistoryScreen} />
       <Screen name="InspectionDetail" component={InspectionDetailScreen} />
       <Screen name="Team" component={TeamScreen} />
+      <Screen name="StoreDetails" component={StoreDetailsScreen} />
       <Screen name="CompanyProfile" component={CompanyProfileScreen} />
     </>
   ),
@@ -87,15 +91,18 @@ const SCREENS: Record<AccessState, React.ReactNode> = {
 
 export function RootStack({ accessState }: { accessState: AccessState }) {
   return (
-    <Navigator screenOptions={EVERY_SCREEN}>
-      {SCREENS[accessState]}
-      {accessState !== "signedOut" && (
-        <Group navigationKey={accessState}>
-          <Screen name="Profile" component={ProfileScreen} />
-          <Screen name="Uploads" component={UploadsScreen} />
-          <Screen name="LocationRequest" component={LocationRequestScreen} />
-        </Group>
-      )}
-    </Navigator>
+    <>
+      <Navigator screenOptions={EVERY_SCREEN}>
+        {SCREENS[accessState]}
+        {accessState !== "signedOut" && (
+          <Group navigationKey={accessState}>
+            <Screen name="Profile" component={ProfileScreen} />
+            <Screen name="Uploads" component={UploadsScreen} />
+            <Screen name="LocationRequest" component={LocationRequestScreen} />
+          </Group>
+        )}
+      </Navigator>
+      <DoubleTapShield />
+    </>
   );
 }

@@ -78,7 +78,7 @@ function Preview({
 function CameraProblem(props: { title: string; body: string; children: ReactNode }) {
   return (
     <SchemeContext value="dark">
-      <ScrollView style={styles.trouble} contentContainerStyle={styles.content}>
+      <ScrollView style={styles.problem} contentContainerStyle={styles.content}>
         <EmptyState icon="camera-outline" {...props} />
       </ScrollView>
     </SchemeContext>
@@ -86,6 +86,6 @@ function CameraProblem(props: { title: string; body: string; children: ReactNode
 }
 
 const styles = StyleSheet.create({
-  trouble: { position: "absolute", inset: 0, backgroundColor: CAMERA_COLORS.background },
+  problem: { position: "absolute", inset: 0, backgroundColor: CAMERA_COLORS.background },
   content: { flexGrow: 1 },
 });

@@ -14,7 +14,7 @@ export function FlashlightButton({
       role="switch"
       aria-checked={isFlashlightOn}
       icon={isFlashlightOn ? "flashlight" : "flashlight-outline"}
-      label={t("camera.torch")}
+      label={t("camera.flashlight")}
       onPress={toggleFlashlight}
       style={isFlashlightOn && { backgroundColor: BRAND_GRADIENT[0] }}
     />

@@ -2,10 +2,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Inline, layout, Text, Touchable, type TouchableProps } from "@/components/ui";
-import { RADIUS, SIZE } from "@/constants/theme";
+import { Icon, layout, Text, Touchable, type IconName, type TouchableProps } from "@/components/ui";
+import { CAMERA_COLORS, RADIUS, SIZE } from "@/constants/theme";
 import type { CameraControl } from "@/hooks/useCamera";
-import { DOUBLE_TAP_MS, useSinglePress } from "@/hooks/useSinglePress";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
+import { useSinglePress } from "@/hooks/useSinglePress";
 import type { CameraCapture } from "@/services/walkAround";
 
 interface ShutterBarProps {
@@ -17,38 +18,53 @@ interface ShutterBarProps {
 
 export function ShutterBar({ camera, onShot, left, right }: ShutterBarProps) {
   const { t } = useTranslation();
-  const paddingBottom = useSafeAreaInsets().bottom + 14;
-  // A quick camera could otherwise fit a whole photo between the two halves of a double tap.
-  const { press, isRunning } = useSinglePress(() =>
-    Promise.all([
-      camera.takePicture().then(onShot),
-      new Promise((done) => setTimeout(done, DOUBLE_TAP_MS)),
-    ]),
-  );
+  const isNarrow = useIsNarrow();
+  const padding = {
+    paddingBottom: useSafeAreaInsets().bottom + 12,
+    paddingHorizontal: isNarrow ? 2 : 10,
+  };
+  const { press, isRunning } = useSinglePress(() => camera.takePicture().then(onShot));
   const isLocked = isRunning || camera.state !== "ready";
 
   return (
-    <Inline style={[layout.spread, styles.bar, { paddingBottom }, isRunning && layout.untouchable]}>
-      <View style={styles.side}>{left}</View>
+    <View style={[layout.row, styles.bar, padding, isRunning && layout.untouchable]}>
+      <View style={[layout.row, layout.fill]}>{left}</View>
       <Touchable
         label={t("camera.shutter")}
         disabled={isLocked}
         onPress={press}
         style={styles.ring}
       >
-        <View style={[styles.disc, isLocked && styles.dimmed]} />
+        <View style={[styles.disc, isNarrow && styles.smallDisc, isLocked && styles.dimmed]} />
       </Touchable>
-      <View style={styles.side}>{right}</View>
-    </Inline>
+      <View style={[layout.row, layout.fill]}>{right}</View>
+    </View>
   );
 }
 
-/** A picture or icon with a word under it, beside the shutter. */
-export function SideAction({ caption, children, ...props }: TouchableProps & { caption?: string }) {
+interface SideActionProps extends TouchableProps {
+  /** Shown unless there is a picture as `children`. */
+  icon: IconName;
+  caption?: string;
+  isDimmed?: boolean;
+}
+
+/** An icon or a picture with a word under it, beside the shutter. */
+export function SideAction({ icon, caption, isDimmed, children, ...props }: SideActionProps) {
   return (
-    <Touchable {...props} style={styles.action}>
-      {children}
-      <Text variant="caption" color="onBrand" maxFontSizeMultiplier={1.4}>
+    <Touchable {...props} style={[styles.action, isDimmed && styles.dimmed]}>
+      {children || (
+        <View style={[layout.centered, styles.round]}>
+          <Icon name={icon} color="onBrand" size={22} />
+        </View>
+      )}
+      <Text
+        variant="caption"
+        color="onBrand"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
+      >
         {caption ?? props.label}
       </Text>
     </Touchable>
@@ -56,15 +72,21 @@ export function SideAction({ caption, children, ...props }: TouchableProps & { c
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 1, paddingHorizontal: SIZE.gutter, paddingTop: 12 },
-  side: { width: 80 },
-  action: { alignItems: "center", gap: 4 },
+  bar: { flexGrow: 1, gap: 2, paddingTop: 12 },
+  action: { flex: 1, alignItems: "center", gap: 5 },
+  round: {
+    width: SIZE.target,
+    height: SIZE.target,
+    borderRadius: RADIUS.pill,
+    backgroundColor: CAMERA_COLORS.control,
+  },
   ring: { padding: 3, borderWidth: 4, borderColor: "white", borderRadius: RADIUS.pill },
   disc: {
     width: SIZE.shutter,
-    height: SIZE.shutter,
+    aspectRatio: 1,
     borderRadius: RADIUS.pill,
     backgroundColor: "white",
   },
-  dimmed: { opacity: 0.5 },
+  smallDisc: { width: 60 },
+  dimmed: { opacity: 0.55 },
 });

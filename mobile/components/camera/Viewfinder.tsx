@@ -1,4 +1,4 @@
-import { findStep, type PhotoStep } from "@onceover/core";
+import type { PhotoStep } from "@onceover/core";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -18,11 +18,13 @@ const OUTLINES: Partial<Record<PhotoStep, { path: string }[]>> = outlines;
 interface ViewfinderProps {
   camera: CameraControl;
   step: PhotoStep;
-  /** Shown in the lower corners. */
+  /** In place of the step's own. */
+  prompt?: string;
+  /** Shown at the foot of the picture. */
   children?: ReactNode;
 }
 
-export function Viewfinder({ camera, step, children }: ViewfinderProps) {
+export function Viewfinder({ camera, step, prompt, children }: ViewfinderProps) {
   const { t } = useTranslation();
   const { box, onLayout } = useBoxSize();
   const fullHeight = (useWindowDimensions().width * SENSOR.height) / SENSOR.width;
@@ -31,8 +33,8 @@ export function Viewfinder({ camera, step, children }: ViewfinderProps) {
       <View style={[layout.spread, styles.picture, box && fitInside(SENSOR, box)]}>
         <CameraFeed camera={camera} subject={step}>
           <Outline step={step} />
-          <Prompt text={t(`step.prompts.${findStep(step)?.id ?? "extra"}`)} />
-          <View style={[layout.spread, styles.corners]}>{children}</View>
+          <Prompt text={prompt ?? t(`step.prompts.${step}`)} />
+          <View style={styles.foot}>{children}</View>
         </CameraFeed>
       </View>
     </View>
@@ -56,5 +58,5 @@ const Outline = memo(function Outline({ step }: { step: PhotoStep }) {
 const styles = StyleSheet.create({
   room: { flexShrink: 1 },
   picture: { position: "absolute", overflow: "hidden" },
-  corners: { flexDirection: "row", alignItems: "flex-end", padding: 10 },
+  foot: { gap: 8, padding: 10 },
 });

@@ -1,82 +1,96 @@
-import { STEP_IDS, type StepId } from "@onceover/core";
+import type { StepId } from "@onceover/core";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { ShutterBar, SideAction } from "@/components/camera";
 import { Thumbnail } from "@/components/photos";
-import { Icon, layout } from "@/components/ui";
-import { RADIUS, CAMERA_COLORS } from "@/constants/theme";
+import { showWarning } from "@/components/ui";
+import { CAMERA_COLORS, SIZE } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
 import type { CameraControl } from "@/hooks/useCamera";
+import { useStack } from "@/hooks/useStack";
 import { stepName } from "@/locales/wording";
-import { pictureOf, withSkipped } from "@/services/walkAround";
+import { isStamped, pictureOf, withSkipped, type Picture } from "@/services/walkAround";
 import type { Draft } from "@/stores/draft";
+import { AllSteps } from "./AllSteps";
 
-interface CaptureControlsProps {
+export type StepPicture = Picture & { step: StepId };
+
+interface LastPhotoProps {
   draft: Draft;
+  last: StepPicture | undefined;
+  onRetake: (picture: StepPicture) => void;
+}
+
+interface CaptureControlsProps extends LastPhotoProps {
   step: StepId;
   camera: CameraControl;
   onAdvance: () => void;
-  onRetake: (step: StepId) => void;
+  onJump: (step: StepId) => void;
 }
 
-function latestShot(draft: Draft) {
-  const taken = STEP_IDS.flatMap((step) => {
-    const picture = pictureOf(draft, step);
-    return picture ? { step, picture } : [];
-  });
-  return taken.sort((a, b) => Date.parse(a.picture.takenAt) - Date.parse(b.picture.takenAt)).at(-1);
-}
-
-/** The shutter, with Retake on the last photo and Skip. */
+/** The shutter, between Retake and Damage for the last photo, and Skip and All steps. */
 export function CaptureControls({
-  draft,
   step,
   camera,
   onAdvance,
-  onRetake,
+  onJump,
+  ...lastPhoto
 }: CaptureControlsProps) {
   const { t } = useTranslation();
   const { walkAround } = useServices();
-  const latest = latestShot(draft);
-  const hasPhoto = pictureOf(draft, step) !== undefined;
+  const { draft } = lastPhoto;
+  const skip = () => walkAround.edit(draft.id, withSkipped(step)).then(onAdvance);
 
   return (
     <ShutterBar
       camera={camera}
       onShot={(capture) => walkAround.saveCapture(draft, { step }, capture).then(onAdvance)}
-      left={
-        latest && (
-          <SideAction
-            label={t("capture.retakeStep", { step: stepName(latest.step) })}
-            caption={t("capture.retake")}
-            onPress={() => onRetake(latest.step)}
-          >
-            <Thumbnail inspection={draft} photo={latest.picture} style={styles.thumbnail} />
-          </SideAction>
-        )
-      }
+      left={<LastPhotoActions {...lastPhoto} />}
       right={
-        <SideAction
-          label={t(hasPhoto ? "capture.keep" : "capture.skip")}
-          onPress={() =>
-            hasPhoto ? onAdvance() : walkAround.edit(draft.id, withSkipped(step)).then(onAdvance)
-          }
-        >
-          <View style={[layout.centered, styles.round]}>
-            <Icon name={hasPhoto ? "checkmark" : "play-skip-forward"} color="onBrand" />
-          </View>
-        </SideAction>
+        <>
+          {pictureOf(draft, step) ? (
+            <SideAction icon="checkmark" label={t("capture.keep")} onPress={onAdvance} />
+          ) : (
+            <SideAction icon="play-skip-forward" label={t("capture.skip")} onPress={skip} />
+          )}
+          <AllSteps draft={draft} current={step} onJump={onJump} />
+        </>
       }
     />
   );
 }
 
+function LastPhotoActions({ draft, last, onRetake }: LastPhotoProps) {
+  const { t } = useTranslation();
+  const stack = useStack();
+  const sayNoPhoto = () => showWarning(t("capture.noPhotoYet"));
+  const markDamage = ({ id }: Picture) =>
+    stack.navigate("DamageMarker", { draftId: draft.id, pictureId: id });
+
+  return (
+    <>
+      <SideAction
+        icon="refresh"
+        label={last ? t("capture.retakeStep", { step: stepName(last.step) }) : t("capture.retake")}
+        caption={t("capture.retake")}
+        isDimmed={!last}
+        onPress={last ? () => onRetake(last) : sayNoPhoto}
+      >
+        {/* Decoding the camera's own file would hold up the next prompt. */}
+        {last && isStamped(last) && (
+          <Thumbnail inspection={draft} photo={last} style={styles.thumbnail} />
+        )}
+      </SideAction>
+      <SideAction
+        icon="locate-outline"
+        label={t("capture.damage")}
+        isDimmed={!last}
+        onPress={last ? () => markDamage(last) : sayNoPhoto}
+      />
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
-  thumbnail: { width: 64, height: 48, backgroundColor: CAMERA_COLORS.control },
-  round: {
-    width: 48,
-    height: 48,
-    borderRadius: RADIUS.pill,
-    backgroundColor: CAMERA_COLORS.control,
-  },
+  thumbnail: { width: 52, height: SIZE.target, boxShadow: `0 0 0 1px ${CAMERA_COLORS.control}` },
 });

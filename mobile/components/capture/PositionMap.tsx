@@ -3,14 +3,9 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
 import { CAR_FROM_ABOVE } from "@/constants/drawings";
 import { RADIUS, CAMERA_COLORS } from "@/constants/theme";
-import { stepState } from "@/services/walkAround";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 import type { Draft } from "@/stores/draft";
-
-export const STEP_COLORS = {
-  taken: CAMERA_COLORS.found,
-  skipped: CAMERA_COLORS.skipped,
-  open: "#6B7280",
-};
+import { stepColor } from "./StepStrip";
 
 const SPOTS = STEPS.map(({ id, stand }) => ({
   id,
@@ -23,7 +18,7 @@ const SPOTS = STEPS.map(({ id, stand }) => ({
 export function PositionMap({ draft, step }: { draft: Draft; step: StepId }) {
   const here = SPOTS.find(({ id }) => id === step);
   return (
-    <View aria-hidden style={styles.plate}>
+    <View aria-hidden style={[styles.plate, { width: useIsNarrow() ? 72 : 88 }]}>
       <Svg viewBox="-37 -37 74 74">
         {here?.isOutside && (
           <Path
@@ -34,7 +29,7 @@ export function PositionMap({ draft, step }: { draft: Draft; step: StepId }) {
         )}
         <Path d={CAR_FROM_ABOVE} fill="white" fillRule="evenodd" />
         {SPOTS.filter(({ isOutside }) => isOutside).map(({ id, x, y }) => (
-          <Circle key={id} cx={x} cy={y} r={3} fill={STEP_COLORS[stepState(draft, id)]} />
+          <Circle key={id} cx={x} cy={y} r={3} fill={stepColor(draft, id)} />
         ))}
         {here && (
           <Circle
@@ -53,8 +48,7 @@ export function PositionMap({ draft, step }: { draft: Draft; step: StepId }) {
 
 const styles = StyleSheet.create({
   plate: {
-    width: 84,
-    height: 84,
+    aspectRatio: 1,
     borderRadius: RADIUS.control,
     backgroundColor: CAMERA_COLORS.plate,
   },

@@ -44,7 +44,7 @@ export function QualityHint<Shot extends Picture>({ shots, onRetake }: QualityHi
           {text}
         </Text>
         <Touchable
-          label={t("capture.retake")}
+          label={t("quality.retake")}
           onPress={() => onRetake(shot)}
           style={[layout.centered, styles.target]}
         >

@@ -5,3 +5,5 @@ export * from "./StepStrip";
 export * from "./useRetake";
 export * from "./CaptureControls";
 export * from "./QualityHint";
+export * from "./useLastTime";
+export * from "./ExtraIdeas";

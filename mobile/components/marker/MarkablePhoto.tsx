@@ -1,55 +1,38 @@
-import { pinsOn, PhotoViewer, type PhotoHandlers, type Point } from "@/components/photos";
-import { showIfFails, layout } from "@/components/ui";
-import { useServices } from "@/contexts/ServicesContext";
-import { useEditDraft } from "@/hooks/useDraft";
+import { useTranslation } from "react-i18next";
+import { PhotoViewer, type PhotoHandlers } from "@/components/photos";
+import { layout, Spinner, Stack, Text } from "@/components/ui";
 import { photoName } from "@/locales/wording";
-import { withPin, withPinChanged } from "@/services/walkAround";
-import type { Draft, DraftPhoto } from "@/stores/draft";
+import { isStamped, pictures, type Picture } from "@/services/walkAround";
+import type { Draft } from "@/stores/draft";
+import type { PhotoMarking } from "./useMarking";
 
 interface MarkablePhotoProps extends Pick<PhotoHandlers, "onSwipe"> {
   draft: Draft;
-  photo: DraftPhoto;
-  selectedId: string | null;
-  onSelect: (pinId: string) => void;
+  picture: Picture;
+  marking: PhotoMarking;
 }
 
-/** A photo on which a tap drops a pin, and pins can be dragged. */
-export function MarkablePhoto({ draft, photo, selectedId, onSelect, onSwipe }: MarkablePhotoProps) {
-  const { device } = useServices();
-  const edit = useEditDraft(draft);
-
-  async function dropPin(point: Point) {
-    const id = device.crypto.randomId();
-    await edit(
-      withPin({
-        ...point,
-        id,
-        photoId: photo.id,
-        type: "scratch",
-        isNew: false,
-        note: null,
-        closeUpPhotoId: null,
-      }),
+/** A photo on which a tap drops a pin, once it has been stamped. */
+export function MarkablePhoto({ draft, picture, marking, onSwipe }: MarkablePhotoProps) {
+  const { t } = useTranslation();
+  const { pins, editing, select, tap } = marking;
+  if (!isStamped(picture)) {
+    return (
+      <Stack style={[layout.fill, layout.centered]}>
+        <Spinner size="large" />
+        <Text color="onBrand">{t("marker.preparing")}</Text>
+      </Stack>
     );
-    onSelect(id);
   }
-
-  const pins = pinsOn(draft, photo.id);
-  const selected = pins.find(({ id }) => id === selectedId);
   return (
     <PhotoViewer
       inspection={draft}
-      photo={photo}
+      photo={picture}
       pins={pins}
-      label={photoName(draft.photos, photo.id)}
-      marking={{
-        pins,
-        selected,
-        onTap: ({ point, pinId }) => (pinId ? onSelect(pinId) : showIfFails(dropPin(point))),
-        onMove: (point) => selected && showIfFails(edit(withPinChanged(selected.id, point))),
-      }}
-      onSelect={onSelect}
-      onSwipe={onSwipe}
+      label={photoName(pictures(draft), picture.id)}
+      marking={{ pins, selected: editing?.pin, onTap: tap, onMove: editing?.change }}
+      onSelect={select}
+      onSwipe={editing ? undefined : onSwipe}
       style={layout.fill}
     />
   );

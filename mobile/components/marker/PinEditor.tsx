@@ -1,101 +1,85 @@
-import { LIMITS, type Damage } from "@onceover/core";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { Thumbnail, type NumberedPin } from "@/components/photos";
-import {
-  showIfFails,
-  Button,
-  Field,
-  IconButton,
-  Inline,
-  layout,
-  Text,
-  Toggle,
-  Touchable,
-  useConfirm,
-} from "@/components/ui";
-import { SIZE } from "@/constants/theme";
-import { useServices } from "@/contexts/ServicesContext";
-import { useEditDraft } from "@/hooks/useDraft";
-import { withoutPin, withPinChanged } from "@/services/walkAround";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import type { LastTime } from "@/components/capture";
+import { Button, IconButton, Inline, layout, showWarning, Text, useConfirm } from "@/components/ui";
+import { missingChoice } from "@/services/walkAround/openPin";
 import type { Draft } from "@/stores/draft";
+import { CloseUp } from "./CloseUp";
+import { MarkerPanel } from "./MarkerPanel";
+import { NewDamageChoice } from "./NewDamageChoice";
+import { NoteField } from "./NoteField";
 import { TypePicker } from "./TypePicker";
+import type { PinEditing } from "./useMarking";
+
+// A shorter phone gives the title's row to the photo.
+const TITLE_FROM_HEIGHT = 700;
 
 interface PinEditorProps {
   draft: Draft;
-  pin: NumberedPin;
+  editing: PinEditing;
+  lastTime: LastTime | null;
+  onCompare: () => void;
 }
 
-/** Every change is saved as it is made. */
-export function PinEditor({ draft, pin }: PinEditorProps) {
+export function PinEditor(props: PinEditorProps) {
   const { t } = useTranslation();
-  const edit = useEditDraft(draft);
   const { ask, sheet } = useConfirm();
-  const [note, setNote] = useState(pin.note ?? "");
-  const change = (fields: Partial<Damage>) => edit(withPinChanged(pin.id, fields));
+  const hasTitle = useWindowDimensions().height >= TITLE_FROM_HEIGHT;
+  const { pin, isBlank, change, save, remove } = props.editing;
+  const choice = missingChoice(pin);
+  const missing = choice && t(`marker.missing.${choice}`);
 
   const askToDelete = () =>
     ask({
       title: t("marker.deleteTitle", { number: pin.number }),
       body: t("marker.deleteBody"),
       confirmLabel: t("action.delete"),
-      onConfirm: () => edit(withoutPin(pin.id)),
+      onConfirm: remove,
     });
 
-  function typeNote(text: string) {
-    setNote(text);
-    showIfFails(change({ note: text.trim() || null }));
-  }
+  const deleteButton = (
+    <IconButton
+      icon="trash-outline"
+      tone="error"
+      label={t("marker.delete")}
+      onPress={isBlank ? remove : askToDelete}
+      isLarge={!hasTitle}
+    />
+  );
 
   return (
-    <>
-      {sheet}
-      <Inline style={layout.spread}>
-        <Text role="heading" variant="title">
-          {t("marker.mark", { number: pin.number })}
-        </Text>
-        <IconButton
-          icon="trash-outline"
-          tone="error"
-          label={t("marker.delete")}
-          onPress={askToDelete}
-        />
-      </Inline>
-      <TypePicker chosen={pin.type} onChoose={(type) => change({ type })} />
-      <Inline>
-        <View style={layout.fill}>
-          <Field
-            label={t("marker.note")}
-            hidesLabel
-            placeholder={t("marker.notePlaceholder")}
-            maxLength={LIMITS.noteLength}
-            returnKeyType="done"
-            value={note}
-            onChangeText={typeNote}
+    <MarkerPanel
+      footer={
+        <Inline>
+          {!hasTitle && deleteButton}
+          <Button
+            variant={missing ? "soft" : "main"}
+            label={missing ?? t("action.save")}
+            onPress={missing ? () => showWarning(missing) : save}
+            style={layout.fill}
           />
-        </View>
-        <CloseUpButton draft={draft} pin={pin} />
+        </Inline>
+      }
+    >
+      {sheet}
+      {hasTitle && (
+        <Inline style={layout.spread}>
+          <Text role="heading" variant="title">
+            {t("marker.title", { number: pin.number })}
+          </Text>
+          {deleteButton}
+        </Inline>
+      )}
+      <TypePicker chosen={pin.type} onChoose={(type) => change({ type })} />
+      <Inline style={[layout.wrap, styles.details]}>
+        <NoteField note={pin.note} onChange={(note) => change({ note })} />
+        <CloseUp draft={props.draft} pinId={pin.id} missing={missing} />
       </Inline>
-      <Toggle label={t("marker.isNew")} isOn={pin.isNew} onChange={(isNew) => change({ isNew })} />
-    </>
-  );
-}
-
-function CloseUpButton({ draft, pin }: PinEditorProps) {
-  const { t } = useTranslation();
-  const { walkAround } = useServices();
-  const take = () => walkAround.takeCloseUp(draft, pin.id);
-  const id = draft.shots.findLast(({ damageId }) => damageId === pin.id)?.id ?? pin.closeUpPhotoId;
-  return id ? (
-    <Touchable label={t("marker.retakeCloseUp")} onPress={take}>
-      <Thumbnail inspection={draft} photo={{ id }} style={styles.closeUp} />
-    </Touchable>
-  ) : (
-    <Button variant="soft" icon="camera-outline" label={t("step.names.close_up")} onPress={take} />
+      <NewDamageChoice {...props} />
+    </MarkerPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  closeUp: { width: 75, height: SIZE.control },
+  details: { alignItems: "flex-start" },
 });

@@ -7,7 +7,7 @@ import { RADIUS } from "@/constants/theme";
 import { usePalette } from "@/contexts/ThemeContext";
 
 interface TypePickerProps {
-  chosen: DamageType;
+  chosen: DamageType | null;
   onChoose: (type: DamageType) => unknown;
 }
 
@@ -31,7 +31,7 @@ export function TypePicker({ chosen, onChoose }: TypePickerProps) {
             onPress={() => onChoose(type)}
             style={[styles.choice, look]}
           >
-            <Pin type={type} />
+            <Pin type={type} size={22} />
             <Text variant="label">{t(`damage.${type}`)}</Text>
           </Touchable>
         );
@@ -45,9 +45,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: "17%",
     alignItems: "center",
-    gap: 6,
+    gap: 4,
     paddingHorizontal: 2,
-    paddingVertical: 8,
+    paddingVertical: 7,
     borderWidth: 2,
     borderRadius: RADIUS.control,
   },

@@ -1,3 +1,1 @@
-export * from "./MarkablePhoto";
-export * from "./PinEditor";
-export * from "./TypePicker";
+export * from "./PhotoMarker";

@@ -1,14 +1,10 @@
 import type { InspectionRecord, TakenPhoto } from "@onceover/core";
-import { useWindowDimensions, type StyleProp, type ViewStyle } from "react-native";
-import { SIZE } from "@/constants/theme";
+import type { StyleProp, ViewStyle } from "react-native";
 import { photoName } from "@/locales/wording";
-import { fitInside } from "@/services/photos/sizes";
 import { PhotoViewer } from "./PhotoViewer";
 import { pinsOn } from "./Pin";
 import type { PhotoHandlers } from "./usePhotoGestures";
-
-// Leaves room around the photo from which the screen can still be scrolled.
-const MAX_SHARE_OF_WINDOW_HEIGHT = 0.55;
+import { useViewerHeight } from "./useViewerHeight";
 
 interface PinnedPhotoProps extends Pick<PhotoHandlers, "onSwipe"> {
   record: InspectionRecord;
@@ -18,11 +14,7 @@ interface PinnedPhotoProps extends Pick<PhotoHandlers, "onSwipe"> {
 
 /** A finished inspection's photo with its pins, at the height that suits its shape. */
 export function PinnedPhoto({ record, photo, onSwipe, style }: PinnedPhotoProps) {
-  const window = useWindowDimensions();
-  const { height } = fitInside(photo, {
-    width: window.width - 2 * SIZE.gutter,
-    height: window.height * MAX_SHARE_OF_WINDOW_HEIGHT,
-  });
+  const height = useViewerHeight(photo);
   return (
     <PhotoViewer
       inspection={record}

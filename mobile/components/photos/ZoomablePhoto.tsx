@@ -61,20 +61,21 @@ export function ZoomablePhoto(props: ZoomablePhotoProps) {
 }
 
 function Surface(props: SurfaceProps & { image: ReactNode; fit: Fit }) {
-  const { image, fit, firstZoom, children, ...handlers } = props;
-  const zoom = useSharedValue(firstZoom?.(fit) ?? NO_ZOOM);
+  const { image, fit, firstZoom = () => NO_ZOOM, children, ...handlers } = props;
+  const zoom = useSharedValue(firstZoom(fit));
   const { gesture, takesVerticalDrags, dragged } = usePhotoGestures(zoom, fit, handlers);
   const zoomed = useAnimatedStyle(() => {
     const { scale, x, y } = zoom.get();
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
 
-  // A panel or the keyboard takes room from the box, and the photo must stay large enough to mark.
+  // A pin's editor takes room from the box, and the photo must stay large enough to mark.
   const lastFit = useRef(fit);
   useLayoutEffect(() => {
-    if (lastFit.current.box.height !== fit.box.height)
-      zoom.set(zoomAfterResize(zoom.get(), lastFit.current, fit, handlers.marking?.selected));
+    const [before, selected] = [lastFit.current, handlers.marking?.selected];
     lastFit.current = fit;
+    if (before.box.height === fit.box.height) return;
+    zoom.set(selected ? zoomAfterResize(zoom.get(), before, fit, selected) : firstZoom(fit));
   });
 
   return (

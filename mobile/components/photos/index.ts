@@ -11,5 +11,6 @@ export * from "./Thumbnail";
 export * from "./TileGrid";
 export * from "./useBoxSize";
 export * from "./usePhotoGestures";
+export * from "./useViewerHeight";
 export * from "./zoom";
 export * from "./ZoomablePhoto";

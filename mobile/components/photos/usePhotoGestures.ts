@@ -3,6 +3,7 @@ import { useState } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import { useAnimatedReaction, useSharedValue, type SharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import { shieldFromSecondTap } from "@/components/ui";
 import { SIZE } from "@/constants/theme";
 import {
   clamp,
@@ -29,8 +30,8 @@ export interface Marking {
   pins: PinPlace[];
   /** The only pin that can be dragged, so that no other is moved by accident. */
   selected?: PinPlace;
-  onTap: (tap: { point: Point; pinId?: string; onScreen: Point }) => void;
-  onMove: (point: Point) => void;
+  onTap: (point: Point, pinId?: string) => void;
+  onMove?: (point: Point) => void;
 }
 
 export interface PhotoHandlers {
@@ -48,6 +49,7 @@ export function usePhotoGestures(
   const ringRadius = pinLayout({ x: 0, y: 0 }, fit.shown).ring.radius;
   const dragged = useSharedValue<PinPlace | null>(null);
   const grip = useSharedValue<Point | null>(null);
+  const isPinch = useSharedValue(false);
 
   const [isEnlarged, setIsEnlarged] = useState(false);
   useAnimatedReaction(
@@ -78,11 +80,13 @@ export function usePhotoGestures(
     .minDistance(takesVerticalDrags ? BEFORE_SCROLLING : AFTER_SCROLLING)
     .onBegin((finger) => {
       const point = photoPointAt(finger, zoom.get(), fit);
+      isPinch.set(false);
       grip.set(selected && isOnPin(point, selected) ? point : null);
     })
     .onTouchesDown(({ numberOfTouches }) => {
       if (numberOfTouches < 2) return;
       // The first finger turns out to be half of a pinch, so the pin goes back.
+      isPinch.set(true);
       grip.set(null);
       dragged.set(null);
     })
@@ -98,6 +102,7 @@ export function usePhotoGestures(
       });
     })
     .onEnd(({ translationX }) => {
+      if (isPinch.get()) return;
       const place = grip.get() && dragged.get();
       const isSwipe = !isZoomed(zoom.get()) && Math.abs(translationX) > SWIPE_DISTANCE;
       if (place && onMove) scheduleOnRN(onMove, { x: place.x, y: place.y });
@@ -107,6 +112,7 @@ export function usePhotoGestures(
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .maxDelay(SECOND_TAP_WITHIN_MS)
+    .maxDistance(SIZE.target)
     .onStart((finger) => zoomAbout(finger, isZoomed(zoom.get()) ? 1 : DOUBLE_TAP_SCALE));
 
   const tap = Gesture.Tap()
@@ -115,8 +121,10 @@ export function usePhotoGestures(
       const point = photoPointAt(finger, zoom.get(), fit);
       const isOnPhoto = point.x >= 0 && point.x <= 1 && point.y >= 0 && point.y <= 1;
       const pinId = pins.findLast((pin) => isOnPin(point, pin))?.id;
-      const onScreen = { x: finger.absoluteX, y: finger.absoluteY };
-      if (onTap && (isOnPhoto || pinId)) scheduleOnRN(onTap, { point, pinId, onScreen });
+      if (!onTap || !(isOnPhoto || pinId)) return;
+      const inWindow = { x: finger.absoluteX, y: finger.absoluteY };
+      scheduleOnRN(shieldFromSecondTap, inWindow, SECOND_TAP_WITHIN_MS);
+      scheduleOnRN(onTap, point, pinId);
     });
 
   return {

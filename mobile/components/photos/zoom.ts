@@ -61,11 +61,9 @@ export function zoomHolding(
   return keptInBox({ scale, x, y }, fit);
 }
 
-const middleOf = ({ box }: Fit): Point => ({ x: box.width / 2, y: box.height / 2 });
-
-/** The zoom that keeps a photo as large on screen in another box, with `focus` in view. */
-export function zoomAfterResize(zoom: Zoom, before: Fit, after: Fit, focus?: Point): Zoom {
-  const scale = (zoom.scale * before.shown.width) / after.shown.width;
-  const held = focus ?? photoPointAt(middleOf(before), zoom, before);
-  return zoomHolding(held, middleOf(after), scale, after);
+/** For a box that has changed size: the photo stays as large and fills the width, around `focus`. */
+export function zoomAfterResize(zoom: Zoom, before: Fit, after: Fit, focus: Point): Zoom {
+  const width = Math.max(zoom.scale * before.shown.width, after.box.width);
+  const middle = { x: after.box.width / 2, y: after.box.height / 2 };
+  return zoomHolding(focus, middle, width / after.shown.width, after);
 }

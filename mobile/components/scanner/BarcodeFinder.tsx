@@ -48,7 +48,7 @@ export function BarcodeFinder({ camera, state, onFound }: BarcodeFinderProps) {
         onBarcodeScanned={onRead}
       >
         <View style={styles.aim}>
-          <View style={[styles.frame, state === "found" && styles.found]} />
+          <View testID="aiming-frame" style={[styles.frame, state === "found" && styles.found]} />
           {state === "looking" && <Prompt text={t("scanner.prompt")} />}
         </View>
       </CameraFeed>
@@ -60,8 +60,8 @@ const FRAME_HEIGHT = 146;
 
 const styles = StyleSheet.create({
   finder: { flex: 1, overflow: "hidden" },
-  // High up, so that the label stays in view above the sheet that follows a read.
-  aim: { position: "absolute", top: "20%", left: "9%", right: "9%", marginTop: -FRAME_HEIGHT / 2 },
+  // An iPhone reads Code 39 only across the middle of the picture.
+  aim: { position: "absolute", top: "50%", left: "9%", right: "9%", marginTop: -FRAME_HEIGHT / 2 },
   frame: {
     height: FRAME_HEIGHT,
     borderWidth: 4,

@@ -6,39 +6,47 @@ import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SIZE, CAMERA_COLORS } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { IconButton } from "./IconButton";
 import { Inline, layout } from "./layout";
 import { Text } from "./Text";
 
 interface CameraLayoutProps {
   title: string;
+  subtitle?: string;
   onClose: () => void;
   action?: ReactNode;
   children: ReactNode;
 }
 
-/** The dark screen round the camera or a photo. */
-export function CameraLayout({ title, onClose, action, children }: CameraLayoutProps) {
+/** The dark screen around the camera or a photo. */
+export function CameraLayout({ title, subtitle, onClose, action, children }: CameraLayoutProps) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
-  const paddingTop = useSafeAreaInsets().top + 14;
+  const isNarrow = useIsNarrow();
+  const paddingTop = useSafeAreaInsets().top + 10;
   useAnnouncement(title);
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.stage}>
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       {isFocused && <StatusBar style="light" />}
-      <Inline style={[styles.bar, { paddingTop }]}>
+      <Inline gap={4} style={[styles.bar, isNarrow && styles.narrowBar, { paddingTop }]}>
         <IconButton icon="close" label={t("action.close")} onPress={onClose} />
-        <Text
-          role="heading"
-
-          variant="heading"
-          color="onBrand"
-          centered
-          maxFontSizeMultiplier={1.4}
-          style={layout.fill}
-        >
-          {title}
-        </Text>
+        <View style={layout.fill}>
+          <Text
+            role="heading"
+            variant={isNarrow ? "strong" : "heading"}
+            color="onBrand"
+            centered
+            maxFontSizeMultiplier={1.4}
+          >
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant="caption" centered maxFontSizeMultiplier={1.2} style={styles.subtitle}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
         <View style={styles.side}>{action}</View>
       </Inline>
       {children}
@@ -47,7 +55,9 @@ export function CameraLayout({ title, onClose, action, children }: CameraLayoutP
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, backgroundColor: CAMERA_COLORS.background },
+  screen: { flex: 1, backgroundColor: CAMERA_COLORS.background },
   bar: { paddingHorizontal: SIZE.gutter, paddingBottom: 10 },
-  side: { width: SIZE.target },
+  narrowBar: { paddingHorizontal: 8 },
+  subtitle: { color: CAMERA_COLORS.quiet },
+  side: { minWidth: SIZE.target },
 });

@@ -1,4 +1,13 @@
-import { useState, type ReactNode, type Ref } from "react";
+import {
+  createContext,
+  use,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 import { FONTS, RADIUS, SIZE } from "@/constants/theme";
 import { usePalette, useScheme } from "@/contexts/ThemeContext";
@@ -13,6 +22,9 @@ export const FIELD_BOX = {
   borderWidth: 1.5,
   borderRadius: RADIUS.control,
 };
+
+/** False in a sheet that is still opening: Android gives no keyboard to a window without focus. */
+export const WindowFocusContext = createContext(true);
 
 export interface FieldProps extends TextInputProps {
   label: string;
@@ -31,6 +43,8 @@ export function Field({
   trailing,
   error,
   style,
+  ref,
+  autoFocus,
   onFocus,
   onBlur,
   ...props
@@ -39,6 +53,13 @@ export function Field({
   const [hasFocus, setHasFocus] = useState(false);
   const restingBorder = hasFocus ? palette.primary : palette.border;
   useAnnouncement(error);
+
+  const input = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => input.current, []);
+  const takesFocus = use(WindowFocusContext) && autoFocus;
+  useEffect(() => {
+    if (takesFocus) input.current?.focus();
+  }, [takesFocus]);
 
   return (
     <Stack gap={6}>
@@ -51,6 +72,8 @@ export function Field({
       >
         {icon && <Icon name={icon} color="quiet" />}
         <TextInput
+          ref={input}
+          autoFocus={takesFocus}
           aria-label={label}
           placeholderTextColor={palette.quiet}
           keyboardAppearance={useScheme()}

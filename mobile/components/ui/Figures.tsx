@@ -1,4 +1,4 @@
-import { Fragment } from "react";
+import { Fragment, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Tone } from "@/constants/theme";
 import { usePalette } from "@/contexts/ThemeContext";
@@ -7,11 +7,14 @@ import { joined } from "@/locales/wording";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-interface Figure {
+export interface Figure {
   label: string;
   value: string | number;
   note?: string;
+  /** Shown under the note. */
+  picture?: ReactNode;
   tone?: Tone;
+  isStruck?: boolean;
   onPress?: () => void;
 }
 
@@ -30,7 +33,7 @@ export function Figures({ figures }: { figures: Figure[] }) {
   );
 }
 
-function FigureCell({ label, value, note, tone, onPress }: Figure) {
+function FigureCell({ label, value, note, picture, tone, isStruck, onPress }: Figure) {
   const isNarrow = useIsNarrow();
   const spoken = joined(`${label} ${value}`, note);
   const content = (
@@ -38,7 +41,12 @@ function FigureCell({ label, value, note, tone, onPress }: Figure) {
       <Text variant="caption" color="quiet" centered>
         {label}
       </Text>
-      <Text variant={isNarrow ? "heading" : "title"} color={tone} centered>
+      <Text
+        variant={isNarrow ? "heading" : "title"}
+        color={isStruck ? "quiet" : tone}
+        centered
+        style={isStruck && styles.struck}
+      >
         {value}
       </Text>
       {note && (
@@ -46,15 +54,18 @@ function FigureCell({ label, value, note, tone, onPress }: Figure) {
           {note}
         </Text>
       )}
+      {picture}
     </>
   );
-  return onPress ? (
-    <Touchable label={spoken} onPress={onPress} style={styles.cell}>
-      {content}
-    </Touchable>
-  ) : (
-    <View accessible role="group" aria-label={spoken} style={styles.cell}>
-      {content}
+  return (
+    <View accessible={!onPress} role="group" aria-label={spoken} style={styles.cell}>
+      {onPress ? (
+        <Touchable label={spoken} onPress={onPress}>
+          {content}
+        </Touchable>
+      ) : (
+        content
+      )}
     </View>
   );
 }
@@ -63,4 +74,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", rowGap: 8, marginHorizontal: -8 },
   cell: { flexGrow: 1, minWidth: "24%", paddingHorizontal: 3 },
   rule: { width: 1 },
+  struck: { textDecorationLine: "line-through" },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SIZE } from "@/constants/theme";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { Gradient } from "./Gradient";
 import { IconButton } from "./IconButton";
 import { Inline, layout } from "./layout";
@@ -25,7 +26,7 @@ export function HeaderBackground({ joinsBody, children }: HeaderBackgroundProps)
 }
 
 /** The gradient behind a body's first card. It reaches far up, to fill a pull to refresh. */
-export const HeaderExtension = () => <Gradient style={[styles.apron, styles.rounded]} />;
+export const HeaderExtension = () => <Gradient style={[styles.extension, styles.rounded]} />;
 
 interface HeaderProps extends HeaderBackgroundProps {
   title: string;
@@ -44,6 +45,7 @@ export function Header({
 }: HeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   return (
     <HeaderBackground joinsBody={joinsBody}>
       <Inline>
@@ -59,7 +61,7 @@ export function Header({
         <View style={layout.fill}>
           <Text
             role="heading"
-            variant="heading"
+            variant={isNarrow ? "strong" : "heading"}
             color="onBrand"
             centered
             maxFontSizeMultiplier={1.4}
@@ -88,6 +90,6 @@ export function Header({
 const styles = StyleSheet.create({
   ground: { gap: 12, padding: SIZE.gutter },
   rounded: { borderBottomLeftRadius: RADIUS.header, borderBottomRightRadius: RADIUS.header },
-  apron: { position: "absolute", left: 0, right: 0, top: -600, height: 644 },
-  side: { width: SIZE.target, height: SIZE.target },
+  extension: { position: "absolute", left: 0, right: 0, top: -600, height: 644 },
+  side: { minWidth: SIZE.target, height: SIZE.target },
 });

@@ -1,11 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar, type StatusBarStyle } from "expo-status-bar";
-import { useEffect, useState, type ReactNode, type Ref } from "react";
+import { type ReactNode, type Ref } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SIZE } from "@/constants/theme";
 import { usePalette } from "@/contexts/ThemeContext";
-import { DOUBLE_TAP_MS } from "@/hooks/useSinglePress";
 import { HeaderExtension } from "./Header";
 import { layout } from "./layout";
 import { usePullToRefresh } from "./usePullToRefresh";
@@ -20,13 +19,6 @@ interface ScreenProps {
 export function Screen({ footer, statusBar = "light", children }: ScreenProps) {
   const { bottom } = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  // Every screen's main action is in one place, so a double tap on Continue must not reach Finish.
-  const [hasSettled, setHasSettled] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setHasSettled(isFocused), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [isFocused]);
-
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -35,7 +27,7 @@ export function Screen({ footer, statusBar = "light", children }: ScreenProps) {
       {isFocused && <StatusBar style={statusBar} />}
       <View style={[layout.fill, { paddingBottom: bottom }]}>
         {children}
-        {footer && <View style={[styles.footer, !hasSettled && layout.untouchable]}>{footer}</View>}
+        {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
   );

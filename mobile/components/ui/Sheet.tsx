@@ -1,5 +1,5 @@
 import { BlurView } from "expo-blur";
-import { useEffect, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
   Animated,
@@ -15,6 +15,8 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS } from "@/constants/theme";
 import { usePalette } from "@/contexts/ThemeContext";
+import { acceptTap, DoubleTapShield } from "./doubleTap";
+import { WindowFocusContext } from "./Field";
 import { layout } from "./layout";
 import { Text } from "./Text";
 
@@ -51,10 +53,11 @@ export function Sheet({ title, hidesTitle, isBackdropClear, onClose, children }:
   const minHeight = useSafeAreaInsets().top + 44;
   // The modal itself is not animated, because iOS drops one that opens while another fades out.
   const [rise] = useState(() => new Animated.Value(0));
-  useEffect(
-    () => Animated.timing(rise, { toValue: 1, duration: 140, useNativeDriver: false }).start(),
-    [rise],
-  );
+  const [hasFocus, setHasFocus] = useState(false);
+  const onShow = () =>
+    Animated.timing(rise, { toValue: 1, duration: 140, useNativeDriver: false }).start(() =>
+      setHasFocus(true),
+    );
   const translateY = rise.interpolate({ inputRange: [0, 1], outputRange: [60, 0] });
 
   return (
@@ -64,6 +67,7 @@ export function Sheet({ title, hidesTitle, isBackdropClear, onClose, children }:
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      onShow={onShow}
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={layout.fill}>
@@ -77,7 +81,7 @@ export function Sheet({ title, hidesTitle, isBackdropClear, onClose, children }:
             role="button"
             aria-label={t("action.dismiss")}
             style={[styles.outside, { minHeight }]}
-            onPress={onClose}
+            onPress={(event) => acceptTap(event) && onClose()}
           />
           <Animated.View style={[styles.riser, { transform: [{ translateY }] }]}>
             <Panel>
@@ -86,10 +90,11 @@ export function Sheet({ title, hidesTitle, isBackdropClear, onClose, children }:
                   {title}
                 </Text>
               )}
-              {children}
+              <WindowFocusContext value={hasFocus}>{children}</WindowFocusContext>
             </Panel>
           </Animated.View>
         </KeyboardAvoidingView>
+        <DoubleTapShield />
       </GestureHandlerRootView>
     </Modal>
   );

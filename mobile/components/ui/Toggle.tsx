@@ -7,12 +7,14 @@ import { Touchable } from "./Touchable";
 
 interface ToggleProps {
   label: string;
+  /** For a switch beside text that says the same. */
+  hidesLabel?: boolean;
   isOn: boolean;
   onChange: (isOn: boolean) => unknown;
 }
 
 /** A switch whose whole row takes the tap. */
-export function Toggle({ label, isOn, onChange }: ToggleProps) {
+export function Toggle({ label, hidesLabel, isOn, onChange }: ToggleProps) {
   const { quiet, onBrand } = usePalette();
   return (
     <Touchable
@@ -22,7 +24,7 @@ export function Toggle({ label, isOn, onChange }: ToggleProps) {
       onPress={() => onChange(!isOn)}
       style={[layout.row, layout.spread, styles.row]}
     >
-      <Text>{label}</Text>
+      {!hidesLabel && <Text>{label}</Text>}
       <View style={[styles.track, isOn ? styles.on : { backgroundColor: quiet }]}>
         <View style={[styles.thumb, { backgroundColor: onBrand }]} />
       </View>

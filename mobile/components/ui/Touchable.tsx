@@ -7,6 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from "react-native";
+import { acceptTap } from "./doubleTap";
 import { showIfFails } from "./toasts";
 
 export interface TouchableProps extends Omit<PressableProps, "style" | "onPress" | "children"> {
@@ -14,17 +15,20 @@ export interface TouchableProps extends Omit<PressableProps, "style" | "onPress"
   label: string;
   /** May be async; a failure is then shown as a toast. */
   onPress: () => unknown;
+  /** Every tap counts, however quick, as on an arrow that pages. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-export function Touchable({ label, onPress, style, ...props }: TouchableProps) {
+export function Touchable({ label, onPress, isRepeatable, style, ...props }: TouchableProps) {
   return (
     <Pressable
       role="button"
       aria-label={label}
       style={({ pressed }) => [style, pressed && styles.pressed]}
-      onPress={() => {
+      onPress={(event) => {
+        if (!isRepeatable && !acceptTap(event)) return;
         void selectionAsync();
         showIfFails(onPress());
       }}

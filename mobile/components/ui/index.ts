@@ -5,6 +5,7 @@ export * from "./OnboardingLayout";
 export * from "./Card";
 export * from "./Chip";
 export * from "./DateField";
+export * from "./doubleTap";
 export * from "./Field";
 export * from "./Figures";
 export * from "./Form";

@@ -1,21 +1,41 @@
-import { ODOMETER_STEP, type StepId } from "@onceover/core";
+import { ODOMETER_STEP, STEP_IDS } from "@onceover/core";
 import { useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { FlashlightButton, Viewfinder } from "@/components/camera";
-import { LastTime, PositionMap, StepStrip, useRetake, CaptureControls } from "@/components/capture";
+import {
+  CaptureControls,
+  LastTimeButton,
+  PositionMap,
+  QualityHint,
+  StepStrip,
+  useRetake,
+  type StepPicture,
+} from "@/components/capture";
 import { CameraLayout } from "@/components/ui";
+import type { ScreenProps } from "@/constants/routes";
 import { useServices } from "@/contexts/ServicesContext";
 import { useCamera } from "@/hooks/useCamera";
 import { useDraft } from "@/hooks/useDraft";
-import { stepTitle } from "@/locales/wording";
-import type { ScreenProps } from "@/constants/routes";
+import { inspectionTitle, stepTitle } from "@/locales/wording";
 import { nextOpenStep, pictureOf } from "@/services/walkAround";
+import type { Draft } from "@/stores/draft";
+
+// A photo is judged in the background, by when the next one may have been taken.
+const HINTED_SHOTS = 2;
+
+const inOrderTaken = (draft: Draft): StepPicture[] =>
+  STEP_IDS.flatMap((step) => {
+    const picture = pictureOf(draft, step);
+    return picture ? { ...picture, step } : [];
+  }).sort((a, b) => Date.parse(a.takenAt) - Date.parse(b.takenAt));
 
 export function CaptureScreen({ navigation, route: { params } }: ScreenProps<"Capture">) {
   const { drafts } = useServices().stores;
   const draft = useDraft(params.draftId);
   const camera = useCamera();
   const { retake, sheet } = useRetake(draft);
-  const [step, setStep] = useState(nextOpenStep(draft) ?? ODOMETER_STEP);
+  const [step, setStep] = useState(() => nextOpenStep(draft) ?? ODOMETER_STEP);
+  const shots = inOrderTaken(draft);
 
   // Android's back swipe is the system's own, and starts where a hand grips the phone.
   useEffect(
@@ -32,29 +52,40 @@ export function CaptureScreen({ navigation, route: { params } }: ScreenProps<"Ca
     else if (navigation.isFocused()) navigation.replace("Readings", params);
   }
 
-  const retakeStep = (again: StepId) => retake(pictureOf(draft, again), () => setStep(again));
+  const retakeShot = (shot: StepPicture) => retake(shot, () => setStep(shot.step));
 
   return (
     <CameraLayout
       title={stepTitle(step)}
+      subtitle={inspectionTitle(draft)}
       onClose={() => navigation.pop()}
       action={<FlashlightButton camera={camera} />}
     >
-      <StepStrip draft={draft} current={step} onJump={setStep} />
+      <StepStrip draft={draft} current={step} />
       <Viewfinder camera={camera} step={step}>
-        <PositionMap draft={draft} step={step} />
-        {draft.kind === "checkin" && draft.previousInspectionId && (
-          <LastTime inspectionId={draft.previousInspectionId} step={step} />
-        )}
+        <View style={styles.corners}>
+          <PositionMap draft={draft} step={step} />
+          <LastTimeButton draft={draft} step={step} />
+        </View>
+        <QualityHint
+          shots={shots.slice(-HINTED_SHOTS).filter((shot) => shot.step !== step)}
+          onRetake={retakeShot}
+        />
       </Viewfinder>
       <CaptureControls
         draft={draft}
         step={step}
+        last={shots.at(-1)}
         camera={camera}
         onAdvance={advance}
-        onRetake={retakeStep}
+        onJump={setStep}
+        onRetake={retakeShot}
       />
       {sheet}
     </CameraLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  corners: { flexDirection: "row", alignItems: "flex-end", justifyContent: "space-between" },
+});

@@ -1,71 +1,33 @@
-import { useState } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { RetakeButton } from "@/components/capture";
-import { MarkablePhoto, PinEditor } from "@/components/marker";
-import { clamp, Pager, pinsOn } from "@/components/photos";
-import { Button, layout, Panel, Spinner, CameraLayout } from "@/components/ui";
-import { useDraft } from "@/hooks/useDraft";
-import { photoName } from "@/locales/wording";
+import { useEffect, useState } from "react";
+import { PhotoMarker } from "@/components/marker";
+import { clamp } from "@/components/photos";
 import type { ScreenProps } from "@/constants/routes";
-import { isStamped, pictures } from "@/services/walkAround";
+import { useDraft } from "@/hooks/useDraft";
+import { pictures } from "@/services/walkAround";
 
 export function DamageMarkerScreen({ navigation, route: { params } }: ScreenProps<"DamageMarker">) {
-  const { t } = useTranslation();
   const draft = useDraft(params.draftId);
   const markable = pictures(draft).filter(({ step }) => step !== "close_up");
+  // A retake has a new id, but the same position.
   const [position, setPosition] = useState(markable.findIndex(({ id }) => id === params.pictureId));
-  const [selectedId, setSelectedId] = useState<string | null>(null);
-
   const index = clamp(position, 0, markable.length - 1);
   const picture = markable[index];
-  const selected = picture && pinsOn(draft, picture.id).find(({ id }) => id === selectedId);
 
-  function turn(by: number) {
-    setPosition(index + by);
-    setSelectedId(null);
-  }
+  // The only shot can turn out to be unreadable while the marker waits for it.
+  useEffect(() => {
+    if (!picture) navigation.goBack();
+  }, [picture, navigation]);
 
   return (
-    <CameraLayout
-      title={picture ? photoName(markable, picture.id) : ""}
-      onClose={() => navigation.goBack()}
-      action={<RetakeButton draft={draft} picture={picture} />}
-    >
-      {picture && isStamped(picture) ? (
-        <MarkablePhoto
-          draft={draft}
-          photo={picture}
-          selectedId={selectedId}
-          onSelect={setSelectedId}
-          onSwipe={turn}
-        />
-      ) : (
-        <View style={[layout.fill, layout.centered]}>
-          <Spinner size="large" />
-        </View>
-      )}
-      <Panel
-        style={styles.panel}
-        footer={
-          <Button
-            label={t("action.done")}
-            onPress={() => (selected ? setSelectedId(null) : navigation.goBack())}
-          />
-        }
-      >
-        {selected ? (
-          <PinEditor key={selected.id} draft={draft} pin={selected} />
-        ) : (
-          <Pager index={index} count={markable.length} onTurn={turn}>
-            {t("marker.hint")}
-          </Pager>
-        )}
-      </Panel>
-    </CameraLayout>
+    picture && (
+      <PhotoMarker
+        key={picture.id}
+        draft={draft}
+        picture={picture}
+        index={index}
+        count={markable.length}
+        onTurn={(by) => setPosition(index + by)}
+      />
+    )
   );
 }
-
-const styles = StyleSheet.create({
-  panel: { maxHeight: "64%" },
-});

@@ -1,18 +1,10 @@
 import { LIMITS } from "@onceover/core";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { ExtraIdeas } from "@/components/capture";
 import { EmptyTile, TileGrid } from "@/components/photos";
 import { PhotoTile } from "@/components/review";
-import {
-  Body,
-  Button,
-  Header,
-  IconButton,
-  layout,
-  Screen,
-  Text,
-  useConfirm,
-} from "@/components/ui";
+import { Body, Button, Header, IconButton, Screen, Text, useConfirm } from "@/components/ui";
 import { CAMERA_COLORS } from "@/constants/theme";
 import { useDraft, useEditDraft } from "@/hooks/useDraft";
 import type { ScreenProps } from "@/constants/routes";
@@ -27,6 +19,9 @@ export function ExtrasScreen({ navigation, route: { params } }: ScreenProps<"Ext
   const { ask, sheet } = useConfirm();
   const extras = picturesOf(draft, "extra");
   const isFull = extras.length >= LIMITS.extraPhotos;
+
+  const openCamera = (prompt?: string) =>
+    navigation.navigate("SinglePhoto", { ...params, step: "extra", prompt });
 
   const askToDelete = (pictureId: string) =>
     ask({
@@ -43,27 +38,31 @@ export function ExtrasScreen({ navigation, route: { params } }: ScreenProps<"Ext
         subtitle={t("extras.count", { taken: extras.length, ...MAX })}
       />
       <Body>
-        <Text color="quiet">{isFull ? t("extras.full", MAX) : t("extras.lead")}</Text>
-        <TileGrid columns={2}>
-          {extras.map((picture, index) => (
-            <View key={picture.id} style={layout.fill}>
-              <PhotoTile draft={draft} picture={picture} />
-              <IconButton
-                icon="trash-outline"
-                label={t("extras.delete", { number: index + 1 })}
-                onPress={() => askToDelete(picture.id)}
-                style={styles.delete}
-              />
+        {extras.length > 0 && (
+          <TileGrid columns={2}>
+            {extras.map((picture, index) => (
+              <View key={picture.id}>
+                <PhotoTile draft={draft} picture={picture} />
+                <IconButton
+                  icon="trash-outline"
+                  label={t("extras.delete", { number: index + 1 })}
+                  onPress={() => askToDelete(picture.id)}
+                  style={styles.delete}
+                />
+              </View>
+            ))}
+          </TileGrid>
+        )}
+        {isFull ? (
+          <Text color="quiet">{t("extras.full", MAX)}</Text>
+        ) : (
+          <>
+            <View style={styles.add}>
+              <EmptyTile tone="primary" label={t("extras.add")} onPress={() => openCamera()} />
             </View>
-          ))}
-          {!isFull && (
-            <EmptyTile
-              tone="primary"
-              label={t("extras.add")}
-              onPress={() => navigation.navigate("SinglePhoto", { ...params, step: "extra" })}
-            />
-          )}
-        </TileGrid>
+            <ExtraIdeas onChoose={openCamera} />
+          </>
+        )}
       </Body>
       {sheet}
     </Screen>
@@ -71,5 +70,6 @@ export function ExtrasScreen({ navigation, route: { params } }: ScreenProps<"Ext
 }
 
 const styles = StyleSheet.create({
+  add: { height: 104 },
   delete: { position: "absolute", top: 4, right: 4, backgroundColor: CAMERA_COLORS.plate },
 });

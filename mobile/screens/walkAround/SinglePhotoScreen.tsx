@@ -3,10 +3,10 @@ import { CameraLayout } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
 import { useCamera } from "@/hooks/useCamera";
 import { useDraft } from "@/hooks/useDraft";
-import { stepName } from "@/locales/wording";
+import { inspectionTitle, stepName } from "@/locales/wording";
 import type { ScreenProps } from "@/constants/routes";
 
-/** One photo outside the walk: an extra, a retake, or a step that was skipped. */
+/** One photo outside the walk: an extra, a close-up, a retake, or a step that was skipped. */
 export function SinglePhotoScreen({ navigation, route: { params } }: ScreenProps<"SinglePhoto">) {
   const { walkAround } = useServices();
   const draft = useDraft(params.draftId);
@@ -16,10 +16,11 @@ export function SinglePhotoScreen({ navigation, route: { params } }: ScreenProps
   return (
     <CameraLayout
       title={stepName(params.step)}
+      subtitle={inspectionTitle(draft)}
       onClose={close}
       action={<FlashlightButton camera={camera} />}
     >
-      <Viewfinder camera={camera} step={params.step} />
+      <Viewfinder camera={camera} step={params.step} prompt={params.prompt} />
       <ShutterBar
         camera={camera}
         onShot={(capture) => walkAround.saveCapture(draft, params, capture).then(close)}

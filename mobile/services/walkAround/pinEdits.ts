@@ -22,3 +22,12 @@ export const withoutPin =
   (pinId: string): DraftEdit =>
   ({ shots, photos, damages }) =>
     withoutOrphans({ shots, photos, damages: damages.filter(({ id }) => id !== pinId) });
+
+export const withoutCloseUp =
+  (pinId: string): DraftEdit =>
+  (draft) =>
+    withoutOrphans({
+      ...draft,
+      ...withPinChanged(pinId, { closeUpPhotoId: null })(draft),
+      shots: draft.shots.filter(({ damageId }) => damageId !== pinId),
+    });
