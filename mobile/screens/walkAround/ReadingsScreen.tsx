@@ -2,7 +2,7 @@ import { ODOMETER_STEP } from "@onceover/core";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, type ScrollView } from "react-native";
-import { RetakeButton } from "@/components/capture";
+import { RetakeButton, RetakeHint } from "@/components/capture";
 import { useMileageConfirmation } from "@/components/mileage";
 import { ConditionCard, ContinueButton, MileageCard, useMileageEntry } from "@/components/readings";
 import { Body, Button, Header, Screen } from "@/components/ui";
@@ -14,6 +14,7 @@ import { pictureOf } from "@/services/walkAround";
 export function ReadingsScreen({ navigation, route: { params } }: ScreenProps<"Readings">) {
   const { t } = useTranslation();
   const draft = useDraft(params.draftId);
+  const dashboard = pictureOf(draft, ODOMETER_STEP);
   const entry = useMileageEntry(draft);
   const { onceConfirmed, sheet } = useMileageConfirmation(draft.id);
   const body = useRef<ScrollView>(null);
@@ -44,9 +45,10 @@ export function ReadingsScreen({ navigation, route: { params } }: ScreenProps<"R
       <Header
         title={t("readings.title")}
         subtitle={inspectionTitle(draft)}
-        action={<RetakeButton draft={draft} picture={pictureOf(draft, ODOMETER_STEP)} />}
+        action={<RetakeButton draft={draft} picture={dashboard} />}
       />
       <Body ref={body}>
+        <RetakeHint draft={draft} picture={dashboard} />
         <MileageCard draft={draft} entry={entry} />
         <ConditionCard draft={draft} />
       </Body>

@@ -16,6 +16,7 @@ import { createCaptures } from "./captures";
 export type { DraftEdit } from "./editDraft";
 export * from "./edits";
 export { isOvertaken, WAIT_FOR_SERVER_MS } from "./knownHistory";
+export * from "./openPin";
 export * from "./pinEdits";
 export * from "./progress";
 export * from "./readings";
