@@ -69,7 +69,11 @@ const config: ExpoConfig = {
     package: APP_ID,
     // Android's backup stops at 25 MB, which the photos of a few cars fill.
     allowBackup: false,
-    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+    ],
     adaptiveIcon: {
       foregroundImage: "./assets/icon-foreground.png",
       monochromeImage: "./assets/icon-foreground.png",
@@ -78,6 +82,9 @@ const config: ExpoConfig = {
   },
   plugins: [
     "expo-background-task",
+    // iOS 27 stops an app at launch unless it has a scene manifest.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
+
     ["expo-camera", { ...CAMERA_WITHOUT_SOUND, recordAudioAndroid: false }],
     [
       "expo-image-picker",

@@ -32,6 +32,12 @@ describe("Info.plist", () => {
     });
   });
 
+  test("has the scene manifest without which iOS 27 stops an app at launch", () => {
+    expect(plist().UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: "EXExpoAppSceneDelegate" }],
+    });
+  });
+
   test("lets uploads run in the background", () => {
     expect(plist().UIBackgroundModes).toContain("processing");
     expect(plist().BGTaskSchedulerPermittedIdentifiers).toEqual([
@@ -52,18 +58,11 @@ describe("Info.plist", () => {
 describe("the Android project", () => {
   const android = () => config._internal.modResults.android;
 
-  test("asks for the camera, and for no microphone or location", () => {
+  test("asks for the camera, and for no microphone, location or storage", () => {
     const asked = android()
       .manifest.manifest["uses-permission"].filter(({ $ }) => $["tools:node"] !== "remove")
       .map(({ $ }) => $["android:name"].replace("android.permission.", ""));
-    // Up to Android 9, the system camera that takes a close-up needs the storage permissions.
-    expect(asked.sort()).toEqual([
-      "CAMERA",
-      "INTERNET",
-      "READ_EXTERNAL_STORAGE",
-      "VIBRATE",
-      "WRITE_EXTERNAL_STORAGE",
-    ]);
+    expect(asked.sort()).toEqual(["CAMERA", "INTERNET", "VIBRATE"]);
   });
 
   test("stays upright and out of backups", () => {
