@@ -4,6 +4,7 @@ import {
   instantSchema,
   mileageSchema,
   orNull,
+  PHOTO_PROBLEMS,
   photoStepSchema,
   takenPhotoSchema,
 } from "@onceover/core";
@@ -17,11 +18,13 @@ const pendingPhotoSchema = z.object({
   damageId: idSchema.nullable(),
   /** For a retake, the photo that it stands in for once it is stamped. */
   replacesId: idSchema.nullable(),
+  /** Set once stamping it has failed. */
+  problem: orNull(z.literal("unreadable")),
 });
 
 const draftPhotoSchema = takenPhotoSchema
   .omit({ index: true, skipped: true })
-  .extend({ problem: orNull(z.enum(["dark", "blurred"])) });
+  .extend({ problem: orNull(z.enum(PHOTO_PROBLEMS)) });
 
 const odometerSchema = z.object({
   value: mileageSchema.nullable(),

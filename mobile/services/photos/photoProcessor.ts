@@ -1,116 +1,81 @@
-import { ODOMETER_STEP, photoProblem, pickMileage, stampText } from "@onceover/core";
+import { ODOMETER_STEP } from "@onceover/core";
 import pLimit from "p-limit";
-import pTimeout from "p-timeout";
-import type { Size } from "@/device/types";
 import { t } from "@/locales";
-import { stepName } from "@/locales/wording";
+import { photoName } from "@/locales/wording";
 import type { Draft, PendingPhoto } from "@/stores/draft";
 import type { Context } from "../context";
-import { UserFacingError } from "../errors";
+import { isDiskFull, UserFacingError } from "../errors";
 import { photoPaths } from "../paths";
 import type { EditDraft } from "../walkAround/editDraft";
-import { withoutPendingPhoto, withPhoto } from "../walkAround/edits";
-import { withOdometer } from "../walkAround/readings";
-import { STAMPED, UPRIGHT } from "./sizes";
+import { withPhoto, withUnreadable } from "../walkAround/edits";
+import { pictures } from "../walkAround/progress";
+import { createDashboardReader } from "./dashboardReader";
+import { stampPhoto } from "./stampPhoto";
 
 const NEXT_PROMPT_FIRST_MS = 100;
-const RECOGNITION_TIMEOUT_MS = 60_000;
-
-class NotAnImage extends UserFacingError {}
 
 export type PhotoProcessor = ReturnType<typeof createPhotoProcessor>;
 
 /** Turns raw shots into stamped photos, one at a time, while the inspector walks on. */
-export function createPhotoProcessor({ device, stores, log }: Context, edit: EditDraft) {
-  const { files, images } = device;
+export function createPhotoProcessor(context: Context, edit: EditDraft) {
+  const { device, stores, log } = context;
   const serially = pLimit(1);
+  const readDashboard = createDashboardReader(context, edit);
   const report = (error: unknown) => stores.runtime.setState({ backgroundFailure: { error } });
 
-  // A dashboard that cannot be read is still a good photo; the mileage is then typed.
-  const recognize = (path: string) =>
-    pTimeout(device.recognizeText(files.uri(path)), { milliseconds: RECOGNITION_TIMEOUT_MS }).catch(
-      (error: unknown) => {
-        log.add("Recognizing text", error);
-        return { blocks: [] };
-      },
-    );
+  async function processShot(draft: Draft, shot: PendingPhoto) {
+    const photo = await stampPhoto(device, draft, shot).catch(async (cause: unknown) => {
+      if (isDiskFull(cause)) throw cause;
+      // Low memory looks just like a broken file, so the only copy is kept for another try.
+      log.add("Stamping a photo", cause);
+      await edit(draft.id, withUnreadable(shot.id));
+      throw new UserFacingError(
+        t("failure.photoFailed", { photo: photoName(pictures(draft), shot.id) }),
+      );
+    });
+    await edit(draft.id, withPhoto(photo));
 
-  async function processPhoto(draft: Draft, shot: PendingPhoto) {
-    const { id, step, takenAt } = shot;
-    const paths = photoPaths(draft, id);
-    const upright = await images
-      .resize(files.uri(paths.raw), UPRIGHT)
-      .catch(log.failed("Decoding a photo"));
-    if (!upright) throw new NotAnImage(t("failure.notAnImage", { step: stepName(step) }));
-    await files.moveIn(upright.uri, paths.upright);
-
-    // Before the stamp, whose digits could pass for a mileage.
-    if (step === ODOMETER_STEP) {
-      const text = await recognize(paths.upright);
-      await edit(draft.id, (current) => withOdometer(pickMileage(text, current))(current));
-    }
-
-    const label = stampText(draft.mva, takenAt);
-    const { full, small, sample } = await images.stamp(
-      await files.read(paths.upright),
-      label,
-      STAMPED,
-    );
-    await files.write(paths.stamped, full);
-    await files.write(paths.small, small);
-
-    const { width, height } = upright;
-    const sha256 = await device.crypto.sha256(full);
-    await edit(
-      draft.id,
-      withPhoto({
-        id,
-        step,
-        takenAt,
-        stampText: label,
-        width,
-        height,
-        sha256,
-        problem: photoProblem(sample, step),
-      }),
-    );
-    await Promise.all([paths.raw, paths.upright].map(files.remove));
+    const { raw, upright } = photoPaths(draft, shot.id);
+    await device.files.remove(raw);
+    // The odometer is read from the copy with no stamp, whose digits could pass for a mileage.
+    if (shot.step === ODOMETER_STEP) readDashboard(draft.id).catch(report);
+    else await device.files.remove(upright);
   }
 
-  const pendingPhotos = (draftId: string) => stores.drafts.get(draftId)?.shots ?? [];
-
-  /** Tries each waiting shot once, and gives the failures by shot id. */
-  async function tryEach(draft: Draft) {
-    const failures = new Map<string, unknown>();
-    for (;;) {
-      const untried = pendingPhotos(draft.id).filter(({ id }) => !failures.has(id));
-      // The inspector is waiting for the mileage, and for nothing else.
-      const shot = untried.find(({ step }) => step === ODOMETER_STEP) ?? untried[0];
-      if (!shot) return failures;
-      await processPhoto(draft, shot).catch((error: unknown) => failures.set(shot.id, error));
-    }
-  }
-
-  /** Fails if any shot does. One that is no image is dropped; any other waits for the next try. */
-  const processPending = (draftId: string) =>
+  /** Tries each shot that is due once, and then fails if any did. */
+  const processShots = (draftId: string, isDue: (shot: PendingPhoto) => boolean) =>
     serially(async () => {
-      const draft = stores.drafts.get(draftId);
-      if (!draft) return;
-      const failures = await tryEach(draft);
-      // A shot that was deleted or retaken meanwhile no longer matters.
-      const failedIds = pendingPhotos(draftId)
-        .map(({ id }) => id)
-        .filter((id) => failures.has(id));
-      for (const id of failedIds) {
-        if (failures.get(id) instanceof NotAnImage) await edit(draftId, withoutPendingPhoto(id));
+      const failures = new Map<string, unknown>();
+      for (;;) {
+        const draft = stores.drafts.get(draftId);
+        if (!draft) return;
+        const untried = draft.shots.filter((shot) => isDue(shot) && !failures.has(shot.id));
+        // The inspector is waiting for the mileage, and for nothing else.
+        const shot = untried.find(({ step }) => step === ODOMETER_STEP) ?? untried[0];
+        if (!shot) return throwFirst(failures, draft);
+        await processShot(draft, shot).catch((error: unknown) => failures.set(shot.id, error));
       }
-      if (failedIds[0]) throw failures.get(failedIds[0]);
     });
 
   return {
-    processPending,
+    /** Does all that Finish waits for. A typed mileage need not wait for the odometer's reading. */
+    async processPending(draftId: string) {
+      await processShots(draftId, () => true);
+      if (stores.drafts.get(draftId)?.mileageSource === null) await readDashboard(draftId);
+    },
+
+    /** Leaves an unreadable shot alone: the inspector has been told of it. */
     processInBackground(draftId: string) {
-      setTimeout(() => void processPending(draftId).catch(report), NEXT_PROMPT_FIRST_MS);
+      const processNew = () => processShots(draftId, ({ problem }) => problem === null);
+      setTimeout(() => {
+        Promise.all([processNew(), readDashboard(draftId)]).catch(report);
+      }, NEXT_PROMPT_FIRST_MS);
     },
   };
+}
+
+/** A shot that was deleted or retaken meanwhile does not count. */
+function throwFirst(failures: Map<string, unknown>, draft: Draft) {
+  const failed = pictures(draft).find(({ id }) => failures.has(id));
+  if (failed) throw failures.get(failed.id);
 }

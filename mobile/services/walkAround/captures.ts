@@ -1,12 +1,13 @@
 import { findStep, toInstant, type PhotoStep } from "@onceover/core";
 import { t } from "@/locales";
+import { stepName } from "@/locales/wording";
 import type { Draft } from "@/stores/draft";
 import type { Context } from "../context";
 import { UserFacingError } from "../errors";
-import { photoPaths } from "../paths";
+import { folderOf, photoPaths } from "../paths";
 import type { PhotoProcessor } from "../photos/photoProcessor";
 import type { EditDraft } from "./editDraft";
-import { withPendingPhoto } from "./edits";
+import { withoutPendingPhoto, withPendingPhoto } from "./edits";
 import { picturesOf } from "./progress";
 
 /** A picture as the camera hands it over. */
@@ -43,10 +44,13 @@ export function createCaptures(
     const shot = { id: device.crypto.randomId(), step, damageId, takenAt: toInstant(takenAt) };
     const { raw } = photoPaths(draft, shot.id);
     await device.files.moveIn(uri, raw);
-    try {
-      await edit(draft.id, (current) =>
-        withPendingPhoto({ ...shot, replacesId: earlierTake(current, purpose) ?? null })(current),
-      );
+        try {
+      const hasPicture = device.files.list(folderOf(draft)).some(({ name, bytes }) => raw.endsWith(name) && bytes > 0);
+      if (!hasPicture) throw new UserFacingError(t("failure.notAnImage", { step: stepName(step) }));
+      await edit(draft.id, (current) => {
+        const replacesId = earlierTake(current, purpose) ?? null;
+        return withPendingPhoto({ ...shot, replacesId, problem: null })(current);
+      });
     } catch (error) {
       await device.files.remove(raw);
       throw error;
@@ -65,7 +69,14 @@ export function createCaptures(
   }
 
   return {
-    saveCapture,
+        saveCapture,
+
+    /** Gives up on a shot that cannot be stamped. The photo that it was to replace comes back. */
+    async skipUnreadable(draftId: string, shotId: string) {
+      await edit(draftId, withoutPendingPhoto(shotId));
+      photoProcessor.processInBackground(draftId);
+    },
+
 
     async takeCloseUp(draft: Draft, damageId: string) {
       if (!(await device.camera.askPermission())) throw new UserFacingError(t("camera.deniedBody"));

@@ -16,6 +16,12 @@ export const withPendingPhoto =
     return { shots, ...(shot.step === ODOMETER_STEP && withoutOdometer(draft)) };
   };
 
+export const withUnreadable =
+  (shotId: string): DraftEdit =>
+  ({ shots }) => ({
+    shots: shots.map((shot) => (shot.id === shotId ? { ...shot, problem: "unreadable" } : shot)),
+  });
+
 export const withoutPendingPhoto =
   (shotId: string): DraftEdit =>
   ({ shots }) => {

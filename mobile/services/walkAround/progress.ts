@@ -15,10 +15,15 @@ export const inWalkingOrder = <Entry extends { step: PhotoStep }>(
 ): Entry[] => PHOTO_ORDER.flatMap((step) => entries.filter((entry) => entry.step === step));
 
 /** What the inspector sees: a retake stands in for the old photo from the moment it is taken. */
-export const pictures = ({ shots, photos }: Draft): Picture[] =>
-  inWalkingOrder(
-    [...photos, ...shots].filter(({ id }) => !shots.some((shot) => shot.replacesId === id)),
-  );
+export function pictures({ shots, photos }: Draft): Picture[] {
+  function latestTakes(picture: Picture): Picture[] {
+    const retakes = shots.filter(({ replacesId }) => replacesId === picture.id);
+    return retakes.length > 0 ? retakes.flatMap(latestTakes) : [picture];
+  }
+  const all = [...photos, ...shots];
+  const firstTakes = shots.filter(({ replacesId }) => !all.some(({ id }) => id === replacesId));
+  return inWalkingOrder([...photos, ...firstTakes].flatMap(latestTakes));
+}
 
 export const picturesOf = (draft: Draft, step: PhotoStep): Picture[] =>
   pictures(draft).filter((picture) => picture.step === step);

@@ -21,6 +21,7 @@ const NO_IMAGE = Buffer.from("not a picture");
 const ACTIONS = {
   shoot: ({ press, step }) => press(step),
   shootNoImage: ({ press, step }) => press(step, { bytes: NO_IMAGE }),
+  shootNothing: ({ press, step }) => press(step, { bytes: Buffer.alloc(0) }),
   skip: ({ edit, step }) => edit(withSkipped(step)),
   addExtra: ({ press }) => press("extra"),
   retakeExtra: ({ press, extra }) => extra && press("extra", { replacesId: extra.id }),
@@ -29,7 +30,7 @@ const ACTIONS = {
   changePin: ({ edit, damage, change }) => damage && edit(withPinChanged(damage.id, change)),
   deletePin: ({ edit, damage }) => damage && edit(withoutPin(damage.id)),
   closeUp: ({ phone, draft, damage }) =>
-    damage && phone.app.walkAround.takeCloseUp(draft, damage.id),
+    damage && pressShutter(phone, draft, "close_up", { damageId: damage.id }),
   pause: ({ phone, draft }) => phone.app.walkAround.processPending(draft.id).catch(() => {}),
   restart: ({ phone }) => phone.restart().then(() => phone.app.walkAround.resumePending()),
 };
@@ -86,6 +87,8 @@ test("any edits finish into what was on screen, which the server takes, with no 
       }
       images.stamp = stamp;
       await ACTIONS.pause({ phone, draft });
+      for (const { id } of latest(phone, draft).shots)
+        await phone.app.walkAround.skipUnreadable(draft.id, id);
 
       const seen = latest(phone, draft);
       const record = await finish(phone, draft);
