@@ -68,16 +68,3 @@ export const isBeyond = (lastFetched: InspectionListItem | undefined, row: Inspe
   lastFetched !== undefined &&
   newestFirst(row, lastFetched) > 0 &&
   lastFinishedFirst(row, lastFetched) > 0;
-
-export const unsentListItem = (unsent: Unsent) =>
-  listItemOf(unsent, undefined) as InspectionListItem;
-export const mergeListItems = (
-  query: ListQuery,
-  {
-    fetched,
-    onPhone,
-  }: { fetched: InspectionListItem[]; hasMore: boolean; onPhone: InspectionListItem[] },
-) =>
-  [...new Map([...fetched, ...onPhone].map((row) => [row.id, row])).values()]
-    .filter(belongsIn(query))
-    .sort(newestFirst);
