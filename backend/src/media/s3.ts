@@ -1,7 +1,10 @@
+import { createWriteStream } from "node:fs";
 import { open } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import type { Readable } from "node:stream";
+import { pipeline } from "node:stream/promises";
 import { NoSuchKey, paginateListObjectsV2, S3 } from "@aws-sdk/client-s3";
+import { withScratchFile } from "./scratch";
 import type { MediaStore } from "./store";
 
 export interface S3Settings {
@@ -13,8 +16,16 @@ export interface S3Settings {
   credentials?: { accessKeyId: string; secretAccessKey: string };
 }
 
-// A download holds its connection for as long as the phone takes, so the usual 50 are too few.
+// Waiting for one of the usual 50 would count against a request's time to connect.
 const AGENT = { maxSockets: 1000 };
+
+/** Read at a phone's pace, the store's connection would look stalled and be cut. */
+const throughDisk = (body: Readable) =>
+  withScratchFile({ scratchDirectory: tmpdir() }, async (scratchPath) => {
+    await pipeline(body, createWriteStream(scratchPath, { mode: 0o600 }));
+    // An open file can still be read once its name is gone.
+    return (await open(scratchPath)).createReadStream();
+  });
 
 export function createS3Media({ bucket: Bucket, ...connection }: S3Settings): MediaStore {
   const client = new S3({
@@ -48,7 +59,7 @@ export function createS3Media({ bucket: Bucket, ...connection }: S3Settings): Me
     async open(Key) {
       try {
         const { Body, ContentLength = 0 } = await client.getObject({ Bucket, Key });
-        return { stream: Body as Readable, size: ContentLength };
+        return { stream: await throughDisk(Body as Readable), size: ContentLength };
       } catch (error) {
         if (error instanceof NoSuchKey) return null;
         throw error;

@@ -1,18 +1,19 @@
 import { randomUUID } from "node:crypto";
+import { statSync } from "node:fs";
 import { readdir, rm, unlink, writeFile } from "node:fs/promises";
 import path from "node:path";
 import type { MediaStore } from "./store";
 
-// The name carries the file's age, and tells it from other programs' temporary files.
-const SCRATCH_NAME = /^onceover-(\d+)-[\w-]+\.part$/;
+// The folder may hold other programs' temporary files too.
+const SCRATCH_NAME = /^onceover-[\w-]+\.part$/;
 
 /** Lends a path to write to, and removes whatever is left there afterwards. */
 export async function withScratchFile<Result>(
-  media: MediaStore,
+  { scratchDirectory }: Pick<MediaStore, "scratchDirectory">,
   work: (scratchPath: string) => Promise<Result>,
 ): Promise<Result> {
-  const name = `onceover-${Date.now()}-${randomUUID()}.part`;
-  const scratchPath = path.join(media.scratchDirectory, name);
+  const name = `onceover-${randomUUID()}.part`;
+  const scratchPath = path.join(scratchDirectory, name);
   try {
     return await work(scratchPath);
   } finally {
@@ -28,11 +29,11 @@ export const putBytes = (media: MediaStore, key: string, bytes: Buffer): Promise
   });
 
 /** Clears what a killed server left behind. */
-export async function removeStaleScratchFiles(media: MediaStore, begunBefore: Date) {
-  for (const name of await readdir(media.scratchDirectory)) {
-    const begunAt = SCRATCH_NAME.exec(name)?.[1];
-    if (begunAt && Number(begunAt) < begunBefore.getTime()) {
-      await rm(path.join(media.scratchDirectory, name), { force: true });
-    }
+export async function removeStaleScratchFiles(media: MediaStore, untouchedSince: Date) {
+  const names = await readdir(media.scratchDirectory);
+  for (const name of names.filter((each) => SCRATCH_NAME.test(each))) {
+    const file = path.join(media.scratchDirectory, name);
+    const touchedAt = statSync(file, { throwIfNoEntry: false })?.mtime;
+    if (touchedAt && touchedAt < untouchedSince) await rm(file, { force: true });
   }
 }

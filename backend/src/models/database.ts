@@ -7,7 +7,10 @@ export type Database = NodePgDatabase;
 export const databaseOn = (client: NodePgClient): Database =>
   drizzle({ client, casing: "snake_case" });
 
-/** For the queries that every upload makes, which take longer to build than to run. */
+/**
+ * For the queries that every upload makes, which take longer to build than to run. Prepare them
+ * with an empty name: behind PgBouncer, the next connection would not know a named one.
+ */
 export function preparedOnce<Query>(prepare: (db: Database) => Query) {
   const queries = new WeakMap<Database, Query>();
   return (db: Database): Query => {

@@ -1,4 +1,6 @@
-import { LIMITS } from "@onceover/core";
+import { createReadStream } from "node:fs";
+import { buffer } from "node:stream/consumers";
+import { isWholePdf, LIMITS, PDF_END_BYTES } from "@onceover/core";
 import sharp from "sharp";
 import { problems } from "../problems";
 
@@ -53,8 +55,17 @@ export const wrongFormat = ({ field }: Upload, { name, formats }: FileKind) =>
 export async function checkUpload(upload: Upload, kind: FileKind): Promise<void> {
   if (upload.size > kind.mostBytes) throw problems.tooManyBytes(kind.name, kind.mostBytes);
   if (!kind.signatures.some((start) => start.test(upload.head))) throw wrongFormat(upload, kind);
-  if (kind === REPORT) return;
+  await (kind === REPORT ? checkReport(upload) : checkPicture(upload, kind));
+}
 
+async function checkReport(upload: Upload) {
+  const start = Math.max(0, upload.size - PDF_END_BYTES);
+  const tail = await buffer(createReadStream(upload.path, { start }));
+  if (!isWholePdf(Buffer.concat([Buffer.from(upload.head, "latin1"), tail])))
+    throw wrongFormat(upload, REPORT);
+}
+
+async function checkPicture(upload: Upload, kind: FileKind) {
   const header = sharp(upload.path, { limitInputPixels: false }).metadata();
   const { width, height } = await header.catch(() => {
     throw wrongFormat(upload, kind);
