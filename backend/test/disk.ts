@@ -1,3 +1,4 @@
+import { randomBytes } from "node:crypto";
 import { once } from "node:events";
 import { readdirSync } from "node:fs";
 import { request } from "node:http";
@@ -36,3 +37,7 @@ export async function beginUpload({ url }, { token }, record, file: TestFile) {
     cutOff: () => upload.destroy(),
   };
 }
+
+/** A PDF of this size that starts and ends as the small one does. */
+export const largePdf = (pdf: Buffer, size: number) =>
+  Buffer.concat([pdf, randomBytes(size - 2 * pdf.length), pdf]);

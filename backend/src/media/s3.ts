@@ -16,6 +16,8 @@ export interface S3Settings {
   credentials?: { accessKeyId: string; secretAccessKey: string };
 }
 
+export const S3_QUIET_MS = 10_000;
+
 // Waiting for one of the usual 50 would count against a request's time to connect.
 const AGENT = { maxSockets: 1000 };
 
@@ -37,7 +39,7 @@ export function createS3Media({ bucket: Bucket, ...connection }: S3Settings): Me
     maxAttempts: 1,
     requestHandler: {
       connectionTimeout: 5000,
-      socketTimeout: 10_000,
+      socketTimeout: S3_QUIET_MS,
       httpAgent: AGENT,
       httpsAgent: AGENT,
     },

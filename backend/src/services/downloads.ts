@@ -1,6 +1,7 @@
 import { Readable } from "node:stream";
 import { buffer } from "node:stream/consumers";
 import type { PhotoSize } from "@onceover/core";
+import pLimit from "p-limit";
 import sharp from "sharp";
 import { describeFailure } from "../config/logger";
 import type { Context } from "../context";
@@ -13,6 +14,9 @@ export interface Download extends StoredFile {
 }
 
 const LONG_SIDES: Record<PhotoSize, number> = { thumb: 480, medium: 1000 };
+
+// A progressive JPEG is decoded whole, which takes 300 MB at the largest size.
+const serially = pLimit(1);
 
 /** The database vouches for this file, so its absence is the store's fault and no 404. */
 export async function openStored({ media }: Context, key: string): Promise<StoredFile> {
@@ -33,10 +37,12 @@ export async function openResized(
   if (kept) return kept;
 
   const photo = await orUnavailable(buffer((await openStored(context, photoKey)).stream));
-  const resized = await sharp(photo, { autoOrient: true })
-    .resize(LONG_SIDES[size], LONG_SIDES[size], { fit: "inside", withoutEnlargement: true })
-    .jpeg()
-    .toBuffer()
+  const resized = await serially(() =>
+    sharp(photo, { autoOrient: true })
+      .resize(LONG_SIDES[size], LONG_SIDES[size], { fit: "inside", withoutEnlargement: true })
+      .jpeg()
+      .toBuffer(),
+  )
     // Only its header was checked on arrival. A phone can still show part of a damaged photo.
     .catch(() => photo);
   await putBytes(media, key, resized).catch((error: unknown) =>

@@ -1,7 +1,7 @@
 import { existsSync } from "node:fs";
 import { rename } from "node:fs/promises";
 import { expect, test } from "vitest";
-import { halfFilesUnder } from "../disk";
+import { halfFilesUnder, largePdf } from "../disk";
 import { scratchBucket, TEST_S3_URL } from "../s3";
 import { forThisTest, refusal } from "../suite";
 import { fetchFile, ok, sendFile } from "../support";
@@ -12,13 +12,15 @@ import { deploy, expectRecovery, midShift } from "./shift";
 const UNAVAILABLE = refusal(503, "unavailable");
 
 const sendLargeReport = ({ manager, next: { record, report } }) =>
-  sendFile(manager, record, { ...report, file: Buffer.concat([report.file], 3e6) });
+  sendFile(manager, record, { ...report, file: largePdf(report.file, 3e6) });
 
 async function expectOnlyFilesToFail(shift) {
   const { manager, done } = shift;
   const transfers = [sendLargeReport(shift), fetchFile(manager, done.record, done.report)];
   expect(await Promise.all(transfers)).toMatchObject([UNAVAILABLE, UNAVAILABLE]);
   expect((await ok(manager.get("/inspections"))).items).toHaveLength(2);
+  expect(await manager.get("/health/media")).toMatchObject(UNAVAILABLE);
+  expect((await manager.get("/health")).status).toBe(204);
 }
 
 test("a disk that fills in the middle of a file confirms nothing, and keeps no half", async () => {
@@ -34,6 +36,7 @@ test("a disk that fills in the middle of a file confirms nothing, and keeps no h
   const shift = await midShift(await startServer({}, cramped));
 
   expect(await sendLargeReport(shift)).toMatchObject(UNAVAILABLE);
+  expect(await shift.manager.get("/health/media")).toMatchObject(UNAVAILABLE);
   expect(halfFilesUnder(mediaDirectory)).toEqual([]);
   await expectRecovery(shift.manager, shift);
 });

@@ -3,9 +3,11 @@ import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { buffer } from "node:stream/consumers";
+import { setTimeout as sleep } from "node:timers/promises";
 import { describe, expect, onTestFinished, test } from "vitest";
 import { createMemoryMedia } from "../../../dev/server/memory";
 import { createDiskMedia, createS3Media, putBytes } from "../../src/media";
+import { S3_QUIET_MS } from "../../src/media/s3";
 import { scratchBucket, TEST_S3_URL } from "../s3";
 import { sha256 } from "../support";
 
@@ -59,3 +61,11 @@ for (const [name, openStore] of Object.entries(STORES)) {
     });
   });
 }
+
+test.skipIf(!TEST_S3_URL)("a download from S3 waits for a reader that is slow", async () => {
+  const [media, bytes] = [await STORES.S3(), randomBytes(20e6)];
+  await putBytes(media, "cars/a/report.pdf", bytes);
+  const { stream } = await media.open("cars/a/report.pdf");
+  await sleep(S3_QUIET_MS + 5000);
+  expect(sha256(await buffer(stream))).toBe(sha256(bytes));
+});

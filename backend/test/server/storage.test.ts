@@ -1,8 +1,9 @@
 import { randomBytes } from "node:crypto";
+import { statSync } from "node:fs";
 import { expect, test, vi } from "vitest";
 import { cleanUp } from "../../src/services/cleanUp";
-import { beginUpload, filesUnder, halfFilesUnder } from "../disk";
-import { forThisTest, refusal } from "../suite";
+import { beginUpload, filesUnder, halfFilesUnder, largePdf } from "../disk";
+import { forThisTest, invalid, refusal } from "../suite";
 import {
   buildInspection,
   fetchFile,
@@ -57,6 +58,40 @@ test("a large upload that is refused at once still hears why", async () => {
   const { server, record, report } = await start();
   const answer = await sendFile(server.stranger, record, { ...report, file: randomBytes(8e6) });
   expect(answer).toMatchObject(refusal(401, "unauthenticated"));
+});
+
+test("a PDF that is empty or cut short is refused, and the whole one is taken after it", async () => {
+  const { manager, record, report, stored } = await start();
+  for (const length of [0, 20, report.file.length - 2]) {
+    const file = report.file.subarray(0, length);
+    expect(await sendFile(manager, record, { ...report, file })).toMatchObject(invalid("file"));
+  }
+  expect(stored()).toEqual([]);
+  await ok(sendFile(manager, record, report));
+});
+
+test("the media check fails while a file as large as one that failed cannot be stored", async () => {
+  const { server, manager, record, report, stored } = await start();
+  const check = async () => (await server.stranger.get("/health/media")).status;
+  const { media } = server.context;
+  const { put } = media;
+  const nearlyFull = vi
+    .spyOn(media, "put")
+    .mockImplementation((key, path) =>
+      statSync(path).size > 1e6 ? Promise.reject(new Error("ENOSPC")) : put(key, path),
+    );
+  expect(await Promise.all([check(), check(), check()])).toEqual([204, 204, 204]);
+  expect(nearlyFull).toHaveBeenCalledOnce();
+
+  await sendFile(manager, record, { ...report, file: largePdf(report.file, 2e6) });
+  expect(await check()).toBe(503);
+  server.advance({ hours: 1 });
+  expect(await check()).toBe(503);
+
+  nearlyFull.mockRestore();
+  server.advance({ minutes: 1 });
+  expect(await check()).toBe(204);
+  expect(stored()).toEqual([]);
 });
 
 test("deleting an inspection removes its photos, thumbnails, report and record", async () => {
