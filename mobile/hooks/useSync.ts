@@ -3,19 +3,19 @@ import { useEffect, useEffectEvent } from "react";
 import { useServices } from "@/contexts/ServicesContext";
 import { useOnForeground } from "./useOnForeground";
 
-const RETRY_UPLOADS_EVERY_MS = 20_000;
-const REFRESH_EVERY_MS = 60_000;
+const QUICK_SYNC_EVERY_MS = 60_000;
+const SYNC_EVERY_MS = 15 * 60_000;
 
 /** Syncs at launch or sign-in, on foreground, when the signal returns, and now and then. */
 export function useSync() {
   const { device, stores, uploads, sync } = useServices();
   const queries = useQueryClient();
 
-  function catchUp() {
-    void sync();
+  function catchUp({ isQuick = false } = {}) {
+    void sync({ isQuick });
     void queries.invalidateQueries(undefined, { cancelRefetch: false });
   }
-  useOnForeground(catchUp);
+  useOnForeground(() => catchUp());
   const onTimer = useEffectEvent(catchUp);
 
   const onNetworkChange = useEffectEvent((isConnected: boolean) => {
@@ -26,12 +26,14 @@ export function useSync() {
 
   useEffect(() => {
     void sync();
+    const stopSending = uploads.keepSending();
     const stopWatching = device.watchNetwork((isConnected) => onNetworkChange(isConnected));
     const timers = [
-      setInterval(() => void uploads.flush(), RETRY_UPLOADS_EVERY_MS),
-      setInterval(() => onTimer(), REFRESH_EVERY_MS),
+      setInterval(() => onTimer({ isQuick: true }), QUICK_SYNC_EVERY_MS),
+      setInterval(() => onTimer(), SYNC_EVERY_MS),
     ];
     return () => {
+      stopSending();
       stopWatching();
       timers.forEach(clearInterval);
     };

@@ -35,11 +35,11 @@ export function createServices(device: Device) {
   const history = createHistory(context);
   const reports = createReports(context);
   const walkAround = createWalkAround(context, fleet);
-  const uploads = createUploads(context, { account, fleet, history, reports, storageCleanup });
+  const uploads = createUploads(context, { account, fleet, history, reports });
   const imageSources = createImageSources(context);
 
   async function followUp(problemCode: string): Promise<void> {
-    if (problemCode === "unauthenticated") await account.clearSession();
+    if (problemCode === "unauthenticated") await account.lapse();
     // This is how a phone first hears that its user was removed from a team.
     if (problemCode === "not_found" || problemCode === "forbidden") await account.refresh();
   }
@@ -75,11 +75,24 @@ export function createServices(device: Device) {
     ]);
   }
 
-  /** Sends what waits and fetches what changed. Whatever fails is left for the next sync. */
-  async function sync() {
+  /** In this order, so that no trim takes the last copy of what the server has lost. */
+  async function checkFiles() {
+    await uploads.checkSent().catch(log.failed("Checking uploaded inspections"));
+    await storageCleanup.trimUploadedFiles().catch(log.failed("Trimming uploaded files"));
+  }
+
+  /**
+   * Sends what waits and fetches what changed. Whatever fails is left for the next sync. A quick
+   * one does not look through the phone's files.
+   */
+  async function sync({ isQuick = false } = {}) {
     await open();
+    await account.sendSignOuts();
     if (!stores.runtime.getState().token) return;
-    await Promise.all([uploads.flush(), refresh()]);
+    void uploads.sendDue();
+    await refresh();
+    if (!isQuick) await checkFiles();
+    await uploads.sendDue();
     await referencePhotos.fetchAhead().catch(log.failed("Fetching photos ahead"));
   }
 

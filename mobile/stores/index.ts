@@ -17,6 +17,9 @@ const preferencesSchema = z.object({
   openDraftId: idSchema.nullable(),
 });
 
+/** What the user has asked Home to stop mentioning. */
+const dismissedSchema = z.object({ unreadableKeys: z.array(z.string()) });
+
 const cachedSchema = z.object({
   inspection: readableInspectionSchema,
   savedAt: z.number(),
@@ -32,8 +35,6 @@ const fleetSyncSchema = z.object({ since: instantSchema, syncedAt: instantSchema
 interface RuntimeState {
   token: string | null;
   isOnline: boolean;
-  /** By inspection id. */
-  sending: Record<string, boolean>;
   /** The latest failure of work that no screen was waiting for. */
   backgroundFailure: { error: unknown } | null;
 }
@@ -49,6 +50,9 @@ export function createStores(storage: KeyValueStorage) {
       theme: "system",
       openDraftId: null,
     }),
+    dismissed: createValueStore(versionedStorage, "dismissed", dismissedSchema, {
+      unreadableKeys: [],
+    }),
     drafts: createRecordStore(versionedStorage, "draft", draftSchema),
     unsent: createRecordStore(versionedStorage, "unsent", unsentSchema),
     cached: createRecordStore(versionedStorage, "cached", cachedSchema),
@@ -63,7 +67,6 @@ export function createStores(storage: KeyValueStorage) {
   const runtime = createStore<RuntimeState>(() => ({
     token: null,
     isOnline: true,
-    sending: {},
     backgroundFailure: null,
   }));
 
@@ -78,6 +81,11 @@ export function createStores(storage: KeyValueStorage) {
 
   return {
     ...persisted,
+    unsent: {
+      ...persisted.unsent,
+      /** A full disk may have kept its draft, which only this record stops from coming back. */
+      remove: (id: string) => persisted.drafts.remove(id).then(() => persisted.unsent.remove(id)),
+    },
     runtime,
     log,
     /** Whether someone on this location's team is signed in. */

@@ -20,8 +20,10 @@ export const unsentSchema = z.object({
   isRecordConfirmed: z.boolean(),
   /** Photo ids, and the inspection's own id for the PDF. */
   confirmedFileIds: z.array(idSchema),
-  /** What the server turned down; a null file is the record itself. */
+  /** What cannot be sent as it is; a null file is the record itself. */
   refusals: z.array(z.object({ fileId: idSchema.nullable(), reason: z.string() })),
+  /** The photos whose loss the user has accepted. */
+  lostFileIds: z.array(idSchema).default([]),
 });
 
 export type Unsent = z.infer<typeof unsentSchema>;
@@ -38,4 +40,5 @@ export const newUnsent = (
   isRecordConfirmed: false,
   confirmedFileIds: [],
   refusals: [],
+  lostFileIds: [],
 });

@@ -1,19 +1,18 @@
 import { useTranslation } from "react-i18next";
+import { LocationNotices, StartBlockNotice } from "@/components/locations";
 import { Notice } from "@/components/ui";
-import { useServices } from "@/contexts/ServicesContext";
-import { useStartBlock } from "@/hooks/useSession";
 import { useUnsent } from "@/hooks/useUnsent";
 import { useStack } from "@/hooks/useStack";
+import { UnreadableNotice } from "./UnreadableNotice";
 
 export function HomeNotices() {
   const { t } = useTranslation();
   const stack = useStack();
-  const block = useStartBlock();
   const refused = useUnsent().filter(({ refusals }) => refusals.length > 0).length;
-  const unreadable = useServices().stores.unreadableKeys().length;
   return (
     <>
-      {block && <Notice tone="error" icon="lock-closed-outline" text={t(`block.${block}`)} />}
+      <LocationNotices />
+      <StartBlockNotice />
       {refused > 0 && (
         <Notice
           tone="error"
@@ -22,9 +21,7 @@ export function HomeNotices() {
           onPress={() => stack.navigate("Uploads")}
         />
       )}
-      {unreadable > 0 && (
-        <Notice icon="archive-outline" text={t("home.unreadable", { count: unreadable })} />
-      )}
+      <UnreadableNotice />
     </>
   );
 }

@@ -9,9 +9,11 @@ const SHORT_PHONE = 700;
 
 export function FinishedHeader({
   record,
+  isDeleted,
   onClose,
 }: {
   record: InspectionRecord;
+  isDeleted: boolean;
   onClose: () => void;
 }) {
   const { t } = useTranslation();
@@ -21,10 +23,14 @@ export function FinishedHeader({
       <IconButton icon="close" label={t("action.close")} onPress={onClose} style={styles.close} />
       <Stack gap={4} style={[layout.centered, hasRoom && styles.roomy]}>
         <View style={[layout.centered, styles.tick, hasRoom && styles.largeTick]}>
-          <Icon name="checkmark" color="onBrand" size={hasRoom ? 56 : 28} />
+          <Icon
+            name={isDeleted ? "trash-outline" : "checkmark"}
+            color="onBrand"
+            size={hasRoom ? 56 : 28}
+          />
         </View>
         <Text role="heading" variant="display" color="onBrand" centered maxFontSizeMultiplier={1.2}>
-          {t(`finished.${record.kind}`)}
+          {t(isDeleted ? "uploads.deletedTitle" : `finished.${record.kind}`)}
         </Text>
         <Text color="onBrand" centered maxFontSizeMultiplier={1.3}>
           {joined(record.mva, dayAndTimeText(record.completedAt))}

@@ -1,23 +1,35 @@
+import { filesOf, toInstant } from "@onceover/core";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
-import { Button, Notice, ProgressBar, Row } from "@/components/ui";
+import { ProgressBar, Row } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
+import { useIsDeleted } from "@/hooks/useInspections";
 import { useIsOnline, useSession } from "@/hooks/useSession";
-import { translateMessage } from "@/locales";
-import { photoName } from "@/locales/wording";
-import { partsOf } from "@/services/uploads";
+import { useUploadActivity } from "@/hooks/useUnsent";
+import { timeText } from "@/locales/wording";
+import { ApiError } from "@/services/api";
+import { errorMessage } from "@/services/errors";
 import { isMemberOf } from "@/stores/session";
 import type { Unsent } from "@/stores/unsent";
+import { Refusals } from "./Refusals";
 
 /** How far an inspection of this phone is on its way to the server. */
 export function UploadStatus({ inspectionId }: { inspectionId: string }) {
   const { t } = useTranslation();
-  const { stores } = useServices();
   const session = useSession();
-  const isOnline = useIsOnline();
-  const unsent = useStore(stores.unsent, (all) => all[inspectionId]);
-  const isSending = useStore(stores.runtime, ({ sending }) => sending[inspectionId]);
+  const isDeleted = useIsDeleted(inspectionId);
+  const unsent = useStore(useServices().stores.unsent, (all) => all[inspectionId]);
 
+  if (isDeleted) {
+    return (
+      <Row
+        icon="trash-outline"
+        tone="error"
+        title={t("uploads.deleted")}
+        detail={t("uploads.deletedDetail")}
+      />
+    );
+  }
   if (!unsent) {
     return (
       <Row
@@ -38,54 +50,40 @@ export function UploadStatus({ inspectionId }: { inspectionId: string }) {
       />
     );
   }
-  if (unsent.refusals.length > 0) return <Refusals unsent={unsent} />;
+  return unsent.refusals.length > 0 ? <Refusals unsent={unsent} /> : <OnItsWay unsent={unsent} />;
+}
 
-  const files = { done: unsent.confirmedFileIds.length, total: partsOf(unsent.record).length };
+function OnItsWay({ unsent: { record, confirmedFileIds, lostFileIds } }: { unsent: Unsent }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { isSending, pause } = useUploadActivity(record.id);
+  const files = {
+    done: confirmedFileIds.length,
+    total: filesOf(record).length - lostFileIds.length,
+  };
   const progress = <ProgressBar label={t("uploads.progress", files)} {...files} />;
-  if (isSending && isOnline) {
+
+  if (isOnline && isSending) {
     return (
       <Row icon="cloud-upload-outline" tone="secondary" title={t("uploads.progress", files)}>
         {progress}
       </Row>
     );
   }
+  const words =
+    isOnline && pause
+      ? {
+          title: t("uploads.paused", { time: timeText(toInstant(new Date(pause.until))) }),
+          detail:
+            pause.error instanceof ApiError ? t("uploads.pausedDetail") : errorMessage(pause.error),
+        }
+      : {
+          title: t(isOnline ? "uploads.waiting" : "uploads.waitingForSignal"),
+          detail: t("uploads.waitingDetail"),
+        };
   return (
-    <Row
-      icon={isOnline ? "time-outline" : "cloud-offline-outline"}
-      tone="warning"
-      title={t(isOnline ? "uploads.waiting" : "uploads.waitingForSignal")}
-      detail={t("uploads.waitingDetail")}
-    >
+    <Row icon={isOnline ? "time-outline" : "cloud-offline-outline"} tone="warning" {...words}>
       {files.done > 0 && progress}
     </Row>
-  );
-}
-
-function Refusals({ unsent: { record, refusals } }: { unsent: Unsent }) {
-  const { t } = useTranslation();
-  const { uploads } = useServices();
-
-  function partName(fileId: string | null) {
-    if (fileId === null) return t("uploads.theRecord");
-    return fileId === record.id ? t("uploads.theReport") : photoName(record.photos, fileId);
-  }
-
-  return (
-    <>
-      {refusals.map(({ fileId, reason }) => (
-        <Notice
-          key={fileId}
-          tone="error"
-          icon="alert-circle-outline"
-          text={t("uploads.refused", { part: partName(fileId), reason: translateMessage(reason) })}
-        />
-      ))}
-      <Button
-        variant="soft"
-        icon="refresh"
-        label={t("uploads.retry")}
-        onPress={() => uploads.retry([record.id])}
-      />
-    </>
   );
 }

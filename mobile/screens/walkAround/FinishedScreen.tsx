@@ -2,20 +2,21 @@ import { useTranslation } from "react-i18next";
 import { MileageFigures } from "@/components/mileage";
 import { Body, Button, Card, Screen } from "@/components/ui";
 import { FinishedHeader, ReportStatus, ShareButton, UploadStatus } from "@/components/uploads";
-import { useInspectionOnPhone } from "@/hooks/useInspections";
+import { useInspectionOnPhone, useIsDeleted } from "@/hooks/useInspections";
 import { useLastKnown } from "@/hooks/useLastKnown";
 import type { ScreenProps } from "@/constants/routes";
 
 export function FinishedScreen({ navigation, route: { params } }: ScreenProps<"Finished">) {
   const { t } = useTranslation();
   const inspection = useLastKnown(useInspectionOnPhone(params.inspectionId));
+  const isDeleted = useIsDeleted(inspection.id);
   return (
     <Screen
       footer={
         <>
-          <ShareButton record={inspection} />
+          {!isDeleted && <ShareButton record={inspection} />}
           <Button
-            variant="soft"
+            variant={isDeleted ? "main" : "soft"}
             icon="barcode-outline"
             label={t("finished.nextCar")}
             onPress={() => navigation.replace("Scanner")}
@@ -23,13 +24,17 @@ export function FinishedScreen({ navigation, route: { params } }: ScreenProps<"F
         </>
       }
     >
-      <FinishedHeader record={inspection} onClose={() => navigation.goBack()} />
+      <FinishedHeader
+        record={inspection}
+        isDeleted={isDeleted}
+        onClose={() => navigation.goBack()}
+      />
       <Body joinsHeader>
         <Card>
           <MileageFigures reading={inspection} readAt={inspection.completedAt} />
         </Card>
         <Card>
-          <ReportStatus record={inspection} />
+          {!isDeleted && <ReportStatus record={inspection} />}
           <UploadStatus inspectionId={inspection.id} />
         </Card>
       </Body>

@@ -1,27 +1,25 @@
 import { clockCorrection, toInstant } from "@onceover/core";
 import axios, { isAxiosError, type AxiosRequestConfig, type AxiosResponse } from "axios";
-import axiosRetry, { exponentialDelay, type IAxiosRetryConfig } from "axios-retry";
+import { millisecondsInDay } from "date-fns/constants";
 import type { z } from "zod";
 import type { Stores } from "@/stores";
-import { ApiError, isNewVehicle, isRetryable, UnreadableAnswer } from "./errors";
+import { ApiError, isNewVehicle, UnreadableAnswer } from "./errors";
+import { startStallTimer } from "./stallTimer";
 
 const TIMEOUT_MS = 15_000;
-const FIRST_BACKOFF_MS = 200;
 const DEVICE_TIME = "X-Device-Time";
-
-/** For the uploads, which the server takes any number of times. Nothing else is repeated. */
-export const WITH_BACKOFF: IAxiosRetryConfig = {
-  retries: 3,
-  retryCondition: (error) => isRetryable(error.response?.status),
-  retryDelay: (attempt, error) => exponentialDelay(attempt - 1, error, FIRST_BACKOFF_MS),
-  shouldResetTimeout: true,
-};
 
 /** Leaves the phone's time out of a request, so that the server corrects no time in it. */
 export const WITHOUT_DEVICE_TIME = { [DEVICE_TIME]: false } as const;
 
 export type ApiRequest = Omit<AxiosRequestConfig, "headers"> & {
   headers?: Record<string, string | false>;
+  /** How long it may be silent. It may be as slow as it likes. */
+  timeout?: number;
+  /** The size of a file in its body. */
+  uploadBytes?: number;
+  /** Lets it run on after a sign-out. */
+  outlivesSession?: boolean;
 };
 export type Send = <Reply>(reply: z.ZodType<Reply>, request: ApiRequest) => Promise<Reply>;
 
@@ -33,9 +31,13 @@ export function createClient(
   { runtime, session, log }: Stores,
   onProblem: (code: string) => void,
 ): Send {
-  // Expo's fetch cannot send a file by its address, so that adapter is left out.
-  const http = axios.create({ baseURL: apiUrl, timeout: TIMEOUT_MS, adapter: ["xhr", "http"] });
-  axiosRetry(http, { retries: 0 });
+  const http = axios.create({
+    baseURL: apiUrl,
+    // Given none, iOS may apply a minute of its own. The stall timer is what ends a request.
+    timeout: millisecondsInDay,
+    // Expo's fetch cannot send a file by its address, so that adapter is left out.
+    adapter: ["xhr", "http"],
+  });
   http.interceptors.request.use((request) => {
     request.headers.set(DEVICE_TIME, toInstant(new Date()));
     return request;
@@ -53,24 +55,26 @@ export function createClient(
       .catch(log.failed("Saving the clock's error"));
   }
 
-  // Neither a request nor its retries outlive the session that made it.
+  // A request ends with the session that made it.
   const underWay = new Set<AbortController>();
   runtime.subscribe((now, before) => {
     if (now.token !== before.token) underWay.forEach((call) => call.abort());
   });
 
-  return async (reply, request) => {
+  return async (reply, { timeout = TIMEOUT_MS, uploadBytes = 0, outlivesSession, ...request }) => {
     const { token } = runtime.getState();
     const headers = { ...authorization(token), ...request.headers };
     const sentAt = Date.now();
     const call = new AbortController();
-    underWay.add(call);
+    if (!outlivesSession) underWay.add(call);
+    const stallTimer = startStallTimer(timeout, uploadBytes, () => call.abort());
+    const isSessionOver = () => !outlivesSession && runtime.getState().token !== token;
     try {
-      const response = await http.request({ signal: call.signal, ...request, headers });
+      const response = await http.request({ signal: call.signal, ...request, ...stallTimer.listeners, headers });
       const body = reply.safeParse(response.status === 204 ? undefined : response.data);
       // A Wi-Fi portal answers 200 too, but not in our shapes, nor with our headers.
       const isFromServer = body.success || "x-server-time" in response.headers;
-      if (call.signal.aborted || !isFromServer) throw new ApiError();
+      if (isSessionOver() || !isFromServer) throw new ApiError();
       runtime.setState({ isOnline: true });
       await followServerClock(response, sentAt);
       if (!body.success) throw new UnreadableAnswer(request.url, { cause: body.error });
@@ -78,14 +82,15 @@ export function createClient(
     } catch (cause) {
       if (cause instanceof UnreadableAnswer) throw cause;
       // What the server told the last user means nothing for the next.
-      if (call.signal.aborted) throw new ApiError();
+      if (isSessionOver()) throw new ApiError();
       const response = isAxiosError(cause) ? cause.response : undefined;
       const error = new ApiError(response);
       runtime.setState({ isOnline: error.status !== null });
       if (response) await followServerClock(response, sentAt);
-      if (token && error.problem && !isNewVehicle(error)) onProblem(error.problem.code);
+      if (token && !outlivesSession && error.problem && !isNewVehicle(error)) onProblem(error.problem.code);
       throw error;
     } finally {
+      stallTimer.stop();
       underWay.delete(call);
     }
   };

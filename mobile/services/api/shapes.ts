@@ -2,8 +2,8 @@ import { LIMITS, pageOf } from "@onceover/core";
 import { z } from "zod";
 import type { ApiRequest, Send } from "./client";
 
-/** Long enough for the largest file on one bar of signal. */
-export const FILE_TIMEOUT_MS = 300_000;
+/** A file costs more to start again, so it waits out a longer gap in the signal. */
+export const FILE_TIMEOUT_MS = 60_000;
 
 export const noContent = z.undefined();
 

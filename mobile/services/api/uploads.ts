@@ -1,21 +1,18 @@
 import {
+  copyCheckResultSchema,
   fileReceiptSchema,
   inspectionSchema,
+  type CopyCheck,
   type FileUpload,
   type InspectionRecord,
 } from "@onceover/core";
-import { WITH_BACKOFF, type Send } from "./client";
+import type { Send } from "./client";
 import { FILE_TIMEOUT_MS, formOf } from "./shapes";
 
 export const uploadCalls = (send: Send) => ({
   sendRecord: (data: InspectionRecord) =>
-    send(inspectionSchema, {
-      method: "post",
-      url: "/inspections",
-      data,
-      "axios-retry": WITH_BACKOFF,
-    }),
-  sendFile: (inspectionId: string, upload: Required<FileUpload>, file: Blob) =>
+    send(inspectionSchema, { method: "post", url: "/inspections", data }),
+  sendFile: (inspectionId: string, upload: Required<FileUpload>, file: Blob, uploadBytes: number) =>
     send(
       fileReceiptSchema.refine(
         ({ id, sha256 }) => id === upload.photoId && sha256 === upload.sha256,
@@ -25,7 +22,9 @@ export const uploadCalls = (send: Send) => ({
         url: `/inspections/${inspectionId}/files`,
         data: formOf({ ...upload, file }),
         timeout: FILE_TIMEOUT_MS,
-        "axios-retry": WITH_BACKOFF,
+        uploadBytes,
       },
     ),
+  checkCopies: (data: CopyCheck) =>
+    send(copyCheckResultSchema, { method: "post", url: "/inspections/check", data }),
 });

@@ -1,12 +1,12 @@
 import { isMemberOf, type SessionState } from "@/stores/session";
 import type { Unsent } from "@/stores/unsent";
-import type { Account } from "../account";
 import type { Context } from "../context";
-import type { StorageCleanup } from "../storageCleanup";
-import { singleFlight } from "../singleFlight";
-import { createLanes } from "./lanes";
+import { lanesInUse, pauseOf } from "./nextStep";
 import { partsOf } from "./parts";
+import { createRunner } from "./runner";
 import { createSender, type Collaborators } from "./sender";
+import { createSentCopies } from "./sentCopies";
+import { reopened, uploadOf, withoutPauses } from "./state";
 
 export { partsOf };
 
@@ -16,47 +16,53 @@ export const isVisibleTo =
   ({ record }: Unsent) =>
     isMemberOf(session, record.locationId) || record.createdBy === session.user?.id;
 
-/** All that is left of it was turned down, so it waits for the user's Retry. */
-function isStuck({ record, confirmedFileIds, refusals }: Unsent): boolean {
-  const refused = refusals.map(({ fileId }) => fileId);
-  const isSettled = ({ photoId }: { photoId: string }) =>
-    [...confirmedFileIds, ...refused].includes(photoId);
-  return refused.includes(null) || (refused.length > 0 && partsOf(record).every(isSettled));
-}
+/** Sends whatever the unsent store holds. */
+export function createUploads(context: Context, others: Collaborators) {
+  const { unsent } = context.stores;
+  const { queue, sendDue, keepSending } = createRunner(
+    context.stores,
+    createSender(context, others),
+  );
+  const sentCopies = createSentCopies(context, others.history);
 
-/** The queue is no list of its own: it is whatever in the unsent store lacks a confirmation. */
-export function createUploads(
-  context: Context,
-  others: Collaborators & { account: Account; storageCleanup: StorageCleanup },
-) {
-  const { unsent, hasAccessTo, log } = context.stores;
-  const lanes = createLanes(context.stores, others.account);
-  const send = createSender(context, others, lanes);
-
-  const sendOnce = singleFlight(async (id: string) => {
-    const waiting = unsent.get(id);
-    if (waiting) await send(waiting);
+  others.history.onServerLacks(async (inspection) => {
+    await sentCopies.queueAgain(inspection);
+    void sendDue();
   });
 
-  /** Tries all that waits, oldest first. What fails stays for the next call. */
-  async function flush() {
-    const ids = unsent
-      .all()
-      .filter((each) => hasAccessTo(each.record.locationId) && !isStuck(each))
-      .sort((a, b) => Date.parse(a.orderedAt) - Date.parse(b.orderedAt))
-      .map(({ record }) => record.id);
-    lanes.reopen();
-    await Promise.all(ids.map((id) => sendOnce(id).catch(log.failed("Uploading an inspection"))));
-    const hasUploadedSome = ids.some((id) => !unsent.get(id));
-    if (hasUploadedSome)
-      await others.storageCleanup.trimUploadedFiles().catch(log.failed("Trimming uploaded files"));
+  /** Tries at once, whatever pause is on. What fails stays for later. */
+  function flush() {
+    queue.setState(withoutPauses);
+    return sendDue();
+  }
+
+  async function reopen(ids: string[], change: (current: Unsent) => Partial<Unsent>) {
+    for (const id of ids.filter((each) => unsent.get(each)?.refusals.length)) {
+      await unsent.update(id, change);
+      queue.setState((state) => reopened(state, id));
+    }
+    await flush();
   }
 
   return {
     flush,
-    async retry(ids: string[]) {
-      await Promise.all(ids.map((id) => unsent.update(id, () => ({ refusals: [] }))));
-      await flush();
-    },
+    sendDue,
+    keepSending,
+    checkSent: sentCopies.check,
+
+    /** Sends again what was refused. */
+    retry: (ids: string[]) => reopen(ids, () => ({ refusals: [] })),
+
+    /** Gives up these photos, so that the upload can end without them. */
+    acceptLoss: (id: string, photoIds: string[]) =>
+      reopen([id], ({ refusals, lostFileIds }) => ({
+        refusals: refusals.filter(({ fileId }) => !photoIds.some((lost) => lost === fileId)),
+        lostFileIds: [...lostFileIds, ...photoIds],
+      })),
+
+    /** Tells of any change in the two below. */
+    subscribe: queue.subscribe,
+    isSending: (id: string) => lanesInUse(uploadOf(queue.getState(), id)).length > 0,
+    pauseOf: (id: string) => pauseOf(queue.getState(), id, Date.now()),
   };
 }

@@ -4,6 +4,7 @@ import { errorMessage } from "@/services/errors";
 import { withSkipped } from "@/services/walkAround";
 import {
   ANDROID_LIMITS,
+  createDisk,
   finish,
   inspect,
   latest,
@@ -44,7 +45,7 @@ async function walkAndInsist(phone) {
   await insist(() => pressShutter(phone, draft, "dashboard", { words: ["48213"] }));
   await insist(() => walkAround.processPending(draft.id));
   const dent = await insist(() => pin(phone, draft, latest(phone, draft).photos[0].id));
-  await insist(() => walkAround.takeCloseUp(draft, dent.id));
+  await insist(() => pressShutter(phone, draft, "close_up", { damageId: dent.id }));
   const record = await insist(() => finish(phone, draft));
   await insist(() => reports.share(record));
   return record;
@@ -66,7 +67,7 @@ test("a disk that fills at any write says so, and the inspection still ends whol
     expect(inspection).toMatchObject({ status: "uploaded", mileage: 48213, damages: [{}] });
     const steps = takenPhotos(inspection.photos).map(({ step }) => step);
     expect(steps).toEqual(["front", "dashboard", "close_up"]);
-    const photoFiles = filesOf(phone, record).filter((path) => !path.endsWith(".pdf"));
+    const photoFiles = filesOf(phone, record).filter((path) => path.endsWith(".jpg"));
     expect(photoFiles).toEqual(photoFilesOf(record));
     expect(phone.app.stores.drafts.all()).toEqual([]);
   }
@@ -97,15 +98,28 @@ test("a saved record ends its draft, even if the draft cannot be deleted", async
   await phone.restart();
   expect(latest(phone, record)).toBeUndefined();
   await phone.app.uploads.flush();
+  await phone.app.account.signOut();
   await phone.restart();
   expect(latest(phone, record)).toBeUndefined();
 });
 
+test("a draft that could not be deleted at Finish goes with its upload", async () => {
+  const { phone } = await newStore();
+  phone.disk.isFullFor = (name) => name.startsWith("journal of draft:");
+  await inspect(phone);
+  phone.disk.isFullFor = () => false;
+
+  await phone.app.uploads.flush();
+  await phone.app.account.signOut();
+  await phone.restart();
+  expect([phone.app.stores.drafts.all(), unsentIds(phone)]).toEqual([[], []]);
+});
+
 test("storage that is full to Android's limit still uploads, which is what frees it", async () => {
-  const { store, phone } = await newStore();
+  const limits = { ...ANDROID_LIMITS };
+  const { store, phone } = await newStore(createDisk(limits));
   const record = await inspect(phone);
-  const room = ANDROID_LIMITS.totalBytes - phone.disk.storedBytes;
-  await phone.disk.storage.setItem("x", "x".repeat(room - 1));
+  limits.totalBytes = phone.disk.storedBytes;
 
   await phone.app.uploads.flush();
 

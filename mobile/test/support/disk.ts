@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 import type { Files, FolderEntry, KeyValueStorage } from "@/device/types";
 
-export const ANDROID_LIMITS = { totalBytes: 6 * 1024 ** 2, valueBytes: 2 * 1024 ** 2 };
+/** The total is the one that app.config.ts sets. */
+export const ANDROID_LIMITS = { totalBytes: 200 * 1024 ** 2, valueBytes: 2 * 1024 ** 2 };
 export const NO_LIMITS = { totalBytes: Infinity, valueBytes: Infinity };
 
 const DOCUMENTS = "file:///documents/";

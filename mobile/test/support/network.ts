@@ -23,6 +23,8 @@ export interface Link {
   outcomeOf: (call: Call) => Outcome | Promise<Outcome>;
   /** Both ways, headers included. */
   bytesMoved: number;
+  /** Awaited for each piece of a request's body, to make the link slow. */
+  carry?: (bytes: number) => Promise<unknown>;
 }
 
 export type Network = Awaited<ReturnType<typeof startNetwork>>;
@@ -44,7 +46,12 @@ export async function startNetwork(serverUrl: string) {
     const { method, headers, socket } = incoming;
     const [, index, path] = /^\/(\d+)(.*)$/.exec(incoming.url);
     const link = links[Number(index)];
-    const body = await buffer(incoming);
+    const body = await buffer(
+      incoming.map(async (piece) => {
+        await link.carry?.(piece.length);
+        return piece;
+      }),
+    );
     const outcome = await link.outcomeOf({ route: `${method} ${path.split("?")[0]}`, body });
 
     if (outcome === "lostRequest") return outgoing.destroy();
