@@ -3,18 +3,15 @@ import pLimit from "p-limit";
 import { isRefusal, isUnreachable } from "../api";
 import type { Context } from "../context";
 import type { Fleet } from "../fleet";
-import { referencePaths } from "../paths";
 import { singleFlight } from "../singleFlight";
+import { createBudget } from "./budget";
 import { createDownload } from "./download";
 import { merged, needsOf, needsOfVehicle, type CarHistory, type Need } from "./needs";
 import { createSavedFiles } from "./savedFiles";
 
 export { recordInStores, recordOnPhone } from "./records";
 
-export const REFERENCES_BUDGET_BYTES = 150_000_000;
-// Older cars stop short of the budget, or each would be fetched and evicted as others come and go.
-const FILL_SHARE = 0.9;
-const RETRY_AFTER_MS = 3_600_000;
+const RETRY_AFTER_MS = 15 * 60_000;
 
 const lastSeen = ({ lastInspection }: Vehicle) => lastInspection?.orderedAt ?? "";
 
@@ -24,9 +21,10 @@ export type ReferencePhotos = ReturnType<typeof createReferencePhotos>;
 export function createReferencePhotos(context: Context, fleet: Fleet) {
   const { device, stores, log } = context;
   const saved = createSavedFiles(device.files);
-  const download = createDownload(context, saved, makeRoom);
+  const budget = createBudget(device.files, saved, allNeeds);
+  const download = createDownload(context, saved, budget.makeRoom);
   const serially = pLimit(1);
-  const failedAt = new Map<string, number>();
+  const retryAt = new Map<string, number>();
 
   /** The most needed first: for the work on this phone, then for the cars inspected last. */
   function allNeeds(): Need[] {
@@ -38,40 +36,27 @@ export function createReferencePhotos(context: Context, fleet: Fleet) {
     return merged([...ownWork.flatMap(needsOf), ...cars.flatMap(needsOfVehicle)]);
   }
 
-  async function makeRoom(bytes: number) {
-    let excess = saved.totalBytes() + bytes - REFERENCES_BUDGET_BYTES;
-    const needs = excess > 0 ? allNeeds() : [];
-    for (let need = needs.pop(); need && excess > 0; need = needs.pop()) {
-      excess -= saved.bytesOf(need.id);
-      await saved.remove(need.id);
-    }
-  }
-
-  async function removeUnneeded(needs: Need[]) {
-    const byId = new Map(needs.map((need) => [need.id, need]));
-    for (const id of saved.ids()) {
-      const [need, { record, photo }] = [byId.get(id), referencePaths(id)];
-      if (!need) await saved.remove(id);
-      else if (need.steps.length === 0)
-        await saved.keepOnly(id, [record, ...need.photoIds.map(photo)]);
-    }
-  }
-
   /** One that the server turns down, such as a deleted inspection, holds up no other. */
   async function fetchOne(need: Need) {
-    if (!stores.hasAccessTo(need.locationId)) return;
     try {
-      await serially(download, need);
+      if (stores.hasAccessTo(need.locationId)) await serially(download, need);
     } catch (error) {
-      if (!isUnreachable(error)) failedAt.set(need.id, Date.now());
+      if (!isUnreachable(error)) retryAt.set(need.id, Date.now() + RETRY_AFTER_MS);
       if (!isRefusal(error)) throw error;
       log.add("Fetching an earlier inspection", error);
     }
   }
 
-  async function fetchFor(draft: CarHistory) {
-    for (const need of merged(needsOf(draft))) await fetchOne(need);
+  async function fetchWithinBudget(needs: Need[], isDue = (_need: Need) => true) {
+    let room = budget.bytesToFill();
+    for (const need of needs) {
+      if (room <= 0) return;
+      if (isDue(need)) await fetchOne(need);
+      room -= saved.bytesOf(need.id);
+    }
   }
+
+  const fetchFor = (draft: CarHistory) => fetchWithinBudget(merged(needsOf(draft)));
 
   // Each time that the server confirms a draft's history, there is signal to fetch it with.
   stores.drafts.subscribe((drafts, before) => {
@@ -86,16 +71,14 @@ export function createReferencePhotos(context: Context, fleet: Fleet) {
     /** After a sign-out or a removal from a team. */
     wipe: saved.removeAll,
 
-    /** For the end of a sync. It stops when an upload moves, to leave it the signal. */
+    /** For the end of a sync. Once an upload moves, it leaves the signal to that. */
     fetchAhead: singleFlight(async () => {
       const [needs, uploads] = [allNeeds(), stores.unsent.getState()];
-      await removeUnneeded(needs);
-      let room = FILL_SHARE * REFERENCES_BUDGET_BYTES;
-      for (const need of needs) {
-        if (room <= 0 || stores.unsent.getState() !== uploads) return;
-        if (Date.now() - (failedAt.get(need.id) ?? 0) > RETRY_AFTER_MS) await fetchOne(need);
-        room -= saved.bytesOf(need.id);
-      }
+      await budget.trimTo(needs);
+      await fetchWithinBudget(
+        needs,
+        ({ id }) => stores.unsent.getState() === uploads && Date.now() >= (retryAt.get(id) ?? 0),
+      );
     }),
   };
 }
