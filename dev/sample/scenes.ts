@@ -2,6 +2,7 @@ import type { PhotoStep, StepId } from "@onceover/core";
 import JsBarcode from "jsbarcode";
 import outlines from "@/assets/outlines.json" with { type: "json" };
 import type { Size } from "@/device/types";
+import { CHIP, DENT, markSvg, SCRATCH, type SampleMark } from "./marks";
 
 export type Subject = PhotoStep | "barcode";
 
@@ -9,9 +10,18 @@ export interface SampleCar {
   barcode: string;
   odometer: number;
   paint: string;
+  hasDent: boolean;
 }
 
-export const SAMPLE_CAR: SampleCar = { barcode: "A12345", odometer: 48213, paint: "#A3B1C6" };
+export const SAMPLE_CAR: SampleCar = {
+  barcode: "A12345",
+  odometer: 48213,
+  paint: "#A3B1C6",
+  hasDent: false,
+};
+
+/** Where the dashboard shows its mileage, as fractions of a landscape photo. */
+export const ODOMETER_PLACE = { left: 0.415, top: 0.64, width: 0.118, height: 0.05 };
 
 const FILLS: Record<string, string> = {
   body: "url(#paint)",
@@ -42,8 +52,6 @@ const gradient = (id: string, top: string, bottom: string) =>
 const wall = (fill: string) => `<rect x="-400" y="-300" width="1200" height="900" fill="${fill}"/>`;
 const LOT = `${wall("url(#sky)")}<rect x="-400" y="146" width="1200" height="454" fill="url(#ground)"/>`;
 
-const DENT = `<ellipse cx="240" cy="158" rx="13" ry="8" fill="url(#dent)"/>`;
-
 const text = (x: number, y: number, size: number, fill: string, words: string) =>
   `<text x="${x}" y="${y}" font-size="${size}" fill="${fill}" font-family="Helvetica, Arial, sans-serif" font-weight="bold" text-anchor="middle">${words}</text>`;
 
@@ -69,14 +77,16 @@ function windshieldLabel(typed: string): string {
     ({ index, 0: run }) => `M${index} 0h${run.length}v44h-${run.length}Z`,
   );
   const width = Math.max(170, 0.95 * modules.length);
-  return `<g transform="translate(200 -10)">
+  return `<g transform="translate(200 150)">
     <rect x="${-width / 2 - 16}" y="-36" width="${width + 32}" height="72" rx="6" fill="white"/>
     <path d="${bars.join("")}" transform="translate(${-width / 2} -28) scale(${width / modules.length} 1)"/>
     ${text(0, 30, 11, "#111827", `*${code}*`)}
   </g>`;
 }
 
-function view(subject: Subject, car: SampleCar): string {
+function view(subject: Subject, car: SampleCar, marks: SampleMark[]): string {
+  const outside = (step: StepId) =>
+    [LOT, drawing(step), ...marks.filter((mark) => mark.step === step).map(markSvg)].join("");
   if (subject === "barcode") return wall("#334764") + windshieldLabel(car.barcode);
   if (subject === "interior") return wall("#1F2937") + drawing(subject);
   if (subject === "dashboard") {
@@ -90,19 +100,23 @@ function view(subject: Subject, car: SampleCar): string {
     );
   }
   if (subject === "extra" || subject === "close_up") {
-    return `<g transform="${NEAR_VIEWS[subject]}">${LOT}${drawing("passenger_side")}${DENT}</g>`;
+    return `<g transform="${NEAR_VIEWS[subject]}">${outside("passenger_side")}</g>`;
   }
-  return LOT + drawing(subject);
+  return outside(subject);
 }
 
 /** The sample car as the camera would see it, drawn from the app's own outlines. */
-export function sceneSvg(subject: Subject, car: SampleCar, { width, height }: Size): string {
+export function sceneSvg(
+  subject: Subject,
+  car: SampleCar,
+  { width, height }: Size,
+  marks = car.hasDent ? [CHIP, SCRATCH, DENT] : [CHIP, SCRATCH],
+): string {
   const viewHeight = (400 * height) / width;
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 ${150 - viewHeight / 2} 400 ${viewHeight}">
     ${gradient("sky", "#6FA8E0", "#FFFFFF")}${gradient("ground", "#8C95A3", "#374151")}
     ${gradient("paint", "#DCE3ED", car.paint)}${gradient("glass", "#3B5775", "#111C2E")}
-    <radialGradient id="dent" fy="0.2"><stop stop-opacity="0.45"/><stop offset="0.75" stop-color="white" stop-opacity="0.4"/><stop offset="1" stop-color="white" stop-opacity="0"/></radialGradient>
-    ${view(subject, car)}
+    ${view(subject, car, marks)}
   </svg>`;
 }
 

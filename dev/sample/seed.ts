@@ -1,12 +1,12 @@
-import type { InspectionRecord, Invite, Location, LocationRequest, Session } from "@onceover/core";
-import axios from "axios";
+import { summarizeVehicle, unseenVehicle, type Invite, type Location, type LocationRequest, type Session } from "@onceover/core";
+import axios, { type AxiosInstance } from "axios";
 import { addHours } from "date-fns";
 import sharp from "sharp";
-import { reportHtml } from "@/services/report/document";
-import { dataUri } from "@/services/report/html";
+
 import type { DevServer } from "../server/devServer";
-import { reportFonts, sampleInspection } from "./inspection";
+import { sampleInspection } from "./inspection";
 import { LOGINS } from "./logins";
+import { sampleReport, type PhotographedRecord } from "./report";
 import { SAMPLE_LOGO_SVG } from "./scenes";
 import { WEEK } from "./week";
 
@@ -21,7 +21,10 @@ const LETTERHEAD = {
   companyAddress: STORE.address,
   companyPhone: STORE.phone,
   locationName: STORE.name,
-  locationAddress: STORE.address,
+    locationAddress: STORE.address,
+  locationPhone: STORE.phone,
+  logoPath: null,
+
 };
 
 const fileOf = (bytes: Uint8Array) => new Blob([new Uint8Array(bytes)]);
@@ -57,45 +60,29 @@ async function openStore(server: DevServer, logo: Buffer) {
   return { locationId: location.id, manager, employee };
 }
 
+async function upload(api: AxiosInstance, { record, photos }: PhotographedRecord, pdf: Buffer) {
+  await api.post("/inspections", record);
+  for (const { id, step, bytes } of [...photos, { id: record.id, step: "report", bytes: pdf }])
+    await api.postForm(`/inspections/${record.id}/files`, { photoId: id, step, file: fileOf(bytes) });
+}
+
 /** Opens a store with a team and a week of inspections, through the API as phones would. */
 export async function seed(server: DevServer) {
   const logo = await sharp(Buffer.from(SAMPLE_LOGO_SVG)).png().toBuffer();
-  const stationery = {
-    letterhead: LETTERHEAD,
-    logo: dataUri("image/png", logo.toString("base64")),
-    fonts: await reportFonts(),
-  };
   const { locationId, manager, employee } = await openStore(server, logo);
 
-  for (const { mva, paint, visits } of WEEK) {
-    let previous: InspectionRecord | undefined;
+  for (const { barcode: mva, paint, visits } of WEEK) {
+    let vehicle = unseenVehicle({ locationId, mva });
+    const earlier: PhotographedRecord[] = [];
     for (const visit of visits) {
       const { api, ...inspector } = visit.kind === "checkout" ? employee : manager;
-      const { record, photos } = await sampleInspection(
-        { mva, locationId, ...inspector },
-        paint,
-        visit,
-        previous,
-      );
-      const embedded = photos.map(
-        ({ id, bytes }) => [id, dataUri("image/jpeg", bytes.toString("base64"))] as const,
-      );
-      const pdf = await server.print(
-        reportHtml({ ...stationery, record, photos: Object.fromEntries(embedded) }),
-      );
+      const inspection = await sampleInspection(vehicle, paint, { ...visit, ...inspector });
+      const report = await sampleReport(inspection, earlier, { ...LETTERHEAD, logo });
+      await upload(api, inspection, await server.print(report));
 
-      await api.post("/inspections", record);
-      for (const { id, step, bytes } of [
-        ...photos,
-        { id: record.id, step: "report", bytes: pdf },
-      ]) {
-        await api.postForm(`/inspections/${record.id}/files`, {
-          photoId: id,
-          step,
-          file: fileOf(bytes),
-        });
-      }
-      previous = record;
+      const orderedAt = new Date(inspection.record.completedAt).toISOString();
+      vehicle = summarizeVehicle(vehicle, [{ ...inspection.record, orderedAt }]);
+      earlier.push(inspection);
     }
   }
 }

@@ -61,7 +61,13 @@ test("the sample data is a team's week of uploaded inspections, with real report
   await seed(server);
   const employee = await signIn(reachable, LOGINS.employee);
   const { items } = await ok(employee.get("/inspections"));
-  expect(items.map(({ status }) => status)).toEqual(Array(9).fill("uploaded"));
+  expect(items.map(({ status }) => status)).toEqual(Array(10).fill("uploaded"));
   const report = new Pdf((await employee.get(items[0].pdfPath)).bytes);
-  expect(report.pages[0]).toMatch(/B20981 · Check-out .* Previous mileage 12,040/);
+  expect(report.pages[0]).toMatch(/B20981 · Check-out .* Previous mileage 12,040 .* 2 existing/);
+  const sampleCar = await ok(employee.get(`/vehicles/${items[0].locationId}_A12345`));
+  expect(sampleCar).toMatchObject({
+    lastMileage: 48213,
+    lastInspection: { kind: "checkout", fuel: "F", agreement: "RA-204518" },
+    knownDamage: [{ type: "chip" }, { type: "scratch" }],
+  });
 });

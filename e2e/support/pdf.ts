@@ -41,5 +41,5 @@ export class Pdf {
   png = (page: number, dpi = 192) =>
     this.run("pdftoppm", "-png", "-r", `${dpi}`, "-f", `${page}`, "-l", `${page}`, "-");
 
-  pixels = (page: number) => pixelsOf(this.png(page));
+  pixels = (page: number, dpi?: number) => pixelsOf(this.png(page, dpi));
 }

@@ -10,13 +10,28 @@ export async function pixelsOf(image: Buffer) {
     .raw()
     .toBuffer({ resolveWithObject: true });
 
+  const matcher = (hex: string) => {
+    const color = channelsOf(hex);
+    return (pixel: number) =>
+      color.every((value, channel) => Math.abs(data[pixel * 3 + channel] - value) <= TOLERANCE);
+  };
+
   return {
     ...info,
+    count: (hex: string) => [...Array(info.width * info.height).keys()].filter(matcher(hex)).length,
+    /** The longest run of rows that are all white, as a share of the height. */
+    longestBlank() {
+      let [run, longest] = [0, 0];
+      for (let y = 0; y < info.height; y++) {
+        const row = data.subarray(3 * y * info.width, 3 * (y + 1) * info.width);
+        run = row.every((value) => value === 255) ? run + 1 : 0;
+        longest = Math.max(longest, run);
+      }
+      return longest / info.height;
+    },
     /** The box round every pixel of this color, or null when there is none. */
     find(hex: string) {
-      const color = channelsOf(hex);
-      const matches = (pixel: number) =>
-        color.every((value, channel) => Math.abs(data[pixel * 3 + channel] - value) <= TOLERANCE);
+      const matches = matcher(hex);
       let [left, top, right, bottom] = [Infinity, Infinity, -1, -1];
       for (let pixel = 0; pixel < info.width * info.height; pixel++) {
         // The blended edge of something else can hit the color in a lone pixel.

@@ -4,9 +4,17 @@ import { UserFacingError } from "./errors";
 import { CHOSEN_LOGO_FOLDER, logoPathOnPhone, LOGOS_FOLDER } from "./paths";
 import { LOGO } from "./photos/sizes";
 
+/** Downloads a logo, unless the phone has it. */
+export async function fetchLogo({ device: { files }, api }: Context, apiPath: string) {
+  const path = logoPathOnPhone(apiPath);
+  if (!files.exists(path)) await files.write(path, await api.downloadLogo(apiPath));
+}
+
 export type Logos = ReturnType<typeof createLogos>;
 
-export function createLogos({ device, stores, api }: Context) {
+export function createLogos(context: Context) {
+  const { device, stores, log } = context;
+
   const { files } = device;
   const apiPaths = () =>
     stores.session.getState().locations.flatMap(({ company }) => company.logoPath ?? []);
@@ -22,10 +30,8 @@ export function createLogos({ device, stores, api }: Context) {
 
     /** Keeps each company's logo on the phone, for reports made with no signal. */
     async refresh() {
-      for (const apiPath of apiPaths()) {
-        const path = logoPathOnPhone(apiPath);
-        if (!files.exists(path)) await files.write(path, await api.downloadLogo(apiPath));
-      }
+            for (const apiPath of apiPaths())
+        await fetchLogo(context, apiPath).catch(log.failed("Fetching a logo"));
       await removeUnused();
     },
 
@@ -33,8 +39,9 @@ export function createLogos({ device, stores, api }: Context) {
     async choose(): Promise<string | null> {
       const uri = await device.picker.chooseImage();
       if (!uri) return null;
-      const logo = await device.images.resize(uri, LOGO);
-      if (!logo) throw new UserFacingError(t("failure.logoNotAnImage"));
+            const logo = await device.images.resize(uri, LOGO).catch((cause: unknown) => {
+        throw new UserFacingError(t("failure.logoNotAnImage"), { cause });
+      });
       // A new name each time, because image views cache by address.
       const path = `${CHOSEN_LOGO_FOLDER}/${device.crypto.randomId()}.png`;
       await files.remove(CHOSEN_LOGO_FOLDER);

@@ -33,7 +33,7 @@ export function CameraControls() {
 }
 
 function SampleCarFields() {
-  const { barcode, odometer } = useStore(devControls);
+  const { barcode, odometer, hasDent } = useStore(devControls);
   return (
     <>
       <label>
@@ -52,7 +52,15 @@ function SampleCarFields() {
           onChange={({ target }) => devControls.setState({ odometer: Number(target.value) })}
         />
       </label>
-      <p>Both are drawn on the car, and the app reads them from the pixels.</p>
+            <label>
+        Dent in the passenger door
+        <input
+          type="checkbox"
+          checked={hasDent}
+          onChange={({ target }) => devControls.setState({ hasDent: target.checked })}
+        />
+      </label>
+      <p>All are drawn on the car, and the app reads the numbers from the pixels.</p>
     </>
   );
 }

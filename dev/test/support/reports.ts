@@ -1,12 +1,10 @@
 import { randomUUID } from "node:crypto";
-import { recordSchema, STEP_IDS } from "@onceover/core";
+import { knownHistoryOf, recordSchema, STEP_IDS, summarizeVehicle, unseenVehicle } from "@onceover/core";
 import sharp from "sharp";
 import { afterAll } from "vitest";
-import { reportHtml } from "@/services/report/document";
-import { dataUri } from "@/services/report/html";
 import { buildRecord, sha256, uniqueCopy } from "../../../backend/test/support";
 import { Pdf } from "../../../e2e/support/pdf";
-import { reportFonts } from "../../sample/inspection";
+import { sampleReport } from "../../sample/report";
 import { createPrinter } from "../../server/printer";
 
 export const LANDSCAPE = { width: 400, height: 300 };
@@ -16,77 +14,76 @@ const LETTERHEAD = {
   companyName: "Bayline Rentals",
   companyAddress: "88 Market Avenue, San Diego",
   companyPhone: "(619) 555-0100",
+  logoPath: null,
   locationName: "Harbor Street",
   locationAddress: "410 Harbor Street, San Diego",
+  locationPhone: "(619) 555-0142",
 };
+const STORE = { id: randomUUID(), manager: { id: randomUUID() } };
 const TAKEN_AT = "2026-03-08T14:29:00-07:00";
 
 const printer = createPrinter();
 afterAll(() => printer.close());
 
-const embedded = async (size) => {
-  const jpeg = await sharp({ create: { ...size, channels: 3, background: "lightsteelblue" } })
-    .jpeg()
-    .toBuffer();
-  return dataUri("image/jpeg", uniqueCopy(jpeg).toString("base64"));
-};
+/** A picture is given by its size, and by its bytes where it matters what it shows. */
+async function jpegOf({ width, height, bytes = null }) {
+  const plain = sharp({ create: { width, height, channels: 3, background: "lightsteelblue" } });
+  return new Uint8Array(bytes ?? uniqueCopy(await plain.jpeg().toBuffer()));
+}
+
+function historyAfter(earlier) {
+  const visits = earlier.map(({ record }, at) => ({ ...record, orderedAt: `${at}` }));
+  const car = unseenVehicle({ locationId: STORE.id, mva: "A12345" });
+  return knownHistoryOf(summarizeVehicle(car, visits));
+}
 
 /**
- * Prints the app's report with a real browser. `steps` and `extras` give each photo's size, or null
- * for a skipped step; a mark with a `closeUp` size gets one. Marks are spread over the photos.
+ * `steps` and `extras` give each photo's picture, or null for a skipped step; a mark with a
+ * `closeUp` picture gets one. Marks are spread over the photos, unless they name a `step`.
  */
-export async function printReport({
-  steps = [LANDSCAPE],
-  extras = [],
-  marks = [],
-  letterhead = {},
-  logo = null,
-  ...fields
-}) {
-  const photo = (step: string, size) => ({
+export async function inspection({ steps = [LANDSCAPE], extras = [], marks = [], earlier = [], ...fields }) {
+  const photo = (step: string, picture) => ({
     id: randomUUID(),
     step,
-    skipped: !size,
+    skipped: !picture,
     takenAt: TAKEN_AT,
     stampText: "",
     sha256: sha256(step),
-    ...size,
+    ...picture,
   });
   const walked = [
     ...STEP_IDS.map((step, at) => photo(step, steps[at])),
-    ...extras.map((size) => photo("extra", size)),
+    ...extras.map((picture) => photo("extra", picture)),
   ];
   const markable = walked.filter(({ skipped }) => !skipped);
   const closeUps = marks.map(({ closeUp }) => closeUp && photo("close_up", closeUp));
   const damages = marks.map((mark, at) => ({
     id: randomUUID(),
-    photoId: markable[at % markable.length].id,
+    photoId: (markable.find(({ step }) => step === mark.step) ?? markable[at % markable.length]).id,
     closeUpPhotoId: closeUps[at]?.id,
     x: 0.25,
     y: 0.75,
     type: "dent",
     ...mark,
   }));
-  const photos = [...walked, ...closeUps.filter(Boolean)].map((each, index) => ({
-    ...each,
-    index,
-  }));
-  const place = { id: randomUUID(), manager: { id: randomUUID() } };
-  const record = recordSchema.parse(
-    buildRecord(place, { inspectorName: "Sam Rivera", photos, damages, ...fields }),
-  );
-
+  const photos = [...walked, ...closeUps.filter(Boolean)].map((each, index) => ({ ...each, index }));
+  const known = { inspectorName: "Sam Rivera", ...historyAfter(earlier), photos, damages };
   const taken = photos.filter(({ skipped }) => !skipped);
-  const html = reportHtml({
-    record,
-    letterhead: { ...LETTERHEAD, ...letterhead },
-    logo: logo && (await embedded(logo)),
-    photos: Object.fromEntries(
-      await Promise.all(
-        taken.map(async ({ id, width, height }) => [id, await embedded({ width, height })]),
-      ),
-    ),
-    fonts: await reportFonts(),
-  });
+  return {
+    record: recordSchema.parse(buildRecord(STORE, { ...known, ...fields })),
+    photos: await Promise.all(taken.map(async (each) => ({ ...each, bytes: await jpegOf(each) }))),
+  };
+}
+
+/** Of the `earlier` inspections, the phone has those that are `onPhone`. */
+export async function reportHtml({ earlier = [], onPhone = earlier, letterhead = {}, logo = null, ...parts }) {
+  const made = await inspection({ earlier, ...parts });
+  const company = { ...LETTERHEAD, ...letterhead, logo: logo && (await jpegOf(logo)) };
+  return { record: made.record, html: await sampleReport(made, onPhone, company) };
+}
+
+/** Prints the app's report with a real browser. */
+export async function printReport(parts) {
+  const { record, html } = await reportHtml(parts);
   return { record, pdf: new Pdf(await printer.print(html)) };
 }

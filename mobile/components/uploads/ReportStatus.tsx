@@ -4,13 +4,14 @@ import { useTranslation } from "react-i18next";
 import { Row, Spinner } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
 import { reportQuery } from "@/hooks/queries/reports";
+import { damageSummary } from "@/locales/damageWording";
 import { joined, photographedText } from "@/locales/wording";
 import { errorMessage } from "@/services/errors";
 
 /** Has the report made as soon as it shows, so that Share rarely waits. */
-export function ReportStatus({ record: { id, photos, damages } }: { record: InspectionRecord }) {
+export function ReportStatus({ record }: { record: InspectionRecord }) {
   const { t } = useTranslation();
-  const { error, isPending } = useQuery(reportQuery(useServices(), id));
+  const { error, isPending } = useQuery(reportQuery(useServices(), record.id));
   if (error)
     return (
       <Row
@@ -21,16 +22,12 @@ export function ReportStatus({ record: { id, photos, damages } }: { record: Insp
       />
     );
 
-  const newCount = damages.filter(({ isNew }) => isNew).length;
-  const marks = t("damage.count", { count: damages.length });
+  
   return (
     <Row
       icon="document-text-outline"
       title={t(isPending ? "finished.reportMaking" : "finished.reportReady")}
-      detail={joined(
-        photographedText(photos),
-        newCount > 0 ? t("damage.ofWhichNew", { marks, count: newCount }) : marks,
-      )}
+      detail={joined(photographedText(record.photos), damageSummary(record))}
       trailing={isPending && <Spinner />}
     />
   );

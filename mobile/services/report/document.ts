@@ -1,28 +1,29 @@
 import { t } from "@/locales";
 import { inspectionTitle } from "@/locales/wording";
+import { damageBlocks } from "./blocks/damage";
+import { factsBlock } from "./blocks/facts";
+import { letterheadBlock } from "./blocks/letterhead";
+import { photoBlocks } from "./blocks/photos";
+import { readingsBlock } from "./blocks/readings";
 import type { ReportContent } from "./content";
-import { damageBlocks } from "./damageTable";
-import { factsBlock } from "./facts";
-import { html } from "./html";
-import { PAGE, paginate } from "./layout";
-import { letterheadBlock } from "./letterhead";
-import { photoBlocks } from "./photoRows";
-import { readingsBlock } from "./readings";
+import { html, type Html } from "./html";
+import { PAGE } from "./layout";
+import { paginate } from "./paginate";
 import { styles } from "./styles";
 
-export function reportHtml(content: ReportContent): string {
+export function reportDocument(content: ReportContent): Html {
   const { record } = content;
   const title = inspectionTitle(record);
   const pages = paginate([
     letterheadBlock(content),
     factsBlock(content),
-    readingsBlock(record),
+    readingsBlock(content),
     ...damageBlocks(content),
     ...photoBlocks(content),
   ]).map(
-    (blocks, index, { length }) =>
+    (page, index, { length }) =>
       html`<div class="page">
-        ${blocks.map(({ markup }) => markup)}
+        ${page}
         <footer class="quiet">
           <span>${t("report.footer", { title, id: record.id })}</span>
           <span>${t("report.page", { page: index + 1, pages: length })}</span>
@@ -36,12 +37,10 @@ export function reportHtml(content: ReportContent): string {
         <meta charset="utf-8" />
         <meta name="viewport" content="width=${PAGE.width}" />
         <title>${title}</title>
-        <style>
-          ${styles(content)}
-        </style>
+        ${styles(content)}
       </head>
       <body>
         ${pages}
       </body>
-    </html>`.source;
+    </html>`;
 }

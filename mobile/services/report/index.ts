@@ -1,62 +1,65 @@
-import { takenPhotos, type InspectionRecord } from "@onceover/core";
+import { isWholePdf, type InspectionRecord } from "@onceover/core";
 import pLimit from "p-limit";
 import pTimeout from "p-timeout";
+import type { FontWeight } from "@/device/types";
 import { t } from "@/locales";
 import type { Unsent } from "@/stores/unsent";
 import type { Context } from "../context";
 import { isDiskFull, UserFacingError } from "../errors";
+import { reportPath } from "../paths";
+import { recordOnPhone } from "../referencePhotos";
 import { singleFlight } from "../singleFlight";
-import { frozenLogoPath, photoPaths, reportPath } from "../paths";
-import type { ReportContent } from "./content";
-import { reportHtml } from "./document";
+import { composeReport } from "./compose";
+import type { ReportFacts } from "./content";
+import { frozenLogo } from "./frozenLetterhead";
 import { dataUri } from "./html";
+import { photoOpener } from "./photoFiles";
 
 export const PRINT_TIMEOUT_MS = 45_000;
 
 export type Reports = ReturnType<typeof createReports>;
 
 /** A report is made once, on the inspector's phone; that same file is shared ever after. */
-export function createReports({ device, stores, api }: Context) {
+export function createReports(context: Context) {
+  const { device, stores, api, log } = context;
   const { files } = device;
   // Overlapping prints hang on Android.
   const serially = pLimit(1);
 
-  async function gather({ record, letterhead }: Unsent): Promise<ReportContent> {
-    const embed = async (type: string, base64: Promise<string>) => dataUri(type, await base64);
-    const embedPhoto = async ({ id }: { id: string }) =>
-      [id, await embed("image/jpeg", files.readBase64(photoPaths(record, id).small))] as const;
-    const logoPath = frozenLogoPath(record);
-    const [photos, logo, regular, bold] = await Promise.all([
-      Promise.all(takenPhotos(record.photos).map(embedPhoto)),
-      files.exists(logoPath) ? embed("image/png", files.readBase64(logoPath)) : null,
-      embed("font/ttf", device.readFont("regular")),
-      embed("font/ttf", device.readFont("bold")),
+  const hasReport = async (record: InspectionRecord) =>
+    files.exists(reportPath(record)) && isWholePdf(await files.read(reportPath(record)));
+
+  async function factsOf({ record, letterhead }: Unsent): Promise<ReportFacts> {
+    const cited = (id: string | null) => (id ? recordOnPhone(context, id) : undefined);
+    const font = async (weight: FontWeight) => dataUri("font/ttf", await device.readFont(weight));
+    const [previousInspection, previousReading, logo, regular, bold] = await Promise.all([
+      cited(record.previousInspectionId),
+      cited(record.previousReadingId),
+      frozenLogo(context, record, letterhead),
+      font("regular"),
+      font("bold"),
     ]);
-    return {
-      record,
-      letterhead,
-      logo,
-      photos: Object.fromEntries(photos),
-      fonts: { regular, bold },
-    };
+    const fonts = { regular, bold };
+    return { record, previousInspection, previousReading, letterhead, logo, fonts };
   }
 
   async function print(unsent: Unsent) {
+    const { record } = unsent;
+    const tools = { open: photoOpener(context, record.locationId), drawing: device.images, onFailure: log.failed("Adding a picture to a report") };
     try {
-      const printing = device.printToPdf(reportHtml(await gather(unsent)));
-      await files.moveIn(
-        await pTimeout(printing, { milliseconds: PRINT_TIMEOUT_MS }),
-        reportPath(unsent.record),
-      );
+      const printing = device.printToPdf(await composeReport(await factsOf(unsent), tools));
+      const uri = await pTimeout(printing, { milliseconds: PRINT_TIMEOUT_MS });
+      await files.moveIn(uri, reportPath(record));
+      if (!(await hasReport(record))) throw new Error("The printed PDF is cut short");
     } catch (cause) {
       throw isDiskFull(cause) ? cause : new UserFacingError(t("failure.report"), { cause });
     }
   }
 
-  /** Makes an unsent inspection's report, unless it has one. */
+  /** Makes an unsent inspection's report, unless it has a whole one. */
   const make = singleFlight(async (id: string) => {
     const unsent = stores.unsent.get(id);
-    if (unsent && !files.exists(reportPath(unsent.record))) await serially(print, unsent);
+    if (unsent && !(await hasReport(unsent.record))) await serially(print, unsent);
   });
 
   async function download(record: InspectionRecord) {
@@ -69,7 +72,8 @@ export function createReports({ device, stores, api }: Context) {
     make,
     async share(record: InspectionRecord) {
       await make(record.id);
-      if (!files.exists(reportPath(record))) await download(record);
+      if (!(await hasReport(record))) await download(record);
+      if (!(await hasReport(record))) throw new UserFacingError(t("report.damagedOnServer"));
       await device.sharePdf(reportPath(record));
     },
   };

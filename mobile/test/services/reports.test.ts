@@ -1,8 +1,10 @@
+import { isWholePdf } from "@onceover/core";
+import sharp from "sharp";
 import { expect, test } from "vitest";
 import { UPLOADED_FILES_BUDGET_BYTES } from "@/services/storageCleanup";
-import { folderOf } from "@/services/paths";
+import { folderOf, photoPaths, reportPath } from "@/services/paths";
 import { formOf, ok, picture } from "../../../backend/test/support";
-import { inspect, inspectAndUpload, locationOf, shoot, start } from "../support";
+import { finish, inspect, inspectAndUpload, locationOf, pin, shoot, start } from "../support";
 import { filesOf, messageOf, onServer, sharedReport, suiteWorld, unsentIds } from "./suite";
 
 const { newStore, teammatePhone } = await suiteWorld();
@@ -12,6 +14,9 @@ function breakPrinter({ hardware }) {
   hardware.printToPdf = () => Promise.reject(new Error("The print service died"));
   return () => (hardware.printToPdf = printToPdf);
 }
+
+const cutShort = async ({ disk: { files } }, path: string, end: number) =>
+  files.write(path, (await files.read(path)).subarray(0, end));
 
 test("the PDF is made once, offline, and every phone shares that same file", async () => {
   const { store, phone } = await newStore();
@@ -58,6 +63,67 @@ test("a report printed late shows the company, logo and inspector as at Finish",
 
   const report = await sharedReport(phone, record);
   for (const frozen of ["Old Rentals", oldLogo, "Sam Rivera"]) expect(report).toContain(frozen);
+});
+
+test("a logo whose download failed earlier is fetched for the report, but never waited for offline", async () => {
+  const { store, phone } = await newStore();
+  const logo = await picture(40, 20).png().toBuffer();
+  await ok(store.manager.patch(`/companies/${store.companyId}`, formOf({ logo })));
+  const isLogo = ({ route }) => route.includes("/logo");
+  phone.interfere(503, isLogo);
+  await phone.app.refresh();
+
+  phone.goOffline();
+  const offline = await inspect(phone, { mva: "B77777" });
+  phone.calls.length = 0;
+  expect(await sharedReport(phone, offline)).not.toContain("image/png");
+  expect(phone.calls.filter(isLogo)).toEqual([]);
+
+  phone.goOnline();
+  const saved = (await store.manager.get(locationOf(phone).company.logoPath)).bytes;
+  expect(await sharedReport(phone, await inspect(phone))).toContain(saved.toString("base64"));
+});
+
+test.each([0, 20, -200])("a PDF cut at byte %i is printed again, or once uploaded, downloaded again", async (end) => {
+  const { store, phone } = await newStore();
+  const record = await inspect(phone);
+  await phone.app.reports.make(record.id);
+
+  await cutShort(phone, reportPath(record), end);
+  expect(isWholePdf(Buffer.from(await sharedReport(phone, record)))).toBe(true);
+
+  await cutShort(phone, reportPath(record), end);
+  await phone.app.uploads.flush();
+  const uploaded = (await store.manager.get((await onServer(store, record)).pdfPath)).bytes;
+  expect(isWholePdf(uploaded)).toBe(true);
+
+  await cutShort(phone, reportPath(record), end);
+  expect(await sharedReport(phone, record)).toBe(uploaded.toString());
+});
+
+test("a small copy is made again from its photo, and a photo that is lost is only left out", async () => {
+  const { phone } = await newStore();
+  const draft = await start(phone);
+  const paths = [];
+  for (const step of ["front", "back", "interior", "trunk"] as const) {
+    const { id } = await shoot(phone, draft, step);
+    await pin(phone, draft, id);
+    paths.push(photoPaths(draft, id));
+  }
+  const record = await finish(phone, draft);
+  const [withoutSmall, withCutSmall, onlySmall, lost] = paths;
+  for (const path of [withoutSmall.small, onlySmall.stamped, lost.small]) await phone.disk.files.remove(path);
+  for (const path of [withCutSmall.small, lost.stamped]) await cutShort(phone, path, 300);
+
+  const report = await sharedReport(phone, record);
+
+  for (const { small } of [withoutSmall, withCutSmall, onlySmall]) {
+    expect(report).toContain(await phone.disk.files.readBase64(small));
+    expect(await sharp(await phone.disk.files.read(small)).stats()).toMatchObject({ isOpaque: true });
+  }
+  // Three photos, and the enlarged crop of each one's mark.
+  expect(report.match(/<img /g)).toHaveLength(6);
+  expect(report.match(/file was missing or damaged/g)).toHaveLength(1);
 });
 
 test("a portal's page is never kept as a teammate's report", async () => {

@@ -1,0 +1,46 @@
+import { readFile } from "node:fs/promises";
+import { createRequire } from "node:module";
+import type { InspectionRecord } from "@onceover/core";
+import type { Bytes } from "@/device/types";
+import { composeReport } from "@/services/report/compose";
+import { dataUri } from "@/services/report/html";
+import type { PictureTools } from "@/services/report/pictures";
+import type { Letterhead } from "@/stores/letterhead";
+import { drawing } from "../server/pictures";
+
+export interface PhotographedRecord {
+  record: InspectionRecord;
+  photos: { id: string; step: string; bytes: Bytes }[];
+}
+
+const require = createRequire(import.meta.url);
+
+async function font(weight: string) {
+  const path = require.resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`);
+  return dataUri("font/ttf", await readFile(path, "base64"));
+}
+
+const base64Of = (bytes: Uint8Array) => Buffer.from(bytes).toString("base64");
+
+/** The app's own report as HTML, made under Node by a phone that has these `earlier` inspections. */
+export async function sampleReport(
+  { record, photos }: PhotographedRecord,
+  earlier: PhotographedRecord[],
+  { logo, ...letterhead }: Letterhead & { logo?: Uint8Array },
+): Promise<string> {
+  const cited = (id: string | null) => earlier.find((each) => each.record.id === id)?.record;
+  const onPhone = [...photos, ...earlier.flatMap((each) => each.photos)];
+  const open: PictureTools["open"] = ({ photoId }) => {
+    const bytes = onPhone.find(({ id }) => id === photoId)?.bytes;
+    return Promise.resolve(bytes ? { bytes, base64: () => Promise.resolve(base64Of(bytes)) } : null);
+  };
+  const facts = {
+    record,
+    previousInspection: cited(record.previousInspectionId),
+    previousReading: cited(record.previousReadingId),
+    letterhead,
+    logo: logo && dataUri("image/png", base64Of(logo)),
+    fonts: { regular: await font("400Regular"), bold: await font("700Bold") },
+  };
+  return composeReport(facts, { open, drawing, onFailure: console.error });
+}
