@@ -13,16 +13,10 @@ import { subMinutes } from "date-fns";
 import sharp from "sharp";
 import { STAMPED } from "@/services/photos/sizes";
 import { drawing } from "../server/pictures";
-import { ODOMETER_PLACE, SAMPLE_CAR, sceneSvg } from "./scenes";
+import { odometerFrameIn, SAMPLE_CAR, sceneSvg } from "./scenes";
 import type { Visit } from "./week";
 
 const PHOTO_SIZE = { width: 1000, height: 750 };
-const ODOMETER_FRAME = {
-  left: ODOMETER_PLACE.left * PHOTO_SIZE.width,
-  top: ODOMETER_PLACE.top * PHOTO_SIZE.height,
-  width: ODOMETER_PLACE.width * PHOTO_SIZE.width,
-  height: ODOMETER_PLACE.height * PHOTO_SIZE.height,
-};
 
 async function stampedPhoto(scene: string, mva: string, takenAt: string) {
   const jpeg = await sharp(Buffer.from(scene)).jpeg({ quality: 95 }).toBuffer();
@@ -43,7 +37,12 @@ export async function sampleInspection(
   const photos = await Promise.all(
     STEP_IDS.map(async (step, index) => {
       const scene = sceneSvg(step, car, PHOTO_SIZE, [...vehicle.knownDamage, ...marks]);
-      return { step, index, skipped: false, ...(await stampedPhoto(scene, vehicle.mva, completedAt)) };
+      return {
+        step,
+        index,
+        skipped: false,
+        ...(await stampedPhoto(scene, vehicle.mva, completedAt)),
+      };
     }),
   );
 
@@ -59,7 +58,7 @@ export async function sampleInspection(
     startedAt: toInstant(subMinutes(completedAt, 2)),
     completedAt,
     mileageSource: "ocr",
-    odometerFrame: ODOMETER_FRAME,
+    odometerFrame: odometerFrameIn(PHOTO_SIZE),
     warningLights: false,
     photos,
     damages: marks.map((mark) => ({

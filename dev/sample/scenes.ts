@@ -1,4 +1,4 @@
-import type { PhotoStep, StepId } from "@onceover/core";
+import type { Frame, PhotoStep, StepId } from "@onceover/core";
 import JsBarcode from "jsbarcode";
 import outlines from "@/assets/outlines.json" with { type: "json" };
 import type { Size } from "@/device/types";
@@ -20,8 +20,13 @@ export const SAMPLE_CAR: SampleCar = {
   hasDent: false,
 };
 
-/** Where the dashboard shows its mileage, as fractions of a landscape photo. */
-export const ODOMETER_PLACE = { left: 0.415, top: 0.64, width: 0.118, height: 0.05 };
+/** Where the digits of the mileage are, in a landscape photo of the dashboard. */
+export const odometerFrameIn = ({ width, height }: Size): Frame => ({
+  left: 0.415 * width,
+  top: 0.64 * height,
+  width: 0.118 * width,
+  height: 0.05 * height,
+});
 
 const FILLS: Record<string, string> = {
   body: "url(#paint)",

@@ -15,7 +15,7 @@ function earlierPhoto(content: ReportContent, photo: TakenPhoto | undefined): Fi
   }
   if (previousInspection && !photo) return t("report.missing.notPhotographed");
   if (record.previousInspectionId) return t("report.missing.notOnPhone");
-  return t(record.previousMileageOffline ? "report.missing.noneKnown" : "report.firstVisit");
+  return t(`report.missing.${record.previousMileageOffline ? "noneKnown" : "firstVisit"}`);
 }
 
 /** "Before · check-out by Jo Okafor, report 91d04e7c". */

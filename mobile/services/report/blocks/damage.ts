@@ -15,10 +15,10 @@ const sentence = (text: string, look = "bold") =>
 
 /** What this phone knew of the car's damage, when the server had not confirmed it. */
 function syncCaveat({ existingDamage, lastSyncAt }: InspectionRecord): string {
-  const list = existingDamage?.length ? "some" : "none";
-  return existingDamage && lastSyncAt
-    ? t(`report.existingAsOfLastSync.${list}`, { time: printedTime(lastSyncAt) })
-    : t(`report.existingNeverSynced.${list}`);
+  const time = existingDamage && lastSyncAt && printedTime(lastSyncAt);
+  if (existingDamage?.length)
+    return time ? t("damage.asOfLastSync", { time }) : t("damage.neverSynced");
+  return time ? t("report.noneKnownAtLastSync", { time }) : t("report.existingUnavailable");
 }
 
 /** The counts and the caveat stay on page 1, however far the lists run on. */
@@ -31,7 +31,7 @@ function summary(record: InspectionRecord): Block {
   );
   return together(
     space(4),
-    heading(t("report.damage"), html`${counts}${legend}`),
+    heading(t("damage.title"), html`${counts}${legend}`),
     ...(record.previousMileageOffline ? [sentence(syncCaveat(record), "bold warning")] : []),
   );
 }
@@ -42,12 +42,16 @@ export function damageBlocks(content: ReportContent): Block[] {
   const { newMarks, firstRecorded, existing, cleared } = groupDamage(record);
   const unlisted = record.unlistedDamageCount ?? 0;
   const nothingFresh = t(record.existingDamage?.length ? "report.noNewDamage" : "damage.none");
-  const fresh = [...damageTable(content, newMarks), ...comparisonBlocks(content), ...damageTable(content, firstRecorded)];
+  const fresh = [
+    ...damageTable(content, newMarks),
+    ...comparisonBlocks(content),
+    ...damageTable(content, firstRecorded),
+  ];
   return [
     ...under(summary(record), fresh.length > 0 ? fresh : [sentence(nothingFresh)]),
     ...under(heading(t("report.existingDamage")), [
       ...knownDamageRows(content, existing),
-      ...(unlisted > 0 ? [sentence(t("report.unlisted", { count: unlisted }))] : []),
+      ...(unlisted > 0 ? [sentence(t("damage.unlisted", { count: unlisted }))] : []),
     ]),
     ...under(heading(t("report.clearedDamage")), knownDamageRows(content, cleared)),
   ];

@@ -1,10 +1,20 @@
 import { recordedDate, type KnownDamage } from "@onceover/core";
 import { t } from "@/locales";
-import { joined, stepName } from "@/locales/wording";
+import { damageTitle } from "@/locales/damageWording";
 import { shortId, type ReportContent } from "../content";
 import { KNOWN_CROP } from "../crops";
 import { html } from "../html";
-import { CONTENT_WIDTH, GAP, inPairs, line, row, space, together, type Block, type Column } from "../layout";
+import {
+  CONTENT_WIDTH,
+  GAP,
+  inPairs,
+  line,
+  row,
+  space,
+  together,
+  type Block,
+  type Column,
+} from "../layout";
 import { paragraph } from "../text";
 import { disc, mat, picture } from "./pictures";
 
@@ -12,13 +22,15 @@ const textWidth = (marksInRow: number) =>
   (CONTENT_WIDTH + GAP) / marksInRow - KNOWN_CROP.width - 2 * GAP;
 
 function description(mark: KnownDamage, width: number): Block {
-  const { type, step, note, recordedAt, inspectionId } = mark;
-  const title = joined(t(`damage.${type}`), stepName(step));
-  const origin = t("report.since", { date: recordedDate(recordedAt) });
+  const { type, note, recordedAt, inspectionId } = mark;
+  const origin = t("damage.since", { day: recordedDate(recordedAt) });
   return together(
-    line(18, html`${disc(type, 6.5)}<b>${title}</b>`),
+    line(18, html`${disc(type, 6.5)}<b>${damageTitle(mark)}</b>`),
     paragraph(note, { width }),
-    paragraph(t("report.inReport", { origin, id: shortId(inspectionId) }), { width, look: "quiet" }),
+    paragraph(t("report.inReport", { origin, id: shortId(inspectionId) }), {
+      width,
+      look: "quiet",
+    }),
   );
 }
 
@@ -39,6 +51,12 @@ export function knownDamageRows({ crops }: ReportContent, marks: KnownDamage[]):
 
   return inPairs(marks, needsRow).map((pair) => {
     const width = textWidth(pair.length);
-    return together(space(6), row(pair.flatMap((mark) => columns(mark, width)), "center"));
+    return together(
+      space(6),
+      row(
+        pair.flatMap((mark) => columns(mark, width)),
+        "center",
+      ),
+    );
   });
 }

@@ -9,7 +9,8 @@ import { picture } from "./pictures";
 
 export interface Reading {
   label: string;
-  value: Html;
+  /** A figure, or a sentence on why there is none. */
+  value: Html | string;
   note?: string;
 }
 
@@ -28,20 +29,19 @@ export function mileageReadings(content: ReportContent) {
   const { record, previousReading } = content;
   const comparison = compareMileage(record, record.completedAt);
   const { previous, current, difference, caveat, mark } = mileageWording(comparison, printedTime);
-  const isFirstVisit = record.existingDamage !== null && !record.previousInspectionId;
 
   const before = comparison.previous
     ? {
         value: html`${figure(previous.value)}${proof(content, previousReading)}`,
         note: joined(previous.note, comparison.previous.agreement),
       }
-    : { value: html`<b>${caveat}</b>`, note: mark ?? (isFirstVisit ? t("report.firstVisit") : "") };
+    : { value: caveat ?? "", note: mark };
   const now = comparison.current
     ? {
         value: html`${figure(current)}${proof(content, record)}`,
         note: record.mileageSource === "ocr" ? t("mileage.source.ocr") : "",
       }
-    : { value: html`<b>${t("mileage.source.none")}</b>` };
+    : { value: t("mileage.notRecorded") };
   const distance = { value: figure(difference.value, difference.tone), note: difference.note };
 
   const readings: Reading[] = [
@@ -49,5 +49,8 @@ export function mileageReadings(content: ReportContent) {
     { label: t("mileage.label"), ...now },
     ...(comparison.difference ? [{ label: t("mileage.difference"), ...distance }] : []),
   ];
-  return { readings, cautions: [comparison.previous && caveat, ...rentalNotes(record, printedTime)] };
+  return {
+    readings,
+    cautions: [comparison.previous && caveat, ...rentalNotes(record, printedTime)],
+  };
 }

@@ -18,13 +18,19 @@ const readingRow = (readings: Reading[], valueHeight: number) =>
     readings.map(({ label, value, note }, index) => {
       const width = index < 2 ? WIDE_COLUMN : LAST_COLUMN;
       const quiet = (text?: string) => paragraph(text, { width, look: "quiet" });
-      return [width, quiet(label), line(valueHeight, value, "reading"), quiet(note)];
+      const shown =
+        typeof value === "string"
+          ? paragraph(value, { width, fontSize: 13, look: "bold", gapAbove: 6 })
+          : line(valueHeight, value, "reading");
+      return [width, quiet(label), shown, quiet(note)];
     }),
   );
 
 const flag = (label: string, isRaised: boolean): Reading => ({
   label,
-  value: isRaised ? html`<b class="warning">${t("report.yes")}</b>` : html`<b>${t("report.no")}</b>`,
+  value: isRaised
+    ? html`<b class="warning">${t("report.yes")}</b>`
+    : html`<b>${t("report.no")}</b>`,
 });
 
 function fuel(record: InspectionRecord): Reading {
@@ -52,5 +58,8 @@ export function readingsBlock(content: ReportContent): Block {
     readingRow(condition, 22),
     space(9),
   );
-  return { height, markup: html`<div class="card" style="padding: 0 ${PADDING}px">${markup}</div>` };
+  return {
+    height,
+    markup: html`<div class="card" style="padding: 0 ${PADDING}px">${markup}</div>`,
+  };
 }
