@@ -57,7 +57,7 @@ test("Acceptance 5: a photo is stamped with the MVA and the current date and tim
     .evaluate(async (image: HTMLImageElement) => [...(await (await fetch(image.src)).bytes())]);
   expect(await readText(phone, Buffer.from(shown))).toMatch(stamp);
 
-  await phone.tap("Done");
+  await phone.tap("Back to review");
   await phone.finish();
   await expect(phone.text(/^Uploaded$/)).toBeVisible();
   const [{ photos }] = await inspectionsOnServer(store);
@@ -72,11 +72,11 @@ test("Acceptance 6: a dent is an orange pin in the app and the PDF, and a row of
   await phone.reachReview({ photographed: ["Front", "Passenger side", "Back", "Interior"] });
   await phone.tap("Mark damage: Interior");
   await phone.dropPin("Interior", 0.5, 0.5, "Dent");
-  const pin = await pixelsOf(await phone.button("Mark 1: Dent").screenshot());
+  const pin = await pixelsOf(await phone.page.getByLabel("Damage 1: Dent").last().screenshot());
   expect(pin.find(ORANGE).width).toBeGreaterThan(20);
 
-  await phone.tap("Done");
-  await phone.tap("Done");
+  await phone.tap("Save");
+  await phone.tap("Back to review");
   await phone.finish();
   const pdf = await phone.sharePdf();
   expect(pdf.pages[0]).toContain("1 Dent Interior");
@@ -98,7 +98,7 @@ test("Acceptance 7: a dashboard showing 48213 fills in the mileage, which can be
   await phone.field("Mileage").fill("48 215");
   await expect(phone.text("Read from the photo")).toBeHidden();
   await phone.enterReadings();
-  await expect(phone.figure("Now 48,215")).toBeVisible();
+  await expect(phone.figure("Mileage 48,215")).toBeVisible();
 });
 
 test("Acceptance 8: a check-in at 48500 shows 48,213 and 287 in the app and the PDF", async ({
@@ -120,7 +120,7 @@ test("Acceptance 8: a check-in at 48500 shows 48,213 and 287 in the app and the 
   await expect(phone.figure("Difference +287")).toBeVisible();
   const pdf = await phone.sharePdf();
   expect(pdf.pages[0]).toMatch(
-    /Previous mileage 48,213 [\d :-]+ Mileage 48,500 Typed in Difference \+287/,
+    /Previous mileage 48,213 Typed Check-out, [\d :-]+ Mileage 48,500 Typed Difference \+287/,
   );
   expect(pdf.name).toMatch(/^A12345_checkin_\d{4}-\d\d-\d\d_\d{4}\.pdf$/);
 

@@ -14,6 +14,7 @@ export const inspectionRoutes = ({ signedIn }: Guards) =>
     .put("/inspections/:id/mileage-void", signedIn, inspections.voidMileage)
     .delete("/inspections/:id/mileage-void", signedIn, inspections.restoreMileage)
 
+    .post("/inspections/check", signedIn, files.check)
     .post("/inspections/:id/files", signedIn, files.receive)
     .get("/inspections/:id/files/:fileId", signedIn, documentHeaders, files.show)
 

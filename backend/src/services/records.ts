@@ -32,21 +32,29 @@ async function addRecord(
   clockCorrectionMs: number,
 ) {
   const { id, locationId, mva, completedAt, mileage, previousMileage, previousMileageAt } = record;
-  const inspector = await tx.memberships.findPresentOrPast(locationId, record.createdBy);
-  if (!inspector) {
-    const message = "The inspector has never been on this location's team";
-    throw problems.invalidInput({ path: "createdBy", message });
-  }
+  const inspectorName = await inspectorNameOf(tx, record);
   const now = clock();
   const readings = { completedAt, mileage, previousMileage, previousMileageAt };
   const arrival = { receivedAt: now, clockCorrectionMs, orderedAt: now, deletedAt: null };
-  const inspectorName = record.inspectorName || inspector.displayName;
+
   await changeHistory(tx, record, now, () =>
     tx.inspections.add(
       { id, locationId, mva, ...readings, ...arrival, ...searchColumnsOf(record) },
       { id, record, inspectorName, sentBy: caller.id, files: {}, mileageVoid: null, revised: null },
     ),
   );
+}
+
+async function inspectorNameOf(
+  tx: Transaction,
+  { locationId, createdBy, inspectorName }: InspectionRecord,
+) {
+  const member = await tx.memberships.findPresentOrPast(locationId, createdBy);
+  if (member) return inspectorName || member.displayName;
+  // A restore forgets the accounts made since its backup, and their work must not be lost too.
+  if (inspectorName && !(await tx.users.find(createdBy))) return inspectorName;
+  const message = "The inspector has never been on this location's team";
+  throw problems.invalidInput({ path: "createdBy", message });
 }
 
 /** Keeps the fields that the server did not know when it stored the first copy. */

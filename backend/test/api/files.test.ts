@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { inspectionSchema, LIMITS } from "@onceover/core";
 import sharp from "sharp";
 import { expect, test } from "vitest";
+import { largePdf } from "../disk";
 import { invalid, onBothStorages, refusal, statusesOf } from "../suite";
 import {
   buildInspection,
@@ -128,7 +129,7 @@ onBothStorages((server) => {
       padded(jpeg, LIMITS.imageBytes + 1),
       await picture(10_000, 5001).jpeg({ optimiseCoding: false }).toBuffer(),
     ]);
-    const reportOf = (size) => ({ ...report, file: padded(report.file, size) });
+    const reportOf = (size) => ({ ...report, file: largePdf(report.file, size) });
     const tooLarge = refusal(413, "too_large");
     expect((await send(photos[0])).status).toBe(200);
     expect(await send(photos[1])).toMatchObject(tooLarge);

@@ -50,7 +50,7 @@ export const mileage = {
     printed: "The report printed a previous mileage of {{previous}}.",
     printed_difference: "The report printed {{difference}} from {{previous}}.",
     printedNone: "The report printed no previous mileage.",
-    contradicted: "The photo reads {{mileage}}. Tap to use that.",
+    contradicted: "The photo reads {{mileage}}. Use that?",
     notANumber: "Enter the odometer's whole number, like 48500",
     tooLarge: "A mileage has at most seven digits",
     concern: {
