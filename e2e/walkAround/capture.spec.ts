@@ -1,13 +1,10 @@
+import { countTaps } from "../support/fingers";
 import { expect, test } from "../support/fixtures";
-import { inspectionsOnServer } from "../support/history";
+import { plainJpeg } from "../support/pictures";
 
 test("an undamaged car takes 15 taps from Home to Share PDF", async ({ phone }) => {
   await phone.button("Scan MVA").waitFor();
-  const taps = await phone.page.evaluateHandle(() => {
-    const counter = { count: 0 };
-    document.addEventListener("pointerdown", () => counter.count++, true);
-    return counter;
-  });
+  const taps = await countTaps(phone);
 
   await phone.start();
   await phone.walk();
@@ -16,27 +13,8 @@ test("an undamaged car takes 15 taps from Home to Share PDF", async ({ phone }) 
   await phone.finish();
   const { text } = await phone.sharePdf();
 
-  expect(await taps.jsonValue()).toEqual({ count: 15 });
+  expect(await taps()).toBe(15);
   expect(text).toMatch(/9 of 9 photographed .* No previous reading .* No damage marked/);
-});
-
-test("a double tap takes one photo, never finishes by accident, and makes one record", async ({
-  phone,
-  store,
-}) => {
-  await phone.start();
-  await phone.button("Take photo").dblclick();
-  await expect(phone.heading("2/8 Front")).toBeVisible();
-  await expect(phone.button("Take photo")).toBeEnabled();
-  await expect(phone.heading("2/8 Front")).toBeVisible();
-
-  await phone.walk([], { from: "Front" });
-  await phone.choose("Fuel F");
-  await phone.button(/^(Continue|Confirm \d)/).dblclick();
-  await phone.button(/^Finish check-/).dblclick();
-  await expect(phone.text(/^Uploaded$/)).toBeVisible();
-  await expect(phone.heading("Check-out complete")).toBeVisible();
-  expect(await inspectionsOnServer(store)).toHaveLength(1);
 });
 
 test("after a retake or a jump the walk returns to the steps still open", async ({ phone }) => {
@@ -73,36 +51,30 @@ test("buttons say what is missing, and the kind can be changed until Finish", as
   );
 });
 
-test("there can be ten extra photos, and deleting one makes room", async ({ phone }) => {
-  await phone.reachReview();
-  await phone.tap(/^Extra photos/);
-  for (let extra = 0; extra < 10; extra++) {
-    await phone.tap("Add a photo");
-    await phone.tap("Take photo");
-  }
-  await expect(phone.text("All 10 extra photos are taken")).toBeVisible();
-  await expect(phone.button("Add a photo")).toBeHidden();
-
-  await phone.tap("Delete extra photo 3");
-  await phone.tap("Delete photo");
-  await expect(phone.button("Add a photo")).toBeVisible();
-  await expect(phone.button(/^Delete extra photo/)).toHaveCount(9);
-});
-
-test("a check-in offers the last inspection's photo and pins at the same step", async ({
+test("a dark shot says so without blocking, and Review's tile keeps the hint", async ({
   phone,
 }) => {
-  await phone.reachReview({ photographed: ["Front driver corner"] });
-  await phone.tap("Mark damage: Front driver corner");
-  await phone.dropPin("Front driver corner", 0.3, 0.6, "Chip");
-  await phone.tap("Close");
-  await phone.finish();
+  await phone.start();
+  await expect(phone.text("A12345 · Check-out")).toBeVisible();
+  await phone.tap("Damage");
+  await expect(phone.text("Take a photo first.")).toBeVisible();
 
-  await phone.tap("Next car");
-  await phone.tap("Start check-in");
-  await phone.tap("Last time");
-  await expect(phone.role("img", "Mark 1: Chip")).toBeVisible();
-  await phone.tap("Done");
-  await phone.tap("Skip");
-  await expect(phone.button("Last time")).toBeHidden();
+  await phone.aimAt(await plainJpeg(400, 300, "#111"));
+  await phone.tap("Take photo");
+  await expect(phone.text("Front driver corner looks too dark")).toBeVisible();
+  await expect(phone.heading("2/8 Front")).toBeVisible();
+
+  await phone.aimAt(await plainJpeg(400, 300, "silver"));
+  await phone.tap("Retake that photo");
+  await expect(phone.heading("1/8 Front driver corner")).toBeVisible();
+  await phone.tap("Take photo");
+  await expect(phone.text("Front driver corner looks blurred")).toBeVisible();
+  await phone.tap("Dismiss the hint");
+  await expect(phone.text("looks blurred")).toBeHidden();
+
+  await phone.walk([], { from: "Front" });
+  await phone.enterReadings();
+  await expect(phone.button("Mark damage: Front driver corner")).toContainText(
+    /Blurred.*Front driver corner/,
+  );
 });

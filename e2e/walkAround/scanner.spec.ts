@@ -1,6 +1,7 @@
-import { expect, test } from "../support/fixtures";
+import { expect, near, test } from "../support/fixtures";
 import { uploadEarlier } from "../support/history";
 import { barcodeLabel, plainJpeg } from "../support/pictures";
+import { placeIn } from "../support/pixels";
 
 test("a VIN is not a vehicle barcode, and scanning goes on to a Code 128 label", async ({
   phone,
@@ -20,6 +21,7 @@ test("with the camera denied it explains, takes a typed MVA, and recovers after 
   await expect(phone.heading("Camera access is off")).toBeVisible();
 
   await phone.tap("Type MVA");
+  await expect(phone.field("MVA")).toBeFocused();
   await phone.field("MVA").fill("a1");
   await phone.tap("Continue");
   await expect(phone.role("alert")).toHaveText("An MVA is 4 to 12 letters and digits");
@@ -50,11 +52,27 @@ test("a car known with a leading zero is offered, and check-in leads after its c
   await expect(phone.button(/^Start/).first()).toHaveAccessibleName("Start check-in");
 });
 
-test("the torch switches on and off", async ({ phone }) => {
+test("the frame is on the preview's center, and the flashlight stays on until Home", async ({
+  phone,
+}) => {
+  const flashlight = phone.role("switch", "Flashlight");
+  const boxOf = (testId) => phone.page.getByTestId(testId).boundingBox();
   await phone.aimAt(await plainJpeg(400, 300, "black"));
   await phone.tap("Scan MVA");
-  await phone.role("switch", "Torch").click();
-  await expect(phone.role("switch", "Torch")).toBeChecked();
-  await phone.role("switch", "Torch").click();
-  await expect(phone.role("switch", "Torch")).not.toBeChecked();
+  expect(placeIn(await boxOf("scanner-preview"), await boxOf("aiming-frame"))).toEqual(
+    near(0.5, 0.5),
+  );
+
+  await flashlight.click();
+  await phone.set({ source: "sample" });
+  await phone.tap("Start check-out");
+  await phone.tap("Take photo");
+  await phone.tap("Damage");
+  await phone.tap("Retake");
+  await expect(flashlight).toBeChecked();
+
+  for (let screens = 3; screens > 0; screens--) await phone.tap("Close");
+  await phone.aimAt(await plainJpeg(400, 300, "black"));
+  await phone.tap("Scan MVA");
+  await expect(flashlight).not.toBeChecked();
 });

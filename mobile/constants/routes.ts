@@ -21,7 +21,7 @@ export type Routes = {
   };
   Readings: { draftId: string };
   Review: { draftId: string };
-  DamageMarker: { draftId: string; pictureId: string };
+  DamageMarker: { draftId: string; pictureId: string; pinId?: string };
   Extras: { draftId: string };
   Finished: { inspectionId: string };
 

@@ -10,7 +10,6 @@ import { useStack } from "@/hooks/useStack";
 import { stepName, stepTitle } from "@/locales/wording";
 import { pictureOf, stepState } from "@/services/walkAround";
 import type { Draft } from "@/stores/draft";
-import { problemOf } from "./QualityHint";
 import { useRetake } from "./useRetake";
 
 interface AllStepsProps {
@@ -39,7 +38,7 @@ export function AllSteps({ draft, current, onJump }: AllStepsProps) {
   function stepRow(step: StepId) {
     const picture = pictureOf(draft, step);
     const state = stepState(draft, step);
-    const problem = problemOf(picture);
+    const problem = picture?.problem;
     return (
       <Inline key={step}>
         <View style={layout.fill}>

@@ -6,12 +6,13 @@ import { PALETTES, RADIUS, SIZE } from "@/constants/theme";
 import { SchemeContext } from "@/contexts/ThemeContext";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { stepName } from "@/locales/wording";
-import { isStamped, type Picture } from "@/services/walkAround";
+import type { Picture } from "@/services/walkAround";
 
-export const PROBLEM_ICONS = { dark: "moon-outline", blurred: "aperture-outline" } as const;
-
-export const problemOf = (picture: Picture | undefined) =>
-  picture && isStamped(picture) ? picture.problem : null;
+export const PROBLEM_ICONS = {
+  dark: "moon-outline",
+  blurred: "aperture-outline",
+  unreadable: "alert-circle-outline",
+} as const;
 
 interface QualityHintProps<Shot> {
   /** The shots near which the inspector still stands, oldest first. */
@@ -19,12 +20,12 @@ interface QualityHintProps<Shot> {
   onRetake: (shot: Shot) => void;
 }
 
-/** Says that a shot is too dark or blurred. It never stands in the way of the next one. */
+/** Says that a shot is worth retaking. It never stands in the way of the next one. */
 export function QualityHint<Shot extends Picture>({ shots, onRetake }: QualityHintProps<Shot>) {
   const { t } = useTranslation();
   const [dismissedIds, setDismissedIds] = useState<string[]>([]);
-  const shot = shots.findLast((each) => problemOf(each) && !dismissedIds.includes(each.id));
-  const problem = problemOf(shot);
+  const shot = shots.findLast((each) => each.problem && !dismissedIds.includes(each.id));
+  const problem = shot?.problem;
   const text =
     shot && problem ? t(`quality.${problem}Hint`, { step: stepName(shot.step) }) : undefined;
   useAnnouncement(text);

@@ -5,13 +5,12 @@ import { Inline, layout, Segments } from "@/components/ui";
 import { CAMERA_COLORS, SIZE } from "@/constants/theme";
 import { pictureOf, stepState } from "@/services/walkAround";
 import type { Draft } from "@/stores/draft";
-import { problemOf } from "./QualityHint";
 
 const { found, warning, open } = CAMERA_COLORS;
 const STEP_COLORS = { taken: found, skipped: warning, open };
 
 export const stepColor = (draft: Draft, step: StepId) =>
-  problemOf(pictureOf(draft, step)) ? warning : STEP_COLORS[stepState(draft, step)];
+  pictureOf(draft, step)?.problem ? warning : STEP_COLORS[stepState(draft, step)];
 
 /** Progress through the walk-around: a segment for each numbered step, then the dashboard. */
 export function StepStrip({ draft, current }: { draft: Draft; current: StepId }) {

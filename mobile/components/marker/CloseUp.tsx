@@ -1,16 +1,16 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { problemOf, QualityHint } from "@/components/capture";
+import { QualityHint } from "@/components/capture";
 import { PhotoViewer, Thumbnail, useViewerHeight } from "@/components/photos";
 import { Button, Inline, layout, Sheet, showWarning, Touchable, useConfirm } from "@/components/ui";
 import { RADIUS, SIZE } from "@/constants/theme";
 import { useEditDraft } from "@/hooks/useDraft";
 import { useStack } from "@/hooks/useStack";
 import { stepName } from "@/locales/wording";
-import { isStamped, withoutCloseUp } from "@/services/walkAround";
-import { closeUpOf } from "@/services/walkAround/openPin";
+import { isStamped, withoutCloseUp, closeUpOf } from "@/services/walkAround";
 import type { Draft } from "@/stores/draft";
+import { UnstampedPicture } from "./UnstampedPicture";
 
 interface CloseUpProps {
   draft: Draft;
@@ -52,7 +52,7 @@ export function CloseUp({ draft, pinId, missing }: CloseUpProps) {
       <Touchable label={t("closeUp.view")} onPress={() => setIsOpen(true)}>
         <Thumbnail inspection={draft} photo={closeUp} style={styles.thumbnail} />
       </Touchable>
-      {problemOf(closeUp) && (
+      {closeUp.problem && (
         <View style={styles.ownLine}>
           <QualityHint shots={[closeUp]} onRetake={take} />
         </View>
@@ -60,12 +60,16 @@ export function CloseUp({ draft, pinId, missing }: CloseUpProps) {
       {sheet}
       {isOpen && (
         <Sheet title={name} onClose={() => setIsOpen(false)}>
-          <PhotoViewer
-            inspection={draft}
-            photo={closeUp}
-            label={name}
-            style={{ height, borderRadius: RADIUS.control }}
-          />
+          {isStamped(closeUp) ? (
+            <PhotoViewer
+              inspection={draft}
+              photo={closeUp}
+              label={name}
+              style={{ height, borderRadius: RADIUS.control }}
+            />
+          ) : (
+            <UnstampedPicture draft={draft} shot={closeUp} />
+          )}
           <Inline>
             <Button
               variant="soft"

@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import { PhotoViewer, type PhotoHandlers } from "@/components/photos";
-import { layout, Spinner, Stack, Text } from "@/components/ui";
+import { layout } from "@/components/ui";
 import { photoName } from "@/locales/wording";
 import { isStamped, pictures, type Picture } from "@/services/walkAround";
 import type { Draft } from "@/stores/draft";
+import { UnstampedPicture } from "./UnstampedPicture";
 import type { PhotoMarking } from "./useMarking";
 
 interface MarkablePhotoProps extends Pick<PhotoHandlers, "onSwipe"> {
@@ -14,16 +14,8 @@ interface MarkablePhotoProps extends Pick<PhotoHandlers, "onSwipe"> {
 
 /** A photo on which a tap drops a pin, once it has been stamped. */
 export function MarkablePhoto({ draft, picture, marking, onSwipe }: MarkablePhotoProps) {
-  const { t } = useTranslation();
   const { pins, editing, select, tap } = marking;
-  if (!isStamped(picture)) {
-    return (
-      <Stack style={[layout.fill, layout.centered]}>
-        <Spinner size="large" />
-        <Text color="onBrand">{t("marker.preparing")}</Text>
-      </Stack>
-    );
-  }
+  if (!isStamped(picture)) return <UnstampedPicture draft={draft} shot={picture} />;
   return (
     <PhotoViewer
       inspection={draft}

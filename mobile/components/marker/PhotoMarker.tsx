@@ -1,14 +1,19 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { problemOf, RetakeButton, RetakeHint, useLastTime } from "@/components/capture";
+import { RetakeButton, RetakeHint, useLastTime } from "@/components/capture";
 import { useBoxSize, type PagerProps } from "@/components/photos";
 import { Button, CameraLayout, layout, Panel, useLeaveGuard } from "@/components/ui";
 import { SchemeContext } from "@/contexts/ThemeContext";
 import { useStack } from "@/hooks/useStack";
 import { photoName } from "@/locales/wording";
-import { isStamped, pictures, type Picture } from "@/services/walkAround";
-import { missingChoice, possibleDuplicates } from "@/services/walkAround/openPin";
+import {
+  isStamped,
+  pictures,
+  type Picture,
+  missingChoice,
+  possibleDuplicates,
+} from "@/services/walkAround";
 import type { Draft } from "@/stores/draft";
 import { BeforeAndAfter, stackedHeight } from "./BeforeAndAfter";
 import { MarkablePhoto } from "./MarkablePhoto";
@@ -20,14 +25,16 @@ import { useMarking } from "./useMarking";
 interface PhotoMarkerProps extends PagerProps {
   draft: Draft;
   picture: Picture;
+  /** The pin whose editor is open at first. */
+  pinId?: string;
 }
 
 /** The damage marker for one photo. */
-export function PhotoMarker({ draft, picture, ...pager }: PhotoMarkerProps) {
+export function PhotoMarker({ draft, picture, pinId, ...pager }: PhotoMarkerProps) {
   const { t } = useTranslation();
   const stack = useStack();
   const lastTime = useLastTime(draft, picture.step);
-  const marking = useMarking(draft, picture.id);
+  const marking = useMarking(draft, picture.id, pinId);
   const { editing } = marking;
   const leaveQuestion = useLeaveGuard(
     editing !== null && !editing.isBlank && missingChoice(editing.pin) !== null,
@@ -36,13 +43,14 @@ export function PhotoMarker({ draft, picture, ...pager }: PhotoMarkerProps) {
   const [isFlipped, setIsFlipped] = useState(false);
   const { box, onLayout } = useBoxSize();
 
-  const compared = !editing || isComparing ? lastTime : null;
+  const compared = isStamped(picture) && (!editing || isComparing) ? lastTime : null;
   const height = compared && box && isStamped(picture) ? stackedHeight(picture, box) : null;
-  const tapHint = height
-    ? "marker.tapLower"
-    : compared && isFlipped
-      ? "capture.lastTime"
-      : "marker.tap";
+
+  function hint() {
+    if (compared && !height && isFlipped) return t("marker.pinch");
+    if (editing) return t("marker.drag");
+    return t(height ? "marker.tapLower" : "marker.tap");
+  }
 
   function compare(isOn: boolean) {
     setIsComparing(isOn);
@@ -77,7 +85,7 @@ export function PhotoMarker({ draft, picture, ...pager }: PhotoMarkerProps) {
   return (
     <CameraLayout
       title={photoName(pictures(draft), picture.id)}
-      subtitle={t(editing ? "marker.drag" : tapHint)}
+      subtitle={isStamped(picture) ? hint() : undefined}
       onClose={() => stack.goBack()}
       action={<RetakeButton draft={draft} picture={picture} />}
     >
@@ -98,7 +106,7 @@ export function PhotoMarker({ draft, picture, ...pager }: PhotoMarkerProps) {
           </BeforeAndAfter>
         </SchemeContext>
       </View>
-      {!editing && problemOf(picture) && (
+      {!editing && isStamped(picture) && picture.problem && (
         <View style={styles.hint}>
           <RetakeHint draft={draft} picture={picture} />
         </View>

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import type { LastTime } from "@/components/capture";
 import { Button, IconButton, Inline, layout, showWarning, Text, useConfirm } from "@/components/ui";
-import { missingChoice } from "@/services/walkAround/openPin";
+import { missingChoice } from "@/services/walkAround";
 import type { Draft } from "@/stores/draft";
 import { CloseUp } from "./CloseUp";
 import { MarkerPanel } from "./MarkerPanel";

@@ -4,18 +4,23 @@ import { pinsOn, type Point } from "@/components/photos";
 import { showIfFails } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
 import { useEditDraft } from "@/hooks/useDraft";
-import { withoutPin } from "@/services/walkAround";
-import { freshPin, reopenedPin, withOpenPin, type OpenPin } from "@/services/walkAround/openPin";
+import {
+  withoutPin,
+  freshPin,
+  reopenedPin,
+  withOpenPin,
+  type OpenPin,
+} from "@/services/walkAround";
 import type { Draft } from "@/stores/draft";
 
 export type PhotoMarking = ReturnType<typeof useMarking>;
 export type PinEditing = NonNullable<PhotoMarking["editing"]>;
 
 /** A photo's pins, and the one being edited, whose every change is saved once it is complete. */
-export function useMarking(draft: Draft, photoId: string) {
+export function useMarking(draft: Draft, photoId: string, firstPinId?: string) {
   const { randomId } = useServices().device.crypto;
   const edit = useEditDraft(draft);
-  const [open, setOpen] = useState<OpenPin | null>(null);
+  const [open, setOpen] = useState(() => reopenedPin(draft, firstPinId));
   const saved = pinsOn(draft, photoId);
   const close = () => setOpen(null);
 
@@ -36,10 +41,7 @@ export function useMarking(draft: Draft, photoId: string) {
     },
   };
 
-  function select(pinId: string) {
-    const pin = draft.damages.find(({ id }) => id === pinId);
-    if (pin) setOpen(reopenedPin(draft, pin));
-  }
+  const select = (pinId: string) => setOpen(reopenedPin(draft, pinId));
 
   function tap(point: Point, pinId?: string) {
     if (editing && !editing.isBlank) Keyboard.dismiss();

@@ -18,13 +18,17 @@ interface PlacedPinProps extends PhotoSurface {
 export function PlacedPin({ pin, shown, zoom, dragged, onSelect }: PlacedPinProps) {
   const { t } = useTranslation();
   const drawing = pinLayout(pin, shown, MIN_RADIUS);
+  const { radius } = pinLayout(pin, shown).ring;
   const placed = useAnimatedStyle(() => {
     const { scale } = zoom.get();
     const moved = dragged.get();
     const { x, y } = moved?.id === pin.id ? moved : pin;
     // Drawn at its size on screen and shrunk against the zoom, so that its line stays sharp.
     return {
-      ...squareAround({ x: x * shown.width, y: y * shown.height }, drawing.ring.radius * scale),
+      ...squareAround(
+        { x: x * shown.width, y: y * shown.height },
+        Math.max(radius * scale, MIN_RADIUS),
+      ),
       transform: [{ scale: 1 / scale }],
     };
   });

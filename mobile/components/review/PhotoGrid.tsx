@@ -1,9 +1,10 @@
 import { numberPins, STEP_IDS } from "@onceover/core";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { PROBLEM_ICONS, problemOf } from "@/components/capture";
+import { PROBLEM_ICONS } from "@/components/capture";
 import { EmptyFrame, NamedTile, Thumbnail, TileGrid } from "@/components/photos";
 import { Badge, Icon, layout, Text } from "@/components/ui";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { useStack } from "@/hooks/useStack";
 import { photoName, stepName } from "@/locales/wording";
 import { pictureOf, pictures, type Picture } from "@/services/walkAround";
@@ -14,7 +15,7 @@ export function PhotoTile({ draft, picture }: { draft: Draft; picture: Picture }
   const { t } = useTranslation();
   const stack = useStack();
   const name = photoName(pictures(draft), picture.id);
-  const problem = problemOf(picture);
+  const { problem } = picture;
   return (
     <NamedTile
       name={name}
@@ -41,7 +42,7 @@ export function PhotoGrid({ draft }: { draft: Draft }) {
   const { t } = useTranslation();
   const stack = useStack();
   return (
-    <TileGrid columns={3}>
+    <TileGrid columns={useIsNarrow() ? 2 : 3}>
       {STEP_IDS.map((step) => {
         const picture = pictureOf(draft, step);
         return picture ? (

@@ -41,17 +41,22 @@ export function BarcodeFinder({ camera, state, onFound }: BarcodeFinderProps) {
 
   return (
     <View style={styles.finder}>
-      <CameraFeed
-        camera={camera}
-        subject="barcode"
-        barcodeScannerSettings={MVA_BARCODES}
-        onBarcodeScanned={onRead}
+      <View
+        testID="scanner-preview"
+        style={[styles.finder, state === "found" && styles.aboveSheet]}
       >
-        <View style={styles.aim}>
-          <View testID="aiming-frame" style={[styles.frame, state === "found" && styles.found]} />
-          {state === "looking" && <Prompt text={t("scanner.prompt")} />}
-        </View>
-      </CameraFeed>
+        <CameraFeed
+          camera={camera}
+          subject="barcode"
+          barcodeScannerSettings={MVA_BARCODES}
+          onBarcodeScanned={onRead}
+        >
+          <View style={styles.aim}>
+            <View testID="aiming-frame" style={[styles.frame, state === "found" && styles.found]} />
+            {state === "looking" && <Prompt text={t("scanner.prompt")} />}
+          </View>
+        </CameraFeed>
+      </View>
     </View>
   );
 }
@@ -60,6 +65,8 @@ const FRAME_HEIGHT = 146;
 
 const styles = StyleSheet.create({
   finder: { flex: 1, overflow: "hidden" },
+  // The label stays in view, to be checked against the sheet that follows a read.
+  aboveSheet: { top: "-32%" },
   // An iPhone reads Code 39 only across the middle of the picture.
   aim: { position: "absolute", top: "50%", left: "9%", right: "9%", marginTop: -FRAME_HEIGHT / 2 },
   frame: {

@@ -18,15 +18,21 @@ export function DamageMarkerScreen({ navigation, route: { params } }: ScreenProp
     if (!picture) navigation.goBack();
   }, [picture, navigation]);
 
+  function turn(by: number) {
+    navigation.setParams({ pinId: undefined });
+    setPosition(index + by);
+  }
+
   return (
     picture && (
       <PhotoMarker
         key={picture.id}
         draft={draft}
         picture={picture}
+        pinId={params.pinId}
         index={index}
         count={markable.length}
-        onTurn={(by) => setPosition(index + by)}
+        onTurn={turn}
       />
     )
   );

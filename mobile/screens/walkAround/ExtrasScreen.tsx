@@ -38,30 +38,28 @@ export function ExtrasScreen({ navigation, route: { params } }: ScreenProps<"Ext
         subtitle={t("extras.count", { taken: extras.length, ...MAX })}
       />
       <Body>
-        {extras.length > 0 && (
-          <TileGrid columns={2}>
-            {extras.map((picture, index) => (
-              <View key={picture.id}>
-                <PhotoTile draft={draft} picture={picture} />
-                <IconButton
-                  icon="trash-outline"
-                  label={t("extras.delete", { number: index + 1 })}
-                  onPress={() => askToDelete(picture.id)}
-                  style={styles.delete}
-                />
-              </View>
-            ))}
-          </TileGrid>
-        )}
+        <TileGrid columns={extras.length > 0 ? 2 : 1}>
+          {extras.map((picture, index) => (
+            <View key={picture.id}>
+              <PhotoTile draft={draft} picture={picture} />
+              <IconButton
+                icon="trash-outline"
+                label={t("extras.delete", { number: index + 1 })}
+                onPress={() => askToDelete(picture.id)}
+                style={styles.delete}
+              />
+            </View>
+          ))}
+          {!isFull && (
+            <View style={{ aspectRatio: extras.length > 0 ? 4 / 3 : 2 }}>
+              <EmptyTile tone="primary" label={t("extras.add")} onPress={() => openCamera()} />
+            </View>
+          )}
+        </TileGrid>
         {isFull ? (
           <Text color="quiet">{t("extras.full", MAX)}</Text>
         ) : (
-          <>
-            <View style={styles.add}>
-              <EmptyTile tone="primary" label={t("extras.add")} onPress={() => openCamera()} />
-            </View>
-            <ExtraIdeas onChoose={openCamera} />
-          </>
+          <ExtraIdeas onChoose={openCamera} />
         )}
       </Body>
       {sheet}

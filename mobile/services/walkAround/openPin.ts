@@ -28,7 +28,10 @@ export function freshPin(draft: Draft, place: PinPlace): OpenPin {
   return { ...place, type: null, isNew, note: null, differsFromIds: [] };
 }
 
-export function reopenedPin(draft: Draft, { closeUpPhotoId, ...pin }: Damage): OpenPin {
+export function reopenedPin(draft: Draft, pinId: string | undefined): OpenPin | null {
+  const saved = draft.damages.find(({ id }) => id === pinId);
+  if (!saved) return null;
+  const { closeUpPhotoId, ...pin } = saved;
   return { ...pin, differsFromIds: knownDamageAt(draft, pin).map(({ id }) => id) };
 }
 

@@ -1,6 +1,9 @@
 import { expect, test } from "@jest/globals";
-import { screen, waitFor } from "@testing-library/react-native";
-import { Platform } from "react-native";
+import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { CameraView } from "expo-camera";
+import { createElement } from "react";
+import { Modal, Platform } from "react-native";
+import { camera } from "@/device/camera";
 import { launch, reachReview, signIn, startCheckOut } from "./support/journeys";
 import {
   control,
@@ -20,6 +23,9 @@ test("a denied camera leads to Settings, and the MVA can still be typed", async 
   expect(phone.camera.openSettings).toHaveBeenCalledTimes(1);
 
   await tap("Type MVA");
+  expect(await screen.findByLabelText("MVA")).toHaveProp("autoFocus", false);
+  fireEvent(screen.UNSAFE_getByType(Modal), "show");
+  await waitFor(() => expect(screen.getByLabelText("MVA")).toHaveProp("autoFocus", true));
   await enter("MVA", " a123-45 ");
   await tap("Continue");
   await heading("A12345");
@@ -31,6 +37,27 @@ test("a denied camera leads to Settings, and the MVA can still be typed", async 
   phone.camera.isAllowed.mockResolvedValue(true);
   await returnToApp();
   expect(await control("Take photo")).toBeEnabled();
+});
+
+test("only Android is given a picture size", () => {
+  render(createElement(camera.Preview));
+  const { pictureSize } = screen.UNSAFE_getByType(CameraView).props;
+  expect(pictureSize).toBe(Platform.OS === "android" ? "2592x1944" : undefined);
+});
+
+test("taps that a busy phone delivers late count by when they were made", async () => {
+  const shootAt = async (timestamp) =>
+    fireEvent.press(await control("Take photo"), {
+      nativeEvent: { pageX: 200, pageY: 700, timestamp },
+    });
+  const { phone } = await signIn();
+  await startCheckOut();
+  await shootAt(1000);
+  await heading("2/8 Front");
+  await shootAt(1400);
+  expect(phone.camera.takePictureAsync).toHaveBeenCalledTimes(1);
+  await shootAt(1700);
+  await heading("3/8 Passenger side");
 });
 
 test("a killed app reopens at the next step", async () => {
@@ -52,7 +79,7 @@ test("retaking a marked photo from the list of steps asks first", async () => {
   await tap("All steps");
   await tap("Mark damage: Front driver corner");
   await tapPhoto([0.5, 0.5]);
-  await heading("Mark 1");
+  await tap("Dent", "radio");
   await tap("Close");
 
   await tap("All steps");

@@ -52,7 +52,7 @@ function touchAt([across, down]) {
 }
 
 /** Points are fractions of the view. */
-export const tapPhoto = (point) => gesture("photo-tap", [touchAt(point)]);
+export const tapPhoto = (point) => gesture("marker-tap", [touchAt(point)]);
 
 export const drag = (testId: string, from, to) =>
   gesture(testId, [
