@@ -82,11 +82,8 @@ export interface Camera {
   openSettings: () => Promise<void>;
 }
 
-/** Each call gives a temporary file's address, or null when there is no picture. */
 export interface Picker {
-  takePhoto: () => Promise<string | null>;
-  /** The photo that the system camera took while Android had closed the app. */
-  recoverPhoto: () => Promise<string | null>;
+  /** Gives a temporary file's address, or null when nothing was chosen. */
   chooseImage: () => Promise<string | null>;
 }
 

@@ -37,8 +37,7 @@ export const draftPhotosSchema = z.object({
   /** Pictures that are safe on disk and wait to be resized and stamped. */
   shots: z.array(pendingPhotoSchema),
   photos: z.array(draftPhotoSchema),
-  /** The pin for which the system camera is open. */
-  closeUpFor: idSchema.nullable(),
+
   /** Null until the dashboard photo has been read. */
   odometer: odometerSchema.nullable(),
 });
@@ -46,7 +45,7 @@ export const draftPhotosSchema = z.object({
 export const NO_PHOTOS: z.infer<typeof draftPhotosSchema> = {
   shots: [],
   photos: [],
-  closeUpFor: null,
+
   odometer: null,
 };
 

@@ -27,7 +27,7 @@ function pickedFile() {
 async function paintPreview() {
   const paint = ++paints;
   const file = pickedFile();
-  // A file that is no image leaves the preview black, and the app finds out at the shutter.
+  // A file that is no image leaves the preview black, and the app finds out after the shutter.
   const picture = await (file
     ? createImageBitmap(file).catch(() => null)
     : drawScene(subject, PREVIEW));

@@ -10,7 +10,7 @@ import { devControls } from "../devControls";
 import { browserCamera } from "./camera";
 import { DateInput } from "./DateInput";
 import { base64Of, openBrowserFiles } from "./files";
-import { fakeCamera } from "./fakeCamera";
+
 import { createBrowserImages } from "./images";
 import { download, printToPdf } from "./printer";
 import { recognizeText } from "./recognizeText";
@@ -37,13 +37,7 @@ export async function createBrowserDevice(): Promise<Device> {
     },
     crypto,
     camera: browserCamera,
-    picker: {
-      ...picker,
-      takePhoto: () =>
-        devControls.getState().source === "webcam"
-          ? picker.takePhoto()
-          : fakeCamera.takeStill("close_up"),
-    },
+    picker,
     images: createBrowserImages(),
     recognizeText,
     readFont: (weight) => Promise.resolve({ regular, bold }[weight]),

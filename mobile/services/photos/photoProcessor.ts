@@ -61,7 +61,9 @@ export function createPhotoProcessor(context: Context, edit: EditDraft) {
     /** Does all that Finish waits for. A typed mileage need not wait for the odometer's reading. */
     async processPending(draftId: string) {
       await processShots(draftId, () => true);
-      if (stores.drafts.get(draftId)?.mileageSource === null) await readDashboard(draftId);
+      const reading = readDashboard(draftId);
+      if (stores.drafts.get(draftId)?.mileageSource === null) await reading;
+      else reading.catch(report);
     },
 
     /** Leaves an unreadable shot alone: the inspector has been told of it. */

@@ -44,8 +44,10 @@ export function createCaptures(
     const shot = { id: device.crypto.randomId(), step, damageId, takenAt: toInstant(takenAt) };
     const { raw } = photoPaths(draft, shot.id);
     await device.files.moveIn(uri, raw);
-        try {
-      const hasPicture = device.files.list(folderOf(draft)).some(({ name, bytes }) => raw.endsWith(name) && bytes > 0);
+    try {
+      const hasPicture = device.files
+        .list(folderOf(draft))
+        .some(({ name, bytes }) => raw.endsWith(name) && bytes > 0);
       if (!hasPicture) throw new UserFacingError(t("failure.notAnImage", { step: stepName(step) }));
       await edit(draft.id, (current) => {
         const replacesId = earlierTake(current, purpose) ?? null;
@@ -69,7 +71,7 @@ export function createCaptures(
   }
 
   return {
-        saveCapture,
+    saveCapture,
 
     /** Gives up on a shot that cannot be stamped. The photo that it was to replace comes back. */
     async skipUnreadable(draftId: string, shotId: string) {
@@ -77,22 +79,8 @@ export function createCaptures(
       photoProcessor.processInBackground(draftId);
     },
 
-
-    async takeCloseUp(draft: Draft, damageId: string) {
-      if (!(await device.camera.askPermission())) throw new UserFacingError(t("camera.deniedBody"));
-      // Android may close the app while the system camera is open.
-      await edit(draft.id, { closeUpFor: damageId });
-      await keepCloseUp(draft, damageId, device.picker.takePhoto());
-    },
-
     /** Picks up the pictures that were under way when the app last ended. */
-    async resumePending() {
-      const drafts = stores.drafts.all();
-      for (const { id } of drafts) photoProcessor.processInBackground(id);
-      for (const draft of drafts) {
-        if (draft.closeUpFor)
-          await keepCloseUp(draft, draft.closeUpFor, device.picker.recoverPhoto());
-      }
-    },
+    resumePending: () =>
+      Promise.all(stores.drafts.all().map(({ id }) => photoProcessor.processPending(id))),
   };
 }

@@ -5,7 +5,7 @@ import { newPdf, sha256 } from "../../../backend/test/support";
 import { recognized } from "../../../core/test/support/recognized";
 import { createDisk, type Disk } from "./disk";
 import type { Call, Outcome, Link, Network } from "./network";
-import { createImages, photograph, wordsOn } from "./pictures";
+import { createImages, wordsOn } from "./pictures";
 
 function createHardware(disk: Disk, shared: { path: string; bytes: Buffer }[]) {
   let token: string | null = null;
@@ -19,12 +19,7 @@ function createHardware(disk: Disk, shared: { path: string; bytes: Buffer }[]) {
       deleteToken: async () => void (token = null),
     },
     crypto: { randomId: () => randomUUID(), sha256: async (bytes: Buffer) => sha256(bytes) },
-    camera: { askPermission: async () => true },
-    picker: {
-      takePhoto: async () => disk.temporary(await photograph()),
-      recoverPhoto: async () => null,
-      chooseImage: async () => null,
-    },
+    picker: { chooseImage: async () => null },
     recognizeText: async (uri: string) => recognized(wordsOn(disk.bytesAt(uri))),
     readFont: async () => "",
     // No two prints give the same bytes, as on a phone. The browser tests make real PDFs.

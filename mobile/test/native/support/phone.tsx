@@ -69,7 +69,7 @@ export function createPhone(apiUrl: string) {
       randomId: () => randomUUID(),
       sha256: async (bytes) => createHash("sha256").update(bytes).digest("hex"),
     },
-    picker: { takePhoto: photograph, chooseImage: photograph, recoverPhoto: async () => null },
+    picker: { chooseImage: photograph },
     images: {
       resize: async (uri) => ({ ...PICTURE, uri: temporaryFile(await new File(uri).bytes()) }),
       measure: async () => PICTURE,
