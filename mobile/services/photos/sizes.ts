@@ -1,8 +1,6 @@
 import { QUALITY_SAMPLE_PX } from "@onceover/core";
 import type { ResizeOptions, Size, StampOptions } from "@/device/types";
 
-export const STAMPED_QUALITY = 0.8;
-
 /** Full quality, because the stamp compresses it afterwards. */
 export const UPRIGHT: ResizeOptions = { longSide: 2000, format: "jpeg", quality: 1 };
 

@@ -60,16 +60,6 @@ export function createCaptures(
     photoProcessor.processInBackground(draft.id);
   }
 
-  async function keepCloseUp(draft: Draft, damageId: string, taking: Promise<string | null>) {
-    try {
-      const uri = await taking;
-      if (uri)
-        await saveCapture(draft, { step: "close_up", damageId }, { uri, takenAt: new Date() });
-    } finally {
-      await edit(draft.id, { closeUpFor: null });
-    }
-  }
-
   return {
     saveCapture,
 
