@@ -16,6 +16,11 @@ export const userModel = (db: Database) => ({
     return row;
   },
 
+  async find(id: string): Promise<UserRow | undefined> {
+    const [row] = await db.select().from(users).where(eq(users.id, id));
+    return row;
+  },
+
   async update(id: string, change: Partial<UserRow>) {
     await db
       .update(users)

@@ -10,6 +10,7 @@ export function accountModels(tables: Tables): Immediate<"users" | "signIns" | "
         if (!known) users.push(user);
         return known ?? user;
       },
+      find: (id) => users.find(having({ id })),
       update: (id, change) => update(users, { id }, change),
     },
 
