@@ -26,7 +26,10 @@ test("from a cold start with no signal it opens, inspects, finishes and shares",
   await expect(phone.heading("Everything is uploaded")).toBeVisible();
 });
 
-test("a refusal goes on the retry list with its reason", async ({ phone, site }) => {
+test("a refusal waits for Retry with its reason, and a failure is tried again by itself", async ({
+  phone,
+  site,
+}) => {
   await phone.reachReview();
   site.state.fault = "conflict";
   await phone.finish();
@@ -34,9 +37,39 @@ test("a refusal goes on the retry list with its reason", async ({ phone, site })
   await phone.tap(/^1 inspection could not be uploaded/);
   await expect(phone.role("alert")).toContainText("The server is set to answer 409");
 
-  site.state.fault = "none";
+  site.state.fault = "fail";
   await phone.tap("Retry");
+  await expect(phone.text(/^Trying again at/)).toBeVisible();
+  site.state.fault = "none";
   await expect(phone.heading("Everything is uploaded")).toBeVisible();
+});
+
+test("a phone with damaged storage can leave out a lost photo, and clear Home's notice", async ({
+  phone,
+  store,
+}) => {
+  await inspectOffline(phone);
+  await phone.page.evaluate(async () => {
+    localStorage.setItem(`draft:${crypto.randomUUID()}`, "{");
+    const folder = await navigator.storage.getDirectory();
+    for await (const name of folder.keys())
+      if (name.endsWith(".jpg")) await folder.removeEntry(name);
+  });
+  await phone.page.reload();
+  await phone.tap(/^1 saved item could not be opened/);
+  await phone.tap("Clear this notice");
+
+  await phone.set({ isAirplaneMode: false });
+  await phone.tap(/^1 inspection could not be uploaded/);
+  await expect(phone.role("alert")).toContainText("The photo “Passenger side” was not uploaded");
+  await phone.tap("Upload without this photo");
+  await phone.tap("Leave it out");
+  await expect(phone.heading("Everything is uploaded")).toBeVisible();
+  expect(await inspectionsOnServer(store)).toMatchObject([{ pdfPath: expect.any(String) }]);
+
+  await phone.page.reload();
+  await expect(phone.button("To upload 0")).toBeVisible();
+  await expect(phone.text(/could not be/)).toHaveCount(0);
 });
 
 test("unsent work outlives a sign-out: a stranger sees none of it, and a teammate sends it", async ({

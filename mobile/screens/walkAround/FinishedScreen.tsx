@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { MileageFigures } from "@/components/mileage";
+import { MileageSummary } from "@/components/mileage";
 import { Body, Button, Card, Screen } from "@/components/ui";
 import { FinishedHeader, ReportStatus, ShareButton, UploadStatus } from "@/components/uploads";
 import { useInspectionOnPhone, useIsDeleted } from "@/hooks/useInspections";
@@ -31,7 +31,7 @@ export function FinishedScreen({ navigation, route: { params } }: ScreenProps<"F
       />
       <Body joinsHeader>
         <Card>
-          <MileageFigures reading={inspection} readAt={inspection.completedAt} />
+          <MileageSummary inspection={inspection} />
         </Card>
         <Card>
           {!isDeleted && <ReportStatus record={inspection} />}
