@@ -40,10 +40,10 @@ for (const { look, title } of LOOKS) {
     await visit(phone, "Mark damage: Passenger side", "marker");
     await phone.dropPin("Passenger side", 0.6, 0.52, "Dent");
     await phone.field("Note").fill("Front door, the size of a coin, with the paint unbroken");
-    await phone.role("switch", "New since last inspection").click();
     await inspect(phone, "pin");
-    await phone.tap("Close-up");
-    await phone.button("Retake close-up").waitFor();
+    await phone.takeCloseUp();
+    await visit(phone, "View close-up", "close-up");
+    await phone.tap("Done");
     await visit(phone, "Close", "review");
     await phone.tap(/^Extra photos/);
     await phone.tap("Add a photo");
@@ -70,7 +70,7 @@ for (const { look, title } of LOOKS) {
     await inspect(phone, "uploads refused");
     await phone.tap("Back");
     await visit(phone, "See all", "history");
-    await phone.choose("Date range");
+    await phone.choose("Dates");
     await inspect(phone, "date range");
     await phone.tap("Show inspections");
     await phone.rows().first().click();

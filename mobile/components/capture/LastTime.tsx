@@ -2,7 +2,7 @@ import type { StepId } from "@onceover/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-import { MissingPhoto, PhotoViewer, Pin, Thumbnail, useViewerHeight } from "@/components/photos";
+import { MissingPhoto, PhotoViewer, Pin, Thumbnail, useSheetPhotoStyle } from "@/components/photos";
 import { Button, Row, Sheet, Text, Touchable } from "@/components/ui";
 import { RADIUS, CAMERA_COLORS } from "@/constants/theme";
 import { SchemeContext } from "@/contexts/ThemeContext";
@@ -58,14 +58,10 @@ export function LastTimeButton({ draft, step }: { draft: Draft; step: StepId }) 
 
 function LastTimeSheet({ lastTime, onClose }: { lastTime: LastTime; onClose: () => void }) {
   const { t } = useTranslation();
-  const height = useViewerHeight(lastTime.shown?.photo);
+  const style = useSheetPhotoStyle(lastTime.shown?.photo);
   return (
     <Sheet title={lastTime.caption} onClose={onClose}>
-      <LastTimePhoto
-        lastTime={lastTime}
-        isZoomable
-        style={{ height, borderRadius: RADIUS.control }}
-      />
+      <LastTimePhoto lastTime={lastTime} isZoomable style={style} />
       {lastTime.shown?.pins.map(({ id, type, note }) => (
         <Row
           key={id}

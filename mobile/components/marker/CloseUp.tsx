@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { QualityHint } from "@/components/capture";
-import { PhotoViewer, Thumbnail, useViewerHeight } from "@/components/photos";
+import { PhotoViewer, Thumbnail, useSheetPhotoStyle } from "@/components/photos";
 import { Button, Inline, layout, Sheet, showWarning, Touchable, useConfirm } from "@/components/ui";
 import { RADIUS, SIZE } from "@/constants/theme";
 import { useEditDraft } from "@/hooks/useDraft";
@@ -27,7 +27,7 @@ export function CloseUp({ draft, pinId, missing }: CloseUpProps) {
   const { ask, sheet } = useConfirm();
   const [isOpen, setIsOpen] = useState(false);
   const closeUp = closeUpOf(draft, pinId);
-  const height = useViewerHeight(closeUp && isStamped(closeUp) ? closeUp : undefined);
+  const style = useSheetPhotoStyle(closeUp && isStamped(closeUp) ? closeUp : undefined);
   const name = stepName("close_up");
 
   function take() {
@@ -61,12 +61,7 @@ export function CloseUp({ draft, pinId, missing }: CloseUpProps) {
       {isOpen && (
         <Sheet title={name} onClose={() => setIsOpen(false)}>
           {isStamped(closeUp) ? (
-            <PhotoViewer
-              inspection={draft}
-              photo={closeUp}
-              label={name}
-              style={{ height, borderRadius: RADIUS.control }}
-            />
+            <PhotoViewer inspection={draft} photo={closeUp} label={name} style={style} />
           ) : (
             <UnstampedPicture draft={draft} shot={closeUp} />
           )}

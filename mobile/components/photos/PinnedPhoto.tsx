@@ -1,20 +1,18 @@
 import type { InspectionRecord, TakenPhoto } from "@onceover/core";
-import type { StyleProp, ViewStyle } from "react-native";
 import { photoName } from "@/locales/wording";
 import { PhotoViewer } from "./PhotoViewer";
 import { pinsOn } from "./Pin";
 import type { PhotoHandlers } from "./usePhotoGestures";
-import { useViewerHeight } from "./useViewerHeight";
+import { useSheetPhotoStyle } from "./useSheetPhotoStyle";
 
 interface PinnedPhotoProps extends Pick<PhotoHandlers, "onSwipe"> {
   record: InspectionRecord;
   photo: TakenPhoto;
-  style?: StyleProp<ViewStyle>;
 }
 
-/** A finished inspection's photo with its pins, at the height that suits its shape. */
-export function PinnedPhoto({ record, photo, onSwipe, style }: PinnedPhotoProps) {
-  const height = useViewerHeight(photo);
+/** A finished inspection's photo with its pins, for a sheet. */
+export function PinnedPhoto({ record, photo, onSwipe }: PinnedPhotoProps) {
+  const style = useSheetPhotoStyle(photo);
   return (
     <PhotoViewer
       inspection={record}
@@ -22,7 +20,7 @@ export function PinnedPhoto({ record, photo, onSwipe, style }: PinnedPhotoProps)
       pins={pinsOn(record, photo.id)}
       label={photoName(record.photos, photo.id)}
       onSwipe={onSwipe}
-      style={[{ height }, style]}
+      style={style}
     />
   );
 }

@@ -49,7 +49,7 @@ export function usePhotoGestures(
   const ringRadius = pinLayout({ x: 0, y: 0 }, fit.shown).ring.radius;
   const dragged = useSharedValue<PinPlace | null>(null);
   const grip = useSharedValue<Point | null>(null);
-  const isPinch = useSharedValue(false);
+  const pinchCenter = useSharedValue<Point | null>(null);
 
   const [isEnlarged, setIsEnlarged] = useState(false);
   useAnimatedReaction(
@@ -70,8 +70,9 @@ export function usePhotoGestures(
     return Math.hypot(across, down) <= ringRadius + SIZE.target / 4 / zoom.get().scale;
   }
 
-  const pinch = Gesture.Pinch().onChange(({ focalX, focalY, scaleChange }) => {
-    zoomAbout({ x: focalX, y: focalY }, zoom.get().scale * scaleChange);
+  const pinch = Gesture.Pinch().onChange(({ scaleChange }) => {
+    const center = pinchCenter.get();
+    if (center) zoomAbout(center, zoom.get().scale * scaleChange);
   });
 
   const pan = Gesture.Pan()
@@ -80,13 +81,13 @@ export function usePhotoGestures(
     .minDistance(takesVerticalDrags ? BEFORE_SCROLLING : AFTER_SCROLLING)
     .onBegin((finger) => {
       const point = photoPointAt(finger, zoom.get(), fit);
-      isPinch.set(false);
+      pinchCenter.set(null);
       grip.set(selected && isOnPin(point, selected) ? point : null);
     })
-    .onTouchesDown(({ numberOfTouches }) => {
-      if (numberOfTouches < 2) return;
+    .onTouchesDown(({ allTouches: [first, second] }) => {
+      if (!first || !second) return;
+      pinchCenter.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
       // The first finger turns out to be half of a pinch, so the pin goes back.
-      isPinch.set(true);
       grip.set(null);
       dragged.set(null);
     })
@@ -102,7 +103,7 @@ export function usePhotoGestures(
       });
     })
     .onEnd(({ translationX }) => {
-      if (isPinch.get()) return;
+      if (pinchCenter.get()) return;
       const place = grip.get() && dragged.get();
       const isSwipe = !isZoomed(zoom.get()) && Math.abs(translationX) > SWIPE_DISTANCE;
       if (place && onMove) scheduleOnRN(onMove, { x: place.x, y: place.y });
@@ -117,6 +118,9 @@ export function usePhotoGestures(
 
   const tap = Gesture.Tap()
     .withTestId(marking ? "marker-tap" : "photo-tap")
+    .maxDistance(10)
+    // It is known only once no second tap has come, and must not end a pinch begun meanwhile.
+    .simultaneousWithExternalGesture(pinch, pan)
     .onStart((finger) => {
       const point = photoPointAt(finger, zoom.get(), fit);
       const isOnPhoto = point.x >= 0 && point.x <= 1 && point.y >= 0 && point.y <= 1;

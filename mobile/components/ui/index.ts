@@ -30,3 +30,4 @@ export * from "./Touchable";
 export * from "./useConfirm";
 export * from "./useLeaveGuard";
 export * from "./usePullToRefresh";
+export * from "./useSearchField";

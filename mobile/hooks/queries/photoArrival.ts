@@ -1,6 +1,6 @@
 import { queryOptions } from "@tanstack/react-query";
 import type { Services } from "@/services";
-import { isDeleted, isUnreachable, problemCode } from "@/services/api";
+import { isRefusal, isUnreachable } from "@/services/api";
 
 const ASK_AGAIN_AFTER_MS = 5000;
 
@@ -14,8 +14,8 @@ export const photoArrivalQuery = ({ api, log }: Services, inspectionId: string, 
         return "arrived";
       } catch (error) {
         if (isUnreachable(error)) return "offline";
-        if (isDeleted(error)) return "deleted";
-        if (problemCode(error) === "not_found") return "notUploaded";
+        if (isRefusal(error) && error.status === 410) return "deleted";
+        if (isRefusal(error) && error.status === 404) return "notUploaded";
         log.add("Asking for a photo", error);
         return "failed";
       }
