@@ -76,7 +76,6 @@ export function useInspection(id: string) {
   return {
     inspection: isDeleted ? undefined : (onPhone ?? request.data),
     isUnsent,
-    isOnlyOnPhone,
     isDeleted,
     request,
   };

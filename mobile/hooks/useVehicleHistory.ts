@@ -6,12 +6,13 @@ import { useVehicle } from "./useVehicle";
 
 /** A car's summary and its list, which agree even if only one of their requests is answered. */
 export function useVehicleHistory(mva: string) {
-  const { known, request } = useVehicle(mva);
+  const { known, isChecking, request } = useVehicle(mva);
   const list = useInspections(newestFirst, { mva });
   const isListNewer = list.request.dataUpdatedAt > request.dataUpdatedAt;
   const last = known.vehicle.lastInspection;
   return {
     known: isListNewer ? withNewerRows(known, list.rows) : known,
+    isChecking,
     list,
     lacksLatest: list.request.isError && !!last && !list.rows.some(({ id }) => id === last.id),
     refetch: () => Promise.all([request.refetch(), list.request.refetch()]),

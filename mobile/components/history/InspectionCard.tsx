@@ -2,7 +2,7 @@ import { takenPhotos } from "@onceover/core";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Thumbnail } from "@/components/photos";
-import { layout, Stack, Text, TouchableCard } from "@/components/ui";
+import { Badge, layout, Stack, Text, TouchableCard } from "@/components/ui";
 import { useStack } from "@/hooks/useStack";
 import { damageBadge } from "@/locales/damageWording";
 import { joined, timeText, whenText } from "@/locales/wording";
@@ -19,10 +19,16 @@ import {
   RowUpdateHint,
 } from "./RowParts";
 
-export const STATUS_STYLES = {
+const STATUS_STYLES = {
   completed: { icon: "cloud-upload-outline", color: "warning" },
   uploaded: { icon: "cloud-done-outline", color: "quiet" },
 } as const;
+
+export function StatusBadge({ status }: Pick<InspectionListItem, "status">) {
+  const { t } = useTranslation();
+  const { icon, color } = STATUS_STYLES[status];
+  return <Badge icon={icon} tone={color} text={t(`status.${status}`)} />;
+}
 
 interface InspectionCardProps {
   row: InspectionListItem;

@@ -2,6 +2,7 @@ export * from "./DayHeading";
 export * from "./DeleteInspection";
 export * from "./EmptyHistory";
 export * from "./InspectionCard";
+export * from "./InspectionFacts";
 export * from "./ListNotices";
 export * from "./MileageVoid";
 export * from "./PhotoBrowser";

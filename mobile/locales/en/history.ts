@@ -61,7 +61,7 @@ export const history = {
   vehicle: {
     lastMileage: "Last mileage",
     inspections: "Inspections",
-    knownDamage: "Known damage",
+
     since: { checkout: "Checked out {{time}}", checkin: "Checked in {{time}}" },
     lacksLatest: "The latest inspection is not on this phone, so the list below ends before it.",
     emptyTitle: "No history for this car",
@@ -70,7 +70,13 @@ export const history = {
   detail: {
     title: "Inspection",
     show: "Show {{name}}",
-    closeUpOf: "Close-up of mark {{number}}",
+    photos: "Photos",
+    inspector: "Inspector",
+    startedIt: "Started this inspection",
+    finishedIt: "Finished it",
+    trueTime: "The true time. The phone's clock was wrong.",
+    partlyShown:
+      "A newer app made this inspection. Update the app to see all of it here; its PDF is complete.",
     vehicleHistory: "This car's history",
     reportNotUploaded: "Report not uploaded yet",
     offline: "Offline · photos that are not on this phone appear when the signal returns",
@@ -78,8 +84,8 @@ export const history = {
     deleteTitle: "Delete this inspection?",
     deleteBody: "Its photos and PDF are removed for the whole team. This cannot be undone.",
     deleted: "Inspection deleted",
-    goneTitle: "This inspection is gone",
-    goneBody: "A manager has deleted it. Go back to see the others.",
+    goneTitle: "This inspection was deleted",
+    goneBody: "A manager deleted it. Go back to see the others.",
   },
   voiding: {
     action: "Void this mileage",

@@ -1,29 +1,24 @@
 import { useTranslation } from "react-i18next";
-import { DeleteInspection, PhotoBrowser } from "@/components/history";
-import { MileageFigures, ReadingBadges } from "@/components/mileage";
+import { DamageList } from "@/components/damage";
 import {
-  Body,
-  Card,
-  EmptyState,
-  Header,
-  Notice,
-  Row,
-  Screen,
-  QueryFallback,
-} from "@/components/ui";
+  DeleteInspection,
+  InspectionFacts,
+  PhotoBrowser,
+  StatusBadge,
+  VoidNotice,
+} from "@/components/history";
+import { MileageSummary } from "@/components/mileage";
+import { Body, Card, EmptyState, Header, Notice, QueryFallback, Screen } from "@/components/ui";
 import { ShareButton, UploadStatus } from "@/components/uploads";
+import type { ScreenProps } from "@/constants/routes";
 import { useInspection } from "@/hooks/useInspections";
 import { useIsOnline, useUser } from "@/hooks/useSession";
-import { dayAndTimeText, joined, NO_VALUE, photographedText, skippedText } from "@/locales/wording";
-import type { ScreenProps } from "@/constants/routes";
+import { dayAndTimeText, joined } from "@/locales/wording";
 
-export function InspectionDetailScreen({
-  navigation,
-  route: { params },
-}: ScreenProps<"InspectionDetail">) {
+export function InspectionDetailScreen({ route: { params } }: ScreenProps<"InspectionDetail">) {
   const { t } = useTranslation();
   const { inspection, isUnsent, isDeleted, request } = useInspection(params.inspectionId);
-  const mayDelete = useUser().role === "manager" && !isUnsent;
+  const mayManage = useUser().role === "manager" && !isUnsent;
   const isOnline = useIsOnline();
 
   if (!inspection) {
@@ -43,46 +38,35 @@ export function InspectionDetailScreen({
     );
   }
 
-  const { mva, kind, completedAt, photos } = inspection;
+  const { mva, kind, completedAt } = inspection;
 
   return (
     <Screen footer={<ShareButton record={inspection} />}>
       <Header
         title={mva}
         subtitle={joined(t(`kind.${kind}`), dayAndTimeText(completedAt))}
-        action={mayDelete && <DeleteInspection record={inspection} />}
+        action={mayManage && <DeleteInspection record={inspection} />}
       />
       <Body onRefresh={isUnsent ? undefined : request.refetch}>
+        {inspection.needsUpdate && (
+          <Notice tone="primary" icon="arrow-up-circle-outline" text={t("detail.partlyShown")} />
+        )}
         <Card>
-          <MileageFigures reading={inspection} readAt={completedAt} />
-          <ReadingBadges readings={inspection}></ReadingBadges>
+          <MileageSummary inspection={inspection}>
+            <StatusBadge status={inspection.status} />
+          </MileageSummary>
+          <VoidNotice inspection={inspection} />
           {isUnsent && <UploadStatus inspectionId={inspection.id} />}
         </Card>
         {!isUnsent && !isOnline && (
           <Notice icon="cloud-offline-outline" text={t("detail.offline")} />
         )}
-        {request.data?.pdfPath === null && (
+        {!isUnsent && inspection.pdfPath === null && (
           <Notice icon="time-outline" text={t("detail.reportNotUploaded")} />
         )}
+        <DamageList inspection={inspection} />
         <PhotoBrowser record={inspection} />
-        <Card>
-          <Row
-            icon="person-outline"
-            title={inspection.inspectorName || NO_VALUE}
-            detail={t("report.inspector")}
-          />
-          <Row
-            icon="camera-outline"
-            tone="secondary"
-            title={photographedText(photos)}
-            detail={skippedText(photos)}
-          />
-          <Row
-            icon="time-outline"
-            title={t("detail.vehicleHistory")}
-            onPress={() => navigation.navigate("VehicleHistory", { mva }, { pop: true })}
-          />
-        </Card>
+        <InspectionFacts inspection={inspection} mayVoid={mayManage} />
       </Body>
     </Screen>
   );

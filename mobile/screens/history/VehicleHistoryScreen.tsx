@@ -16,7 +16,7 @@ import { useVehicleHistory } from "@/hooks/useVehicleHistory";
 
 export function VehicleHistoryScreen({ route: { params } }: ScreenProps<"VehicleHistory">) {
   const { t } = useTranslation();
-  const { known, list, lacksLatest, refetch } = useVehicleHistory(params.mva);
+  const { known, isChecking, list, lacksLatest, refetch } = useVehicleHistory(params.mva);
   const hasHistory = known.vehicle.inspectionCount > 0;
 
   return (
@@ -29,7 +29,7 @@ export function VehicleHistoryScreen({ route: { params } }: ScreenProps<"Vehicle
         onRefresh={refetch}
         top={
           <>
-            {hasHistory && <VehicleSummary vehicle={known.vehicle} />}
+            {hasHistory && <VehicleSummary known={known} isChecking={isChecking} />}
             <ListNotices list={list} />
             {lacksLatest && list.rows.length > 0 && (
               <Notice tone="quiet" icon="time-outline" text={t("vehicle.lacksLatest")} />

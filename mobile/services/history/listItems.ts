@@ -14,7 +14,8 @@ import type { Unsent } from "@/stores/unsent";
 
 /** An inspection as lists and the detail screen show it, from this phone or from the server. */
 export type InspectionListItem = InspectionRecord &
-  Pick<ReadableInspection, "status" | "orderedAt" | "mileageVoid" | "revised" | "needsUpdate">;
+  Pick<ReadableInspection, "status" | "orderedAt" | "mileageVoid" | "revised" | "needsUpdate"> &
+  Partial<Pick<ReadableInspection, "pdfPath">>;
 
 export type ListQuery = { locationId: string } & Omit<InspectionQuery, "cursor" | "limit">;
 
