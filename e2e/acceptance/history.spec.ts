@@ -30,7 +30,7 @@ test("Acceptance 11: a date range round one of three days shows one row", async 
   await phone.tap("See all");
   await expect(phone.rows()).toHaveCount(3);
 
-  await phone.choose("Date range");
+  await phone.choose("Dates");
   await phone.page.getByLabel("From", { exact: true }).fill("2026-03-06");
   await phone.page.getByLabel("To", { exact: true }).fill("2026-03-08");
   await phone.tap("Show inspections");

@@ -2,7 +2,8 @@ import { takenPhotos } from "@onceover/core";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Thumbnail } from "@/components/photos";
-import { Badge, layout, Stack, Text, TouchableCard } from "@/components/ui";
+import { layout, Stack, Text, TouchableCard } from "@/components/ui";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { useStack } from "@/hooks/useStack";
 import { damageBadge } from "@/locales/damageWording";
 import { joined, timeText, whenText } from "@/locales/wording";
@@ -10,25 +11,14 @@ import type { InspectionListItem } from "@/services/history";
 import { rowMileage } from "./rowMileage";
 import {
   RowAgreement,
-  RowFact,
   RowFuel,
   RowLine,
   RowMark,
   RowReading,
+  RowStatus,
   RowTitle,
   RowUpdateHint,
 } from "./RowParts";
-
-const STATUS_STYLES = {
-  completed: { icon: "cloud-upload-outline", color: "warning" },
-  uploaded: { icon: "cloud-done-outline", color: "quiet" },
-} as const;
-
-export function StatusBadge({ status }: Pick<InspectionListItem, "status">) {
-  const { t } = useTranslation();
-  const { icon, color } = STATUS_STYLES[status];
-  return <Badge icon={icon} tone={color} text={t(`status.${status}`)} />;
-}
 
 interface InspectionCardProps {
   row: InspectionListItem;
@@ -40,11 +30,11 @@ interface InspectionCardProps {
 export function InspectionCard({ row, isUnderDay, showsAgreement }: InspectionCardProps) {
   const { t } = useTranslation();
   const stack = useStack();
+  const isNarrow = useIsNarrow();
   const [photo] = takenPhotos(row.photos);
   const mileage = rowMileage(row);
   const { distance } = mileage;
   const when = joined(t(`kind.${row.kind}`), (isUnderDay ? timeText : whenText)(row.completedAt));
-  const status = t(`status.${row.status}`);
 
   return (
     <TouchableCard
@@ -56,7 +46,7 @@ export function InspectionCard({ row, isUnderDay, showsAgreement }: InspectionCa
         t("history.fuel", { fuel: row.fuel }),
         showsAgreement && row.agreement,
         row.needsUpdate && t("history.partlyShown"),
-        status,
+        t(`status.${row.status}`),
       )}
       onPress={() => stack.navigate("InspectionDetail", { inspectionId: row.id })}
       style={[layout.row, styles.card]}
@@ -68,7 +58,8 @@ export function InspectionCard({ row, isUnderDay, showsAgreement }: InspectionCa
           <Text variant="caption" color="quiet">
             {when}
           </Text>
-          <RowFact {...STATUS_STYLES[row.status]}>{status}</RowFact>
+          <RowStatus row={row} />
+          {isNarrow && <RowFuel fuel={row.fuel} />}
         </RowLine>
         <RowLine>
           <RowReading mileage={mileage} />
@@ -82,8 +73,8 @@ export function InspectionCard({ row, isUnderDay, showsAgreement }: InspectionCa
               </Text>
             </>
           )}
+          {!isNarrow && <RowFuel fuel={row.fuel} />}
           <RowMark mileage={mileage} />
-          <RowFuel fuel={row.fuel} />
         </RowLine>
         {showsAgreement && <RowAgreement row={row} />}
         <RowUpdateHint row={row} />

@@ -4,6 +4,7 @@ import { useStack } from "@/hooks/useStack";
 import { dayAndTimeText } from "@/locales/wording";
 import type { InspectionListItem } from "@/services/history";
 import { VoidAction } from "./MileageVoid";
+import { RowStatus } from "./RowParts";
 
 interface InspectionFactsProps {
   inspection: InspectionListItem;
@@ -25,6 +26,7 @@ export function InspectionFacts({ inspection, mayVoid }: InspectionFactsProps) {
           icon="person-outline"
           title={inspectorName}
           detail={t(startedByName ? "detail.finishedIt" : "detail.inspector")}
+          trailing={<RowStatus row={inspection} />}
         />
       ) : null}
       {correctedCompletedAt && (

@@ -1,6 +1,6 @@
 import type { FuelLevel } from "@onceover/core";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Badge, Icon, Inline, layout, Text, type IconName, type TextProps } from "@/components/ui";
 import { damageBadge } from "@/locales/damageWording";
 import type { InspectionListItem } from "@/services/history";
@@ -9,10 +9,10 @@ import type { RowMileage } from "./rowMileage";
 // The pieces that a list's cards and a car's timeline share.
 
 export function RowLine({ children }: Pick<TextProps, "children">) {
-  return <Inline style={styles.line}>{children}</Inline>;
+  return <View style={styles.line}>{children}</View>;
 }
 
-export function RowFact({ icon, color = "text", ...text }: TextProps & { icon: IconName }) {
+function RowFact({ icon, color = "text", ...text }: TextProps & { icon: IconName }) {
   return (
     <Inline gap={3} style={styles.fact}>
       <Icon name={icon} color={color} size={14} />
@@ -24,11 +24,21 @@ export function RowFact({ icon, color = "text", ...text }: TextProps & { icon: I
 export function RowTitle({ title, row }: { title: string; row: InspectionListItem }) {
   const damage = damageBadge(row);
   return (
-    <Inline style={[layout.spread, styles.line, styles.title]}>
+    <View style={[layout.spread, styles.line, styles.title]}>
       <Text variant="strong">{title}</Text>
       {damage && <Badge {...damage} />}
-    </Inline>
+    </View>
   );
+}
+
+const STATUS_STYLES = {
+  completed: { icon: "cloud-upload-outline", color: "warning" },
+  uploaded: { icon: "cloud-done-outline", color: "quiet" },
+} as const;
+
+export function RowStatus({ row: { status } }: { row: InspectionListItem }) {
+  const { t } = useTranslation();
+  return <RowFact {...STATUS_STYLES[status]}>{t(`status.${status}`)}</RowFact>;
 }
 
 export function RowReading({ mileage: { reading, isVoid } }: { mileage: RowMileage }) {
@@ -74,7 +84,7 @@ export function RowUpdateHint({ row: { needsUpdate } }: { row: InspectionListIte
 }
 
 const styles = StyleSheet.create({
-  line: { flexWrap: "wrap", columnGap: 5, rowGap: 1 },
+  line: { flexDirection: "row", alignItems: "center", flexWrap: "wrap", columnGap: 5, rowGap: 1 },
   title: { minHeight: 24 },
   fact: { maxWidth: "100%" },
   struck: { textDecorationLine: "line-through" },

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { KnownDamageBrowser } from "@/components/scanner/KnownDamageBrowser";
 import { Badge, Card, Figures, Inline, layout, Sheet, Text } from "@/components/ui";
 import { KIND_STYLES } from "@/constants/kinds";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { mileageWording } from "@/locales/mileageWording";
 import { dayAndTimeText, whenText } from "@/locales/wording";
 import type { KnownVehicle } from "@/services/fleet";
@@ -17,6 +18,7 @@ export function VehicleSummary({
   isChecking: boolean;
 }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const [isShowingDamage, setIsShowingDamage] = useState(false);
   const hideDamage = () => setIsShowingDamage(false);
   const { vehicle, history } = known;
@@ -33,7 +35,7 @@ export function VehicleSummary({
           ...(previous ? [{ label: t("vehicle.lastMileage"), value: previous.text }] : []),
           { label: t("vehicle.inspections"), value: vehicle.inspectionCount },
           {
-            label: t("damage.known"),
+            label: t(isNarrow ? "damage.title" : "damage.known"),
             value: vehicle.knownDamage.length,
             ...(hasDamage && { tone: "primary", onPress: () => setIsShowingDamage(true) }),
           },

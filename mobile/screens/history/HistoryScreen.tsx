@@ -7,23 +7,13 @@ import {
   DayHeading,
   EmptyHistory,
   GapNotice,
+  HistoryFilters,
   InspectionCard,
   ListNotices,
-  RangeFilter,
   SearchInterpretation,
-  type Period,
+  type Filters,
 } from "@/components/history";
-import {
-  Chip,
-  EmptyState,
-  Field,
-  Header,
-  Inline,
-  layout,
-  PagedList,
-  Screen,
-  Stack,
-} from "@/components/ui";
+import { EmptyState, Field, Header, PagedList, Screen, Stack } from "@/components/ui";
 import { useInspections } from "@/hooks/useInspections";
 import { useLocation } from "@/hooks/useSession";
 import { WRITES_DAY_FIRST } from "@/locales";
@@ -34,8 +24,10 @@ const TYPING_PAUSE_MS = 200;
 export function HistoryScreen() {
   const { t } = useTranslation();
   const [typed, setTyped] = useState("");
-  const [period, setPeriod] = useState<Period>("all");
-  const [newDamage, setNewDamage] = useState(false);
+  const [{ period, newDamage }, setFilters] = useState<Filters>({
+    period: "all",
+    newDamage: false,
+  });
   const [q] = useDebounce(typed.trim(), TYPING_PAUSE_MS);
   const filter = { q, dayFirst: WRITES_DAY_FIRST, newDamage, ...datesOf(period) };
   const search = searchOf(filter);
@@ -64,15 +56,7 @@ export function HistoryScreen() {
         paging={list.request}
         top={
           <>
-            <Inline gap={6} style={layout.wrap}>
-              <RangeFilter period={period} onChange={setPeriod} />
-              <Chip
-                role="switch"
-                label={t("history.newDamage")}
-                isOn={newDamage}
-                onPress={() => setNewDamage(!newDamage)}
-              />
-            </Inline>
+            <HistoryFilters period={period} newDamage={newDamage} onChange={setFilters} />
             <SearchInterpretation search={search} />
             <ListNotices list={list} />
           </>

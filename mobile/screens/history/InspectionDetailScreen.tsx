@@ -1,25 +1,21 @@
 import { useTranslation } from "react-i18next";
 import { DamageList } from "@/components/damage";
-import {
-  DeleteInspection,
-  InspectionFacts,
-  PhotoBrowser,
-  StatusBadge,
-  VoidNotice,
-} from "@/components/history";
+import { DeleteInspection, InspectionFacts, PhotoBrowser, VoidNotice } from "@/components/history";
 import { MileageSummary } from "@/components/mileage";
 import { Body, Card, EmptyState, Header, Notice, QueryFallback, Screen } from "@/components/ui";
 import { ShareButton, UploadStatus } from "@/components/uploads";
 import type { ScreenProps } from "@/constants/routes";
 import { useInspection } from "@/hooks/useInspections";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { useIsOnline, useUser } from "@/hooks/useSession";
-import { dayAndTimeText, joined } from "@/locales/wording";
+import { dayAndTimeText, inspectionTitle, joined } from "@/locales/wording";
 
 export function InspectionDetailScreen({ route: { params } }: ScreenProps<"InspectionDetail">) {
   const { t } = useTranslation();
   const { inspection, isUnsent, isDeleted, request } = useInspection(params.inspectionId);
   const mayManage = useUser().role === "manager" && !isUnsent;
   const isOnline = useIsOnline();
+  const isNarrow = useIsNarrow();
 
   if (!inspection) {
     return (
@@ -43,8 +39,8 @@ export function InspectionDetailScreen({ route: { params } }: ScreenProps<"Inspe
   return (
     <Screen footer={<ShareButton record={inspection} />}>
       <Header
-        title={mva}
-        subtitle={joined(t(`kind.${kind}`), dayAndTimeText(completedAt))}
+        title={isNarrow ? inspectionTitle(inspection) : mva}
+        subtitle={joined(!isNarrow && t(`kind.${kind}`), dayAndTimeText(completedAt))}
         action={mayManage && <DeleteInspection record={inspection} />}
       />
       <Body onRefresh={isUnsent ? undefined : request.refetch}>
@@ -52,9 +48,7 @@ export function InspectionDetailScreen({ route: { params } }: ScreenProps<"Inspe
           <Notice tone="primary" icon="arrow-up-circle-outline" text={t("detail.partlyShown")} />
         )}
         <Card>
-          <MileageSummary inspection={inspection}>
-            <StatusBadge status={inspection.status} />
-          </MileageSummary>
+          <MileageSummary inspection={inspection} />
           <VoidNotice inspection={inspection} />
           {isUnsent && <UploadStatus inspectionId={inspection.id} />}
         </Card>

@@ -1,11 +1,19 @@
 import { randomUUID } from "node:crypto";
 import { LIMITS } from "@onceover/core";
 import { describe, expect, test } from "vitest";
-import { buildRecord, ok, openStore } from "../../../backend/test/support";
+import { buildRecord, ok, openStore, pinOn, runSql } from "../../../backend/test/support";
 import { inspect, inspectAndUpload, isFile } from "../support";
-import { createGate, fetchHistory, filesOf, historyRows, messageOf, suiteWorld } from "./suite";
+import {
+  createGate,
+  fetchHistory,
+  filesOf,
+  historyRows,
+  messageOf,
+  onServer,
+  suiteWorld,
+} from "./suite";
 
-const { server, newStore } = await suiteWorld();
+const { server, newStore, teammatePhone } = await suiteWorld();
 
 const idsOf = (rows) => rows.map(({ id }) => id);
 
@@ -30,7 +38,8 @@ describe("a search finds the same rows offline as online", async () => {
     ["B23456", "2026-03-08T23:30:00-07:00"],
     ["C77777", "2026-08-03T09:05:00-07:00"],
   ]) {
-    await post(store, buildRecord(store, { mva, completedAt }));
+    const record = buildRecord(store, { mva, completedAt, agreement: `RA ${mva}` });
+    await post(store, { ...record, damages: [pinOn(record, { isNew: mva === "C77777" })] });
   }
   await fetchHistory(phone);
   await phone.restart();
@@ -45,6 +54,11 @@ describe("a search finds the same rows offline as online", async () => {
     [{ q: "2:30 pm" }, "A12345"],
     [{ q: "A12345 mar 8" }, "A12345"],
     [{ q: "%" }, ""],
+    [{ q: "11pm" }, "B23456"],
+    [{ q: "aug 2026" }, "C77777"],
+    [{ q: "March" }, "B23456 A12345"],
+    [{ q: "ra-b2" }, "B23456"],
+    [{ newDamage: true }, "C77777"],
     [{ mva: "C77777" }, "C77777"],
     [{ from: "2026-03-09", to: "2026-08-03" }, "C77777"],
   ])("%o", async ([filter, expected]) => {
@@ -137,6 +151,20 @@ describe("a deleted inspection leaves the phone with its files", () => {
     expect([historyRows(phone), filesOf(phone, record)]).toEqual([[], []]);
   });
 
+  test("and a list that was on its way does not bring it back", async () => {
+    const { phone } = await newStore();
+    const record = await inspectAndUpload(phone);
+    const list = createGate();
+    phone.interfere({ holdReply: list.pass }, ({ route }) => route === "GET /inspections");
+    const fetching = fetchHistory(phone);
+    await list.reached;
+
+    await phone.app.history.delete(record);
+    list.open();
+    await fetching;
+    expect(historyRows(phone)).toEqual([]);
+  });
+
   test("but not on a portal's empty answer", async () => {
     const { phone } = await newStore();
     const record = await inspectAndUpload(phone);
@@ -145,4 +173,22 @@ describe("a deleted inspection leaves the phone with its files", () => {
     expect(await messageOf(phone.app.history.delete(record))).toMatch(/cannot be reached/);
     expect(idsOf(historyRows(phone))).toEqual([record.id]);
   });
+});
+
+test("one that the server merely lacks is kept by every phone, and sent again by its own", async () => {
+  const { store, phone } = await newStore();
+  const teammate = await teammatePhone(store);
+  const record = await inspectAndUpload(phone);
+  await fetchHistory(teammate);
+  for (const table of ["inspection_contents", "inspections"])
+    await runSql(server.databaseUrl, `delete from ${table} where id = $1`, [record.id]);
+
+  teammate.calls.length = 0;
+  for (const each of [teammate, teammate, phone]) {
+    await fetchHistory(each);
+    expect(idsOf(historyRows(each))).toEqual([record.id]);
+  }
+  expect(teammate.calls.filter(({ route }) => route.endsWith(record.id))).toHaveLength(1);
+  await phone.app.uploads.flush();
+  expect(await onServer(store, record)).toMatchObject({ status: "uploaded" });
 });
