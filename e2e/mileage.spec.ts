@@ -29,7 +29,7 @@ test("a teammate's check-out is the previous mileage on a second phone with no s
 
   const [page] = (await garage.sharePdf()).pages;
   expect(page).toMatch(
-    /Jo Okafor .* Previous mileage 48,213 .* as of last sync, [\d :-]+ Mileage 48,500 .* Difference \+287/,
+    /Jo Okafor .* Previous mileage 48,213 .* Mileage 48,500 .* Difference \+287 .* as of last sync, \d{4}-/,
   );
 });
 

@@ -79,7 +79,7 @@ test("Acceptance 6: a dent is an orange pin in the app and the PDF, and a row of
   await phone.tap("Back to review");
   await phone.finish();
   const pdf = await phone.sharePdf();
-  expect(pdf.pages[0]).toContain("1 Dent Interior");
+  expect(pdf.pages[0]).toContain("1 Dent First recorded Interior");
   // The second page has photos alone, so nothing but the pin can be orange.
   expect(pdf.pages[1]).toContain("7. Interior");
   expect((await pdf.pixels(2)).find(ORANGE).width).toBeGreaterThan(30);

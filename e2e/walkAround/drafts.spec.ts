@@ -59,7 +59,7 @@ test("a reload after every step loses nothing", async ({ phone }) => {
   await phone.rows().click();
   const pdf = await phone.sharePdf();
   expect(pdf.pages[0]).toMatch(
-    /8 of 9 photographed Skipped: Trunk .* 48,213 Read from the photo .* Fuel 1\/2 .* Low tire pressure Yes/,
+    /8 of 9 photographed Skipped: Trunk .* 48,213 Read from the photo Fuel 1\/2 .* Low tire pressure Yes/,
   );
   expect(pdf.text).toMatch(
     /1 Crack First recorded Back Left of the plate .* Extra photo 1 .*Extra photo 2 Close-up of pin 1/,

@@ -81,7 +81,9 @@ export function StartButtons({ known, offersBothKinds }: StartButtonsProps) {
             onPress={() => (draft ? setReplacingWith(kind) : start(kind))}
           />
         ))}
-      {draft && !resumes && <ResumeButton draft={draft} isOvertaken />}
+      {draft && !resumes && (
+        <ResumeButton draft={draft} laterInspection={known.history.previousInspection} />
+      )}
     </>
   );
 }

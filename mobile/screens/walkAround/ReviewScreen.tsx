@@ -94,8 +94,8 @@ export function ReviewScreen({ navigation, route: { params } }: ScreenProps<"Rev
         </Card>
         <DamageList
           inspection={draft}
-          onEdit={({ photoId }) =>
-            navigation.navigate("DamageMarker", { ...params, pictureId: photoId })
+          onEdit={({ id, photoId }) =>
+            navigation.navigate("DamageMarker", { ...params, pictureId: photoId, pinId: id })
           }
           onClear={({ id }, isCleared) => walkAround.edit(draft.id, withCleared(id, isCleared))}
         />
