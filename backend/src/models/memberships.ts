@@ -1,4 +1,4 @@
-import { and, eq, isNull, sql } from "drizzle-orm";
+import { and, desc, eq, isNotNull, isNull, sql } from "drizzle-orm";
 import type { Database } from "./database";
 import { newestFirstBy, type Slice } from "./slice";
 import { locations, memberships, users, type MembershipRow } from "./tables";
@@ -58,6 +58,17 @@ export const membershipModel = (db: Database) => ({
   async seatsOf(userId: string): Promise<Seat[]> {
     const [row] = await db.select({ seats: seatsAsJson }).from(users).where(eq(users.id, userId));
     return row?.seats ?? [];
+  },
+
+  async lastLocationLeftBy(userId: string) {
+    const [location] = await db
+      .select({ id: locations.id, name: locations.name })
+      .from(memberships)
+      .innerJoin(locations, eq(locations.id, memberships.locationId))
+      .where(and(eq(memberships.userId, userId), isNotNull(memberships.leftAt)))
+      .orderBy(desc(memberships.leftAt))
+      .limit(1);
+    return location;
   },
 
   async listTeam(locationId: string, slice: Slice) {

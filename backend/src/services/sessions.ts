@@ -25,7 +25,8 @@ export async function openSession(
     expiresAt: expiryAfterUse(now),
   });
   const seats = await tx.memberships.seatsOf(user.id);
-  return { token, user: presentUser(asCaller(context, user, seats)) };
+  const left = seats.length === 0 ? await tx.memberships.lastLocationLeftBy(user.id) : undefined;
+  return { token, user: presentUser(asCaller(context, user, seats)), removedFrom: left ?? null };
 }
 
 /** Seats are read afresh each time, so a removed member loses access with their next request. */

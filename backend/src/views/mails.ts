@@ -23,8 +23,14 @@ export function approvalMail(to: string, { name, company, trialEndsAt }: Locatio
     heading: `${name} is ready`,
     blocks: [
       { text: `This ${company.name} location is approved.${trial}` },
-      { text: "Open Onceover and scan a windshield barcode to start your first inspection." },
-      { text: `You can invite up to ${LIMITS.seats - 1} colleagues from Team.`, as: "aside" },
+      { text: "Open Onceover and scan a windshield barcode to start an inspection." },
+      {
+        text: "If you manage several stores, first tap the store's name on Home and choose this one.",
+      },
+      {
+        text: `You can invite up to ${LIMITS.seats - 1} coworkers: open Profile, then Team.`,
+        as: "aside",
+      },
     ],
   });
 }
@@ -38,6 +44,10 @@ export const rejectionMail = (to: string, storeName: string, reason: string) =>
       { text: reason, as: "quote" },
       {
         text: "To try again, open Onceover and choose Resubmit. Your details are still filled in.",
+      },
+      {
+        text: "If you already manage a store, tap its name on Home to find this request.",
+        as: "aside",
       },
     ],
   });

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
 import { compactCode } from "../mva";
-import { emailSchema, idSchema, instantSchema, lineSchema, sha256Schema } from "./fields";
+import { emailSchema, idSchema, instantSchema, lineSchema, orNull, sha256Schema } from "./fields";
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const INVITE_CODE_LENGTH = 8;
@@ -26,7 +26,12 @@ export const verificationSchema = codeRequestSchema.extend({
     .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), "Enter the six digits"),
 });
 
-export const sessionSchema = z.object({ token: z.string(), user: userSchema });
+export const sessionSchema = z.object({
+  token: z.string(),
+  user: userSchema,
+  /** For a user with no location: the last one that they were removed from. */
+  removedFrom: orNull(z.object({ id: idSchema, name: z.string() })),
+});
 
 export const revocationSchema = z.object({ tokenHash: sha256Schema });
 

@@ -25,13 +25,11 @@ export function contactOf({ users }: Tables, userId: string) {
 export function teamModels(tables: Tables): Immediate<"memberships" | "invites"> {
   const { memberships, invites } = tables;
   const members = (filter: Partial<MembershipRow>) =>
-    memberships
-      .filter(having(filter))
-      .map(({ userId: id, locationId, leftAt, ...seat }) => ({
-        id,
-        ...contactOf(tables, id),
-        ...seat,
-      }));
+    memberships.filter(having(filter)).map(({ userId: id, locationId, leftAt, ...seat }) => ({
+      id,
+      ...contactOf(tables, id),
+      ...seat,
+    }));
   const openInvites = (now: Date) =>
     invites.filter(({ usedBy, expiresAt }) => !usedBy && expiresAt > now);
 
@@ -44,6 +42,12 @@ export function teamModels(tables: Tables): Immediate<"memberships" | "invites">
       end: (locationId, userId, leftAt) =>
         update(memberships, { locationId, userId, leftAt: null }, { leftAt }),
       seatsOf: (userId) => seatsOf(tables, userId),
+      lastLocationLeftBy(userId) {
+        const [last] = memberships
+          .filter((seat) => seat.userId === userId && seat.leftAt)
+          .sort((a, b) => Number(b.leftAt) - Number(a.leftAt));
+        return last && { id: last.locationId, name: byId(tables.locations, last.locationId).name };
+      },
       listTeam: (locationId, slice) =>
         sliceBy("joinedAt", slice, members({ locationId, leftAt: null })),
       findPresentOrPast: (locationId, userId) => members({ locationId, userId })[0],

@@ -1,22 +1,21 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Avatar, Card, IconButton, Row, Sheet } from "@/components/ui";
+import { PersonRow } from "@/components/team";
+import { Card, IconButton, Sheet } from "@/components/ui";
 import { useUser } from "@/hooks/useSession";
-import { joined } from "@/locales/wording";
 import { NameForm } from "./NameForm";
 
 export function IdentityCard() {
   const { t } = useTranslation();
-  const { displayName, email, role } = useUser();
+  const user = useUser();
   const [isRenaming, setIsRenaming] = useState(false);
   const close = () => setIsRenaming(false);
-  const name = displayName || t(`role.${role}`);
+  // An operator is never asked for a name.
+  const displayName = user.displayName || user.email.replace(/@.*/, "");
   return (
     <Card>
-      <Row
-        leading={<Avatar name={name} />}
-        title={name}
-        detail={joined(displayName && t(`role.${role}`), email)}
+      <PersonRow
+        person={{ ...user, displayName }}
         trailing={
           <IconButton
             icon="pencil"

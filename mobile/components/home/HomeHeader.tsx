@@ -7,6 +7,9 @@ import { useLocation, useUser } from "@/hooks/useSession";
 import { useStack } from "@/hooks/useStack";
 import { LocationMenu } from "./LocationMenu";
 
+// A longer name is set smaller, since its end may be all that tells two stores apart.
+const LONG_NAME = 30;
+
 function partOfDay(hour: number) {
   if (hour < 12) return "morning";
   return hour < 18 ? "afternoon" : "evening";
@@ -27,7 +30,12 @@ export function HomeHeader() {
         })}
       </Text>
       <Inline gap={6}>
-        <Text variant="title" color="onBrand" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+        <Text
+          variant={location.name.length > LONG_NAME ? "strong" : "title"}
+          color="onBrand"
+          numberOfLines={3}
+          maxFontSizeMultiplier={1.3}
+        >
           {location.name}
         </Text>
         {role === "manager" && <Icon name="chevron-down" color="onBrand" />}

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { Rejection, RequestBadge } from "@/components/locations";
-import { Button, Icon, Row, Sheet, Stack } from "@/components/ui";
+import { Rejection, REQUEST_LOOKS, RequestBadge } from "@/components/locations";
+import { Button, Icon, Row, SectionTitle, Sheet, Stack } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
 import { useOwnRequests } from "@/hooks/useOwnRequests";
 import { useLocation, useSession } from "@/hooks/useSession";
@@ -34,10 +34,11 @@ export function LocationMenu({ onClose }: { onClose: () => void }) {
           onPress={closeAnd(() => account.switchLocation(id))}
         />
       ))}
+      {unsettled.length > 0 && <SectionTitle title={t("request.yours")} />}
       {unsettled.map((request) => (
         <Stack key={request.id} role="group" aria-label={request.name}>
           <Row
-            icon={request.status === "pending" ? "hourglass-outline" : "close-circle-outline"}
+            icon={REQUEST_LOOKS[request.status].icon}
             tone="quiet"
             title={request.name}
             detail={request.address}

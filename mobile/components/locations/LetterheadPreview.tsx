@@ -1,41 +1,51 @@
-import type { CompanyDetails } from "@onceover/core";
-import { useWatch, type Control } from "react-hook-form";
+import type { Location } from "@onceover/core";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { StoredImage } from "@/components/photos";
-import { Card, Gradient, Inline, layout, Text } from "@/components/ui";
+import { Card, Gradient, Inline, layout, SectionTitle, Text } from "@/components/ui";
 import { SchemeContext } from "@/contexts/ThemeContext";
-import { joined } from "@/locales/wording";
 import type { LogoChoice } from "./LogoField";
 
+type Details = Partial<Pick<Location, "name" | "address" | "phone">>;
+
+interface LetterheadPreviewProps {
+  company: Details;
+  store: Details;
+  logo: LogoChoice["address"];
+}
+
+const Line = ({ text }: { text?: string }) => (
+  <Text variant="caption" color="quiet">
+    {text}
+  </Text>
+);
+
 /** The top of a report with what is typed so far, on white paper in either theme. */
-export function LetterheadPreview({
-  control,
-  logo,
-}: {
-  control: Control<CompanyDetails>;
-  logo: LogoChoice;
-}) {
+export function LetterheadPreview({ company, store, logo }: LetterheadPreviewProps) {
   const { t } = useTranslation();
-  const { companyName, address, phone } = useWatch({ control });
   return (
-    <SchemeContext value="light">
-      <Card role="group" aria-label={t("company.preview")}>
-        <Inline gap={12}>
-          {logo.address && <StoredImage {...logo.address} label="" style={styles.logo} />}
-          <View style={layout.fill}>
-            <Text variant="heading">{companyName}</Text>
-            <Text variant="caption" color="quiet">
-              {joined(address, phone)}
-            </Text>
+    <>
+      <SectionTitle title={t("company.preview")} />
+      <SchemeContext value="light">
+        <Card role="group" aria-label={t("company.preview")}>
+          <Inline gap={12}>
+            {logo && <StoredImage {...logo} label="" style={styles.logo} />}
+            <View style={layout.fill}>
+              <Text variant="heading">{company.name}</Text>
+              <Line text={company.address} />
+              <Line text={company.phone} />
+            </View>
+          </Inline>
+          <Gradient style={styles.rule} />
+          <View>
+            <Line text={t("report.location")} />
+            <Text variant="strong">{store.name}</Text>
+            <Line text={store.address} />
+            {store.phone !== company.phone && <Line text={store.phone} />}
           </View>
-        </Inline>
-        <Gradient style={styles.rule} />
-        <Text variant="caption" color="quiet">
-          {t("report.title")}
-        </Text>
-      </Card>
-    </SchemeContext>
+        </Card>
+      </SchemeContext>
+    </>
   );
 }
 

@@ -6,7 +6,13 @@ import { FormField } from "@/components/ui";
 const FIELDS = {
   name: { icon: "storefront-outline", autoCapitalize: "words" },
   companyName: { icon: "business-outline", autoComplete: "organization", autoCapitalize: "words" },
-  address: { icon: "location-outline", autoComplete: "street-address", autoCapitalize: "words" },
+  address: {
+    icon: "location-outline",
+    autoComplete: "street-address",
+    autoCapitalize: "words",
+    multiline: true,
+    submitBehavior: "blurAndSubmit",
+  },
   phone: { icon: "call-outline", autoComplete: "tel", inputMode: "tel" },
 } as const;
 

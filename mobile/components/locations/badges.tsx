@@ -3,11 +3,15 @@ import { useTranslation } from "react-i18next";
 import { Badge } from "@/components/ui";
 import { useServerNow } from "@/hooks/useSession";
 
-const REQUEST_TONES = { pending: "warning", approved: "success", rejected: "error" } as const;
+export const REQUEST_LOOKS = {
+  pending: { icon: "hourglass-outline", tone: "warning" },
+  approved: { icon: "checkmark-circle-outline", tone: "success" },
+  rejected: { icon: "close-circle-outline", tone: "error" },
+} as const;
 
 export function RequestBadge({ status }: Pick<LocationRequest, "status">) {
   const { t } = useTranslation();
-  return <Badge tone={REQUEST_TONES[status]} text={t(`request.status.${status}`)} />;
+  return <Badge tone={REQUEST_LOOKS[status].tone} text={t(`request.status.${status}`)} />;
 }
 
 export function TrialBadge({

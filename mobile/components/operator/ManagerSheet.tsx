@@ -36,14 +36,14 @@ export function ManagerSheet({ storeName, onSubmit, onClose }: ManagerSheetProps
       {toConfirm ? (
         <>
           <Inset>
-            <Text variant="heading" centered>
+            <Text variant="strong" centered>
               {toConfirm}
             </Text>
           </Inset>
           <SubmitButton form={form} label={t("operator.managerConfirm")} />
           <Button
             variant="plain"
-            label={t("operator.changeAddress")}
+            label={t("operator.changeEmail")}
             onPress={() => setToConfirm(undefined)}
           />
         </>

@@ -1,13 +1,19 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import type { Tone } from "@/constants/theme";
 import { usePalette, useScheme } from "@/contexts/ThemeContext";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
+import { IconTile, type IconName } from "./Icon";
 import { layout, Stack } from "./layout";
+import { Logo } from "./Logo";
 import { Body, Screen } from "./Screen";
 import { Text } from "./Text";
 
 interface OnboardingLayoutProps {
-  emblem: ReactNode;
+  /** In place of the logo. */
+  icon?: IconName;
+  tone?: Tone;
   title: string;
   isBrand?: boolean;
   lead: string;
@@ -18,7 +24,8 @@ interface OnboardingLayoutProps {
 
 /** A centered emblem over soft circles, for the screens before Home. */
 export function OnboardingLayout({
-  emblem,
+  icon,
+  tone,
   title,
   isBrand,
   lead,
@@ -26,6 +33,7 @@ export function OnboardingLayout({
   children,
 }: OnboardingLayoutProps) {
   const { primary, secondary } = usePalette();
+  const isNarrow = useIsNarrow();
   return (
     <Screen statusBar={useScheme() === "dark" ? "light" : "dark"}>
       <View style={[layout.overlay, styles.circles]}>
@@ -35,7 +43,7 @@ export function OnboardingLayout({
       <Body>
         <Stack gap={16} style={[styles.middle, { marginTop: useSafeAreaInsets().top }]}>
           <Stack gap={8} style={styles.heading}>
-            {emblem}
+            {icon ? <IconTile name={icon} tone={tone} size={isNarrow ? 56 : 96} /> : <Logo />}
             <Text
               role="heading"
               variant={isBrand ? "brand" : "display"}

@@ -21,7 +21,7 @@ export const accounts = {
   },
   name: {
     title: "What is your name?",
-    lead: "It is printed on the reports that you make.",
+    lead: "It is printed on your reports.",
     label: "Your name",
   },
   welcome: {
@@ -33,8 +33,7 @@ export const accounts = {
   },
   join: {
     title: "Join with invite code",
-    leadTitle: "Ask your manager",
-    lead: "They make a code of eight characters on their Team screen.",
+    lead: "Your manager makes the eight-character code in Profile, under Team.",
     code: "Invite code",
     placeholder: "···· ····",
     submit: "Join the team",
@@ -52,7 +51,7 @@ export const accounts = {
     changeLogo: "Change",
     removeLogo: "Remove logo",
     title: "Store details",
-    subtitle: "This store's name, address and phone",
+    subtitle: "Name, address and phone",
     lead: "New reports print these details. Finished reports stay as they are.",
     isCompanyContact: "Use this address and phone for the company too",
     saved: "Store details saved",
@@ -77,15 +76,16 @@ export const accounts = {
   },
   request: {
     title: "Location request",
-    lead: "We check each store before it starts. These details are printed on your reports.",
+    lead: "We review each store before it starts. These details are printed on your reports.",
     submit: "Submit request",
     sent: "Request sent",
     status: { pending: "Pending", approved: "Approved", rejected: "Rejected" },
     pendingTitle: "Waiting for approval",
-    pendingLead: "We will e-mail you when your store is ready. This screen moves on by itself.",
+    pendingLead: "We will e-mail you when your store is ready. This screen updates by itself.",
     rejectedTitle: "Request not approved",
     rejectedLead: "Correct the details and send it again.",
     resubmit: "Resubmit",
+    yours: "Your requests",
     joinsCompany: "This store joins {{name}}. Its reports carry the logo in your company profile.",
     startsCompany: "This is not one of your companies, so it starts a new one.",
   },
@@ -102,7 +102,7 @@ export const accounts = {
     deleteTitle: "Delete your account?",
     deleteBody: "Reports that you made stay with their location. This cannot be undone.",
     deleteManagerBody:
-      "Your locations are suspended until they have another manager, and their reports stay. This cannot be undone.",
+      "A location with no other manager is suspended until it gets one. Its reports stay. This cannot be undone.",
     deleteConfirm: "Delete my account",
   },
 } as const;

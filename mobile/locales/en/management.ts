@@ -30,7 +30,7 @@ export const management = {
   },
   company: {
     title: "Company profile",
-    subtitle: "The name and logo on your reports",
+    subtitle: "Name, logo and contact",
     preview: "Report header",
     details: "Details",
     saved: "Company details saved",
@@ -75,9 +75,9 @@ export const management = {
     managerBody:
       "They take one of the {{seats}} seats at {{name}}, and see all of its inspections.",
     managerEmail: "Manager's e-mail",
-    checkManagerTitle: "Is this address right?",
+    checkManagerTitle: "Is this e-mail right?",
     managerConfirm: "Yes, add this manager",
-    changeAddress: "Change the address",
+    changeEmail: "Change the e-mail",
     removeManagerBody:
       "They stop managing {{name}} at once. Their seat is freed, unless they were an employee there before.",
     removeLastManagerBody:

@@ -1,5 +1,6 @@
 import { companyDetailsSchema, type CompanyDetails } from "@onceover/core";
 import { useMutation } from "@tanstack/react-query";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { LetterheadPreview, LogoField, StoreFields, useLogoChoice } from "@/components/locations";
 import {
@@ -20,7 +21,8 @@ import type { ScreenProps } from "@/constants/routes";
 export function CompanyProfileScreen({ navigation }: ScreenProps<"CompanyProfile">) {
   const { t } = useTranslation();
   const { api, account } = useServices();
-  const { id, name, address, phone, logoPath } = useLocation().company;
+  const location = useLocation();
+  const { id, name, address, phone, logoPath } = location.company;
   const logo = useLogoChoice(logoPath);
   const saving = useMutation({
     async mutationFn(details: CompanyDetails) {
@@ -38,14 +40,18 @@ export function CompanyProfileScreen({ navigation }: ScreenProps<"CompanyProfile
     initial: { companyName: name, address, phone },
     send: (details) => saving.mutateAsync(details).then(navigation.goBack),
   });
+  const typed = useWatch({ control: form.control });
   const leaveSheet = useLeaveGuard((form.isDirty || logo.isChanged) && !form.isSubmitting);
 
   return (
     <Screen footer={<SubmitButton form={form} label={t("action.save")} />}>
       <Header title={t("company.title")} subtitle={t("company.subtitle")} />
       <Body>
-        <SectionTitle title={t("company.preview")} />
-        <LetterheadPreview control={form.control} logo={logo} />
+        <LetterheadPreview
+          company={{ ...typed, name: typed.companyName }}
+          store={location}
+          logo={logo.address}
+        />
         <SectionTitle title={t("company.details")} />
         <Card>
           <StoreFields form={form} names={["companyName", "address", "phone"]} />

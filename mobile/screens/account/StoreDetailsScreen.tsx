@@ -1,8 +1,9 @@
 import { locationDetailsSchema, type LocationChange } from "@onceover/core";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StoreFields } from "@/components/locations";
+import { LetterheadPreview, StoreFields } from "@/components/locations";
 import {
   Body,
   Card,
@@ -21,7 +22,7 @@ import { useLocation } from "@/hooks/useSession";
 
 export function StoreDetailsScreen({ navigation }: ScreenProps<"StoreDetails">) {
   const { t } = useTranslation();
-  const { api, account } = useServices();
+  const { api, account, imageSources } = useServices();
   const { id, name, address, phone, company } = useLocation();
   // A company starts with its first store's address and phone, and so with any typo in them.
   const [isCompanyContact, setIsCompanyContact] = useState(
@@ -40,6 +41,7 @@ export function StoreDetailsScreen({ navigation }: ScreenProps<"StoreDetails">) 
     initial: { name, address, phone },
     send: (details) => saving.mutateAsync(details).then(navigation.goBack),
   });
+  const typed = useWatch({ control: form.control });
   const leaveSheet = useLeaveGuard(form.isDirty && !form.isSubmitting);
 
   return (
@@ -55,6 +57,11 @@ export function StoreDetailsScreen({ navigation }: ScreenProps<"StoreDetails">) 
             onChange={setIsCompanyContact}
           />
         </Card>
+        <LetterheadPreview
+          company={isCompanyContact ? { ...typed, name: company.name } : company}
+          store={typed}
+          logo={company.logoPath ? imageSources.logo(company.logoPath) : null}
+        />
       </Body>
       {leaveSheet}
     </Screen>

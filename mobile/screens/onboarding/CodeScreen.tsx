@@ -5,7 +5,6 @@ import {
   OnboardingLayout,
   Card,
   FormField,
-  IconTile,
   showSuccess,
   SubmitButton,
   TextLink,
@@ -41,7 +40,7 @@ export function CodeScreen({
 
   return (
     <OnboardingLayout
-      emblem={<IconTile name="mail-unread-outline" size={96} />}
+      icon="mail-unread-outline"
       title={t("signIn.codeTitle")}
       lead={t("signIn.codeLead", { email })}
       endnote={<TextLink label={t("signIn.otherEmail")} onPress={() => navigation.goBack()} />}

@@ -1,11 +1,12 @@
 import { redemptionSchema } from "@onceover/core";
 import { useTranslation } from "react-i18next";
-import { Body, Card, FormField, Header, Row, Screen, SubmitButton } from "@/components/ui";
+import { Card, FormField, OnboardingLayout, SubmitButton, TextLink } from "@/components/ui";
+import type { ScreenProps } from "@/constants/routes";
 import { CODE_TYPE } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
 import { useServerForm } from "@/hooks/useServerForm";
 
-export function JoinScreen() {
+export function JoinScreen({ navigation }: ScreenProps<"Join">) {
   const { t } = useTranslation();
   const { account } = useServices();
   const form = useServerForm({
@@ -19,24 +20,26 @@ export function JoinScreen() {
   });
 
   return (
-    <Screen footer={<SubmitButton form={form} label={t("join.submit")} />}>
-      <Header title={t("join.title")} />
-      <Body>
-        <Card>
-          <Row icon="ticket-outline" title={t("join.leadTitle")} detail={t("join.lead")} />
-          <FormField
-            form={form}
-            name="code"
-            label={t("join.code")}
-            placeholder={t("join.placeholder")}
-            autoFocus
-            autoCapitalize="characters"
-            autoCorrect={false}
-            style={CODE_TYPE}
-            onSubmitEditing={form.submit}
-          />
-        </Card>
-      </Body>
-    </Screen>
+    <OnboardingLayout
+      icon="ticket-outline"
+      title={t("join.title")}
+      lead={t("join.lead")}
+      endnote={<TextLink label={t("action.back")} onPress={navigation.goBack} />}
+    >
+      <Card>
+        <FormField
+          form={form}
+          name="code"
+          label={t("join.code")}
+          placeholder={t("join.placeholder")}
+          autoFocus
+          autoCapitalize="characters"
+          autoCorrect={false}
+          style={CODE_TYPE}
+          onSubmitEditing={form.submit}
+        />
+        <SubmitButton form={form} label={t("join.submit")} />
+      </Card>
+    </OnboardingLayout>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { NameForm } from "@/components/account";
-import { OnboardingLayout, Card, IconTile, TextLink } from "@/components/ui";
+import { OnboardingLayout, Card, TextLink } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
 
 export function NameScreen() {
@@ -8,7 +8,7 @@ export function NameScreen() {
   const { account } = useServices();
   return (
     <OnboardingLayout
-      emblem={<IconTile name="person-outline" size={96} />}
+      icon="person-outline"
       title={t("name.title")}
       lead={t("name.lead")}
       endnote={<TextLink label={t("profile.signOut")} onPress={account.signOut} />}

@@ -1,7 +1,7 @@
 import { codeRequestSchema } from "@onceover/core";
 import { useTranslation } from "react-i18next";
 import { LapsedNotice, LegalLinks } from "@/components/account";
-import { OnboardingLayout, Card, FormField, Logo, SubmitButton, Text } from "@/components/ui";
+import { OnboardingLayout, Card, FormField, SubmitButton, Text } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
 import { useServerForm } from "@/hooks/useServerForm";
 import type { ScreenProps } from "@/constants/routes";
@@ -17,7 +17,6 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
 
   return (
     <OnboardingLayout
-      emblem={<Logo />}
       isBrand
       title={t("app.name")}
       lead={t("app.tagline")}

@@ -1,14 +1,18 @@
 import { useTranslation } from "react-i18next";
 import { useSignOut } from "@/components/account";
-import { LocationNotices, Rejection, RequestBadge, StoreCard } from "@/components/locations";
+import {
+  LocationNotices,
+  Rejection,
+  REQUEST_LOOKS,
+  RequestBadge,
+  StoreCard,
+} from "@/components/locations";
 import {
   Button,
   OnboardingLayout,
   Card,
-  IconTile,
   Inline,
   layout,
-  Logo,
   Notice,
   Row,
   TextLink,
@@ -35,15 +39,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
 
   if (unsettled.length > 0) {
     const state = unsettled.some(({ status }) => status === "pending") ? "pending" : "rejected";
-    const emblem =
-      state === "rejected" ? (
-        <IconTile name="close-circle-outline" tone="error" size={96} />
-      ) : (
-        <IconTile name="hourglass-outline" size={96} />
-      );
     return (
       <OnboardingLayout
-        emblem={emblem}
+        {...REQUEST_LOOKS[state]}
         title={t(`request.${state}Title`)}
         lead={t(`request.${state}Lead`)}
         endnote={endnote}
@@ -68,7 +66,6 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
 
   return (
     <OnboardingLayout
-      emblem={<Logo />}
       title={t("welcome.title")}
       lead={t(request.data ? "welcome.lead" : "app.tagline")}
       endnote={endnote}

@@ -6,7 +6,7 @@ import type { StorageCleanup } from "../storageCleanup";
 import type { Logos } from "../logos";
 import { singleFlight } from "../singleFlight";
 import { countKeptWork } from "./keptWork";
-import { withLocations, withoutNotice } from "./ownLocations";
+import { noticesOf, withLocations, withoutNotice } from "./ownLocations";
 import { createSignOuts } from "./signOuts";
 
 // A restore from backup makes sessions lapse, and these files may then be the last copies.
@@ -78,13 +78,14 @@ export function createAccount(
     sendSignOuts: signOuts.sendAll,
 
     async signIn(email: string, code: string) {
-      const { token, user } = await api.verifyCode(email, code);
+      const { token, user, removedFrom } = await api.verifyCode(email, code);
       // The code is spent, so no tidying up and no fetch may fail the sign-in.
       await clearSession(KEEP_UPLOADED).catch(log.failed("Clearing the last session"));
       const isMember = user.locationIds.length > 0;
       const locations =
         (isMember && (await api.ownLocations(token).catch(log.failed("Fetching locations")))) || [];
-      await session.update({ user, locations, chosenLocationId: user.currentLocationId });
+      const notices = noticesOf("lost", removedFrom ? [removedFrom] : []);
+      await session.update({ user, locations, notices, chosenLocationId: user.currentLocationId });
       await device.keychain.saveToken(token);
       runtime.setState({ token });
       await storageCleanup.wipeOtherLocations().catch(log.failed("Wiping other locations"));

@@ -4,8 +4,10 @@ import { currentLocation, type LocationNotice, type SessionState } from "@/store
 const without = <Item extends { id: string }>(items: Item[], others: { id: string }[]) =>
   items.filter(({ id }) => !others.some((other) => other.id === id));
 
-const noticesOf = (change: LocationNotice["change"], locations: Location[]) =>
-  locations.map(({ id, name }) => ({ id, name, change }));
+export const noticesOf = (
+  change: LocationNotice["change"],
+  locations: Pick<Location, "id" | "name">[],
+) => locations.map(({ id, name }) => ({ id, name, change }));
 
 /** The phone stays at its location unless the user has lost it, and they are told what changed. */
 export function withLocations(session: SessionState, locations: Location[]): Partial<SessionState> {
