@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { startBlock, trialDaysLeft } from "../src";
+import { startBlock, trialDaysLeft, trialEndIn, toInstant } from "../src";
 
 const HOUR = 3_600_000;
 const DAY = 24 * HOUR;
@@ -32,4 +32,11 @@ test("Start is blocked from the very moment that the trial ends", () => {
     }),
     { examples: [[0], [1]] },
   );
+});
+
+test("a trial that ends today lasts the day, and any other reads as long as it was made", () => {
+  const morning = new Date(2026, 2, 1, 9, 30);
+  expect(toInstant(trialEndIn(0, morning))).toMatch(/^2026-03-01T23:59:59/);
+  expect(trialDaysLeft(trialEndIn(0, morning).toISOString(), morning)).toBe(1);
+  expect(trialDaysLeft(trialEndIn(14, morning).toISOString(), morning)).toBe(14);
 });

@@ -67,12 +67,12 @@ test("Acceptance 12: an ended trial blocks Start with a banner, and history stay
 }) => {
   const { report } = await uploadEarlier(store);
   await ok((await operatorOf(site)).patch(`/locations/${store.id}`, { trialEndsAt: inDays(-1) }));
-  const phone = await openPhone(store.manager);
+  const phone = await openPhone(await hire(site, store));
   await expect(phone.text("Trial ended")).toBeVisible();
 
   await phone.tap("Scan MVA");
   await expect(phone.role("dialog", "A12345").getByRole("alert")).toContainText(
-    "The trial has ended",
+    /The trial has ended.*Ask your manager, Sam Rivera/,
   );
   await expect(phone.button(/^Start/)).toHaveCount(0);
 

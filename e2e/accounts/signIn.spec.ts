@@ -1,5 +1,6 @@
 import { milliseconds } from "date-fns";
 import { expect, test } from "../support/fixtures";
+import { reconnect } from "../support/forms";
 
 const otherThan = (code: string, by = 1) =>
   String((Number(code) + by) % 1_000_000).padStart(6, "0");
@@ -44,7 +45,9 @@ test("five wrong codes lock the address, even against the right one", async ({
       phone.field("Six-digit code").fill(otherThan(code, tries)),
     ]);
     await expect(phone.button("Sign in")).toBeEnabled();
-    await expect(phone.role("alert")).toContainText("That code is not right");
+    await expect(phone.role("alert")).toContainText(
+      tries < 5 ? "That code is not right" : "Wait 5 minutes for the lock to end",
+    );
   }
   await phone.field("Six-digit code").fill(code);
   await expect(phone.role("alert")).toContainText("Too many wrong codes. Wait 5 minutes");
@@ -60,6 +63,27 @@ test("with the server out of reach it offers Try again", async ({ openPhone, sto
   await phone.set({ isAirplaneMode: false });
   await phone.tap("Try again");
   await expect(phone.heading("Check your e-mail")).toBeVisible();
+});
+
+test("sign-out counts a draft, and a lapsed session says why it ended and keeps the draft", async ({
+  phone,
+  site,
+  store,
+}) => {
+  const kept = "1 draft is not finished. It is kept on this phone";
+  await phone.start();
+  await phone.tap("Close");
+  await phone.tap("Profile");
+  await phone.tap("Sign out");
+  await expect(phone.role("dialog")).toContainText(kept);
+  await phone.tap("Cancel");
+
+  site.clock.aheadMs = milliseconds({ days: 91 });
+  await reconnect(phone);
+  await expect(phone.text("Your session has expired")).toContainText(kept);
+  site.clock.aheadMs = 0;
+  await phone.signIn(store.manager);
+  await expect(phone.button(/A12345/).first()).toBeVisible();
 });
 
 test("the privacy and terms pages open from sign-in", async ({ openPhone }) => {

@@ -1,8 +1,8 @@
 import { hire } from "../../backend/test/support";
 import { expect, test } from "../support/fixtures";
-import { joinWith, signUp } from "../support/forms";
+import { joinWith, sharedText, signUp } from "../support/forms";
 
-test("a copied invite code lets a colleague join, until the manager removes them", async ({
+test("a copied invite code lets a namesake join, until the manager removes them", async ({
   openPhone,
   store,
 }) => {
@@ -17,7 +17,7 @@ test("a copied invite code lets a colleague join, until the manager removes them
   const code = await manager.page.evaluate(() => navigator.clipboard.readText());
 
   const colleague = await openPhone();
-  await signUp(colleague, "Mei Lin");
+  const { email } = await signUp(colleague, "Sam Rivera");
   await joinWith(colleague, `${code.slice(0, 4)}-${code.slice(4)}`.toLowerCase());
   await expect(colleague.button("Scan MVA")).toBeVisible();
   await expect(colleague.button(/switch location/)).toBeHidden();
@@ -25,11 +25,13 @@ test("a copied invite code lets a colleague join, until the manager removes them
   await manager.tap("Back");
   await manager.tap(/^Team/);
   await expect(manager.text("2 of 4 seats")).toBeVisible();
-  await manager.tap("Remove Mei Lin");
+  await expect(manager.text(email)).toBeVisible();
+  await manager.tap(`Remove Sam Rivera (${email})`);
   await manager.tap("Remove from team");
   await expect(manager.text("1 of 4 seats")).toBeVisible();
   await colleague.page.reload();
   await expect(colleague.heading("Welcome to Onceover")).toBeVisible();
+  await expect(colleague.role("alert")).toContainText(/removed from Harbor Street.*Drafts.*kept/);
 });
 
 test("a full location warns, and its code can still be shared and revoked", async ({
@@ -44,12 +46,8 @@ test("a full location warns, and its code can still be shared and revoked", asyn
   await expect(phone.role("alert")).toContainText("Every seat is taken");
   await phone.tap("New invite code");
 
-  const shared = phone.page.waitForEvent("dialog").then(async (sheet) => {
-    await sheet.dismiss();
-    return sheet.defaultValue();
-  });
-  await phone.tap(/^Share /);
-  const [, code] = /^Join Harbor Street .* enter (\w{4} \w{4})\.$/.exec(await shared);
+  const shared = await sharedText(phone, /^Share /);
+  const [, code] = /^Join Harbor Street .* enter (\w{4} \w{4})\.$/.exec(shared);
   await phone.tap("Revoke");
   await phone.tap("Revoke code");
   await expect(phone.heading("No open invites")).toBeVisible();

@@ -10,7 +10,7 @@ import {
   signIn,
 } from "../../backend/test/support";
 import { test } from "../support/fixtures";
-import { chooseLogo, fillStore, tapOnStore } from "../support/forms";
+import { chooseLogo, fillStore, reconnect, tapOnStore } from "../support/forms";
 import { inspect, LONG_NAMES, LONG_PERSON, LOOKS, visit } from "./inspect";
 
 for (const { look, title } of LOOKS) {
@@ -51,9 +51,11 @@ for (const { look, title } of LOOKS) {
     await inspect(phone, "rejected");
     await inspect(operator, "no requests");
     await operator.choose("Locations");
-    await operator.button("Set manager").first().waitFor();
+    await operator.button("Add manager").first().waitFor();
     await inspect(operator, "locations");
-    await visit(operator, "Set manager", "name a manager");
+    await visit(operator, "Add manager", "add a manager");
+    await operator.field("Manager's e-mail").fill("maximiliana.okafor@baylinerentals.example");
+    await visit(operator, "Continue", "check the address");
   });
 
   test(`${title}: a manager's screens`, async ({ site, openPhone }) => {
@@ -61,15 +63,36 @@ for (const { look, title } of LOOKS) {
       ...LONG_NAMES,
       manager: await signIn(site, newEmail(), LONG_PERSON),
     });
-    await openStore(site, { manager: store.manager });
     await hire(site, store);
-    await ok((await operatorOf(site)).patch(`/locations/${store.id}`, { trialEndsAt: inDays(-1) }));
+    const operator = await operatorOf(site);
+    await ok(operator.patch(`/locations/${store.id}`, { trialEndsAt: inDays(-1) }));
     const phone = await openPhone(store.manager, look);
     await phone.text("Trial ended").waitFor();
     await inspect(phone, "trial ended");
-    await visit(phone, /switch location/, "locations");
-    await phone.tap("Dismiss");
+    await openStore(site, { manager: store.manager });
+    const { id } = await ok(
+      store.manager.post("/location-requests", {
+        ...LONG_NAMES,
+        name: "Old Town",
+        phone: "619 555 0100",
+      }),
+    );
+    await ok(
+      operator.post(`/operator/requests/${id}/reject`, {
+        reason: "That address is the airport's.",
+      }),
+    );
+    await reconnect(phone);
+    await phone.button("Stay here").waitFor();
+    await inspect(phone, "second store");
+    await phone.tap(/switch location/);
+    await phone.button("Resubmit").waitFor();
+    await inspect(phone, "locations");
+    await visit(phone, "Resubmit", "further request");
+    await phone.tap("Back");
     await visit(phone, "Profile", "profile");
+    await visit(phone, /^Store details/, "store");
+    await phone.tap("Back");
     await visit(phone, /^Company profile/, "company");
     await phone.tap("Back");
     await visit(phone, /^Team/, "team");

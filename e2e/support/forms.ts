@@ -30,6 +30,30 @@ export async function joinWith(phone: Phone, code: string) {
   await phone.tap("Join the team");
 }
 
-/** Taps a button on one store's card in Operator review. */
-export const tapOnStore = (operator: Phone, store: string, name: string) =>
-  operator.role("group", store).getByRole("button", { name }).click();
+/** Taps a button on one store's card. */
+export const tapOnStore = (phone: Phone, store: string, name: string) =>
+  phone.role("group", store).getByRole("button", { name }).click();
+
+/** A returning signal makes the app sync, as it does by itself every minute. */
+export async function reconnect(phone: Phone) {
+  await phone.set({ isAirplaneMode: true });
+  await phone.set({ isAirplaneMode: false });
+}
+
+export async function addManager(operator: Phone, store: string, email: string) {
+  await tapOnStore(operator, store, "Add manager");
+  await operator.field("Manager's e-mail").fill(email);
+  await operator.tap("Continue");
+  await operator.role("dialog", "Is this e-mail right?").getByText(email).waitFor();
+  await operator.tap("Yes, add this manager");
+}
+
+/** What a button hands to the share sheet. */
+export async function sharedText(phone: Phone, button: RegExp) {
+  const shared = phone.page.waitForEvent("dialog").then(async (sheet) => {
+    await sheet.dismiss();
+    return sheet.defaultValue();
+  });
+  await phone.tap(button);
+  return shared;
+}

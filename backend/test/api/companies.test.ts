@@ -1,8 +1,18 @@
+import { crc32 } from "node:zlib";
 import { companySchema, LIMITS } from "@onceover/core";
 import sharp from "sharp";
 import { expect, test } from "vitest";
 import { invalid, onBothStorages, refusal } from "../suite";
 import { formOf, ok, openStore, picture, STORE_DETAILS } from "../support";
+
+/** A small 16-bit PNG whose header claims this size. */
+async function pngClaiming(width, height, options) {
+  const png = await picture().toColourspace("rgb16").png(options).toBuffer();
+  png.writeUInt32BE(width, 16);
+  png.writeUInt32BE(height, 20);
+  png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+  return png;
+}
 
 onBothStorages((server) => {
   async function company() {
@@ -30,11 +40,22 @@ onBothStorages((server) => {
   test.each([
     ["small", picture(64, 48).webp(), 64, 48],
     ["huge", picture(4000, 4000).jpeg(), 400, 400],
+    ["interlaced", picture(2000, 1000).png({ progressive: true }), 800, 400],
     ["very wide", picture(8000, 200).png(), 800, 20],
     ["rotated", picture(300, 100).withMetadata({ orientation: 6 }).jpeg(), 100, 300],
   ])("a %s logo becomes an upright PNG of modest size", async (_kind, image, width, height) => {
     const { stored } = await (await company()).setLogo(image);
     expect(await stored.metadata()).toMatchObject({ format: "png", width, height });
+  });
+
+  test.each([
+    [7000, 7000, { progressive: true }],
+    [500_000, 100, {}],
+  ])("a logo of %i by %i, %j, is refused before it is unpacked", async (width, height, options) => {
+    const logo = await pngClaiming(width, height, options);
+    expect(await (await company()).change(formOf({ logo }))).toMatchObject(
+      refusal(413, "too_large"),
+    );
   });
 
   test("a transparent logo stays transparent", async () => {

@@ -86,6 +86,64 @@ onBothStorages((server) => {
     }
   });
 
+  test("a manager corrects the store's details, and nothing else", async () => {
+    const { id, manager } = await openStore(server);
+    const correct = (body) => manager.patch(`/locations/${id}`, body);
+    const details = { name: "Harbor Drive", address: "12 Harbor Drive", phone: "619 555 0100" };
+    const corrected = await ok(correct(details));
+    expect(corrected).toMatchObject({ ...details, company: { address: STORE_DETAILS.address } });
+
+    expect(await correct({ name: " " })).toMatchObject(invalid("name"));
+    for (const more of [
+      { trialEndsAt: null },
+      { status: "active" },
+      { managerEmail: newEmail() },
+    ]) {
+      expect(await correct({ name: "Airport", ...more })).toMatchObject(refusal(403, "forbidden"));
+    }
+    expect((await ok(manager.get("/locations"))).items).toEqual([corrected]);
+  });
+
+  test("the operator undoes the naming of a stranger, an employee and an only manager", async () => {
+    const store = await openStore(server);
+    const [operator, employee] = [await operatorOf(server), await hire(server, store)];
+    const remove = ({ id }) => ok(operator.delete(`/locations/${store.id}/managers/${id}`));
+    async function expectUndone(managerEmail) {
+      const before = await ok(change(store, {}));
+      await ok(change(store, { managerEmail }));
+      const [named] = (await ok(change(store, { managerEmail }))).managers;
+      expect(named.email).toBe(managerEmail);
+      await remove(named);
+      await remove(named);
+      expect(await ok(change(store, {}))).toEqual(before);
+    }
+
+    await expectUndone(newEmail());
+    await expectUndone(employee.email);
+    expect(await ok(employee.get("/me"))).toMatchObject({
+      role: "employee",
+      locationIds: [store.id],
+    });
+    await remove(store.manager);
+    expect(await ok(change(store, {}))).toMatchObject({ status: "suspended", manager: null });
+    await expectUndone(newEmail());
+  });
+
+  test("the operator finds a location by any words of its details or its manager", async () => {
+    const manager = await signIn(server, "zq.lin@example.com", "Mei Zhao");
+    const details = { name: "Del Mar 100%", companyName: "O'Neil Vans", address: "Carlsbad" };
+    const { id } = await openStore(server, { manager, ...details });
+    const found = async (asker, q) =>
+      idsOf(await ok(asker.get(`/locations?q=${encodeURIComponent(q)}`)));
+
+    const operator = await operatorOf(server);
+    for (const q of [" del  MAR ", "%", "o'neil carlsbad", "zhao", "ZQ.lin@"]) {
+      expect(await found(operator, q), q).toEqual([id]);
+    }
+    for (const q of ["_", "del airport"]) expect(await found(operator, q), q).toEqual([]);
+    expect(await found((await openStore(server)).manager, "del")).toEqual([]);
+  });
+
   test("every list pages without a gap or a repeat", async () => {
     const store = await openStore(server);
     const { manager } = store;

@@ -1,7 +1,7 @@
 import { sessionSchema } from "@onceover/core";
 import { expect, test } from "vitest";
 import { invalid, onBothStorages, refusal } from "../suite";
-import { newEmail, ok, signIn } from "../support";
+import { bearer, newEmail, ok, sha256, signIn } from "../support";
 
 const otherThan = (code) => (code === "000000" ? "000001" : "000000");
 
@@ -60,9 +60,40 @@ onBothStorages((server) => {
     expect(await verify(late.email, late.code)).toMatchObject(refusal(401, "code_expired"));
   });
 
+  test("the two newest codes work, until either is used", async () => {
+    const email = newEmail();
+    const [oldest, slow, newest] = [
+      await mailedCode(email),
+      await mailedCode(email),
+      await mailedCode(email),
+    ];
+    expect(await verify(email, oldest.code)).toMatchObject(refusal(401, "wrong_code"));
+    expect((await verify(email, slow.code)).status).toBe(200);
+    expect(await verify(email, newest.code)).toMatchObject(refusal(401, "code_expired"));
+  });
+
+  test("a second code does not prolong the first", async () => {
+    const { email, code } = await mailedCode();
+    server.advance({ minutes: 9 });
+    await mailedCode(email);
+    server.advance({ minutes: 1 });
+    expect((await verify(email, code)).status).toBe(401);
+  });
+
+  test("guesses lock nobody out while no code is out", async () => {
+    const { email } = await signIn(server);
+    for (let tries = 0; tries < 6; tries++) {
+      expect(await verify(email, "123456")).toMatchObject(refusal(401, "code_expired"));
+    }
+    expect((await verify(email, (await mailedCode(email)).code)).status).toBe(200);
+  });
+
   test("five wrong tries lock the address for five minutes and void its code", async () => {
     const { email, code } = await mailedCode();
-    await guessWrong({ email, code }, 5);
+    await guessWrong({ email, code }, 4);
+    const fifth = await verify(email, otherThan(code));
+    expect(fifth).toMatchObject(refusal(401, "wrong_code"));
+    expect(fifth.body.message).toMatch(/locked. Try again in 5 minutes/);
 
     const locked = await verify(email, code);
     expect(locked).toMatchObject(refusal(429, "locked"));
@@ -108,6 +139,14 @@ onBothStorages((server) => {
     }
     server.advance({ days: 90 });
     expect(await user.get("/me")).toMatchObject(refusal(401, "unauthenticated"));
+  });
+
+  test("a token's hash ends its session, and opens none", async () => {
+    const phone = await signIn(server);
+    const tokenHash = sha256(Buffer.from(phone.token));
+    expect((await server.stranger.get("/me", bearer(tokenHash))).status).toBe(401);
+    await ok(server.stranger.post("/auth/revoke", { tokenHash }));
+    expect((await phone.get("/me")).status).toBe(401);
   });
 
   test("signing out ends that phone's session and no other", async () => {

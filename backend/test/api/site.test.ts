@@ -10,6 +10,7 @@ onBothStorages((server) => {
 
   test.each([
     ["/privacy", "ML Kit does send Google device and usage"],
+    ["/privacy", "It leaves the phone only when you tap Share diagnostics"],
     ["/terms", "A location has up to 4 members"],
   ])("%s is a page", async (path, sentence) => {
     const { headers, bytes } = await stranger.get(path);

@@ -88,9 +88,12 @@ onBothStorages((server) => {
       currentLocationId: null,
     });
     expect((await store.manager.get(report)).status).toBe(200);
+    const removedFrom = async () => (await signIn(server, employee.email)).removedFrom;
+    expect(await removedFrom()).toEqual({ id: store.id, name: "Harbor Street" });
 
     await ok(redeem(employee, await inviteTo(store)));
     expect((await employee.get(report)).status).toBe(200);
+    expect(await removedFrom()).toBeNull();
   });
 
   test("a location's last manager cannot be removed", async () => {

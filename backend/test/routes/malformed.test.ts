@@ -75,12 +75,14 @@ function spoilings({ method, pattern, params, body }) {
 test.each(Object.entries(ANSWERS))("%s meets nonsense with no 500", async (route, statuses) => {
   server.advance({ days: 1 });
   const world = await buildWorld(server);
-  const allowed = ASKERS[statuses.findLastIndex((status) => status < 300)] ?? "stranger";
+  const allowed = ASKERS.filter((_, column) => statuses[column] < 300);
+  // Of those who may change a location, only the operator may send every field.
+  const sender = route === "PATCH /locations/:id" ? "operator" : (allowed.at(-1) ?? "stranger");
   const endsSession = ["POST /auth/sign-out", "DELETE /me"].includes(route);
 
   const property = fc.asyncProperty(fc.gen(), async (draw) => {
     const good = requestFor(route, world);
-    const asker = endsSession ? await signIn(server) : world.people[allowed];
+    const asker = endsSession ? await signIn(server) : world.people[sender];
     const { status, body } = await send(asker, { ...good, ...draw(spoilings, good) });
     expect(status).toBeLessThan(500);
     if (status >= 400) expect(body).toEqual(problemSchema.parse(body));

@@ -25,18 +25,24 @@ export async function buildWorld(server: TestServer) {
   const inspection = await buildInspection(store, { createdBy: removed.id });
   await sendInspection(manager, inspection);
 
+  const requestStore = () =>
+    ok(manager.post("/location-requests", formOf({ ...STORE_DETAILS, logo })));
+  const [operator, rejected] = [await operatorOf(server), await requestStore()];
+  await ok(operator.post(`/operator/requests/${rejected.id}/reject`, { reason: "A typo" }));
+
   return {
     ...inspection,
     store,
     logo,
     code: await inviteTo(store),
-    request: await ok(manager.post("/location-requests", formOf({ ...STORE_DETAILS, logo }))),
+    rejected,
+    request: await requestStore(),
     people: {
       stranger: server.stranger,
       newUser: await signIn(server),
       removed,
       otherManager: (await openStore(server)).manager,
-      operator: await operatorOf(server),
+      operator,
       employee,
       manager,
     },

@@ -74,6 +74,15 @@ test("of twenty wrong codes sent at once, five are tried", ROUNDS, async () => {
   expect(statusesOf(answers)).toEqual([...Array(5).fill(401), ...Array(15).fill(429)]);
 });
 
+test("requests sent at once are made once each, and five at most", ROUNDS, async () => {
+  const requester = await signIn(server);
+  await atOnce(14, (index) =>
+    requester.post("/location-requests", { ...STORE_DETAILS, name: `Store ${index >> 1}` }),
+  );
+  const names = (await ok(requester.get("/location-requests"))).items.map(({ name }) => name);
+  expect([names.length, new Set(names).size]).toEqual([5, 5]);
+});
+
 test("approvals sent at once make one location and one mail", ROUNDS, async () => {
   const [requester, operator] = [await signIn(server), await operatorOf(server)];
   const { id } = await ok(requester.post("/location-requests", STORE_DETAILS));

@@ -3,6 +3,12 @@ import { SMTPServer } from "smtp-server";
 import { listenOnLoopback } from "./loopback";
 import { latestCode } from "./people";
 
+const REFUSALS: Record<string, object | undefined> = {
+  "nobody@example.com": { responseCode: 550, message: "5.1.1 No such user" },
+  "relayed@example.com": { responseCode: 554, message: "5.7.1 Relay access denied" },
+  "busy@example.com": { responseCode: 450, message: "4.2.0 Try again later" },
+};
+
 /** A real SMTP server on loopback, which asks for a login and keeps what it receives. */
 export async function startMailServer() {
   const inbox: { to: string; subject: string; source: string }[] = [];
@@ -12,6 +18,8 @@ export async function startMailServer() {
     closeTimeout: 1,
     onAuth: ({ username, password }, _session, done) =>
       password === "p@ss" ? done(null, { user: username }) : done(new Error("Wrong password")),
+    onRcptTo: ({ address }, _session, done) =>
+      done(REFUSALS[address] && Object.assign(new Error(), REFUSALS[address])),
     async onData(stream, { envelope }, done) {
       const source = await text(stream);
       const subject = /^Subject: (.*)$/m.exec(source)?.[1] ?? "";

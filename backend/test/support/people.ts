@@ -39,7 +39,8 @@ export async function signIn(server: Reachable, email = newEmail(), displayName?
   const session = sessionSchema.parse(await ok(stranger.post("/auth/verify", { email, code })));
   const client = createClient(server.url, bearer(session.token));
   if (displayName) await ok(client.patch("/me", { displayName }));
-  return { ...client, id: session.user.id, email, token: session.token };
+  const { user, token, removedFrom } = session;
+  return { ...client, id: user.id, email, token, removedFrom };
 }
 
 const operators = new WeakMap<Reachable, Promise<Person>>();

@@ -27,7 +27,7 @@ test("a teammate finds an inspection in History and shares the same report", asy
   await enter("Search", "B999");
   await heading("Nothing matches");
   await enter("Search", "a123");
-  await tap("Date range", "radio");
+  await tap("Dates", "radio");
   await tap("Show inspections");
   await tap(/^A12345/);
   await control("Show Dashboard");

@@ -1,4 +1,5 @@
 import { describe, expect, test } from "vitest";
+import { keptWorkText } from "@/locales/accessWording";
 import { isVisibleTo } from "@/services/uploads";
 import { bearer, hire, ok, openStore } from "../../../backend/test/support";
 import {
@@ -50,10 +51,10 @@ async function midShift() {
 const visibleUnsent = ({ app: { stores } }) =>
   stores.unsent.all().filter(isVisibleTo(stores.session.getState()));
 
-function expectOnlyUnsentWorkLeft({ store, phone, uploaded, unsent, draft }) {
+function expectOnlyUnsentWorkLeft({ store, phone, uploaded, unsent, draft }, keptFiles = []) {
   expect([...phone.disk.values.keys()].filter((key) => key.includes(store.id))).toEqual([]);
   expect([...phone.disk.values.values()].join()).not.toContain(uploaded.mva);
-  expect(filesOf(phone, uploaded)).toEqual([]);
+  expect(filesOf(phone, uploaded)).toEqual(keptFiles);
 
   expect(unsentIds(phone)).toEqual([unsent.id]);
   expect(filesOf(phone, unsent)).toEqual(expect.arrayContaining(photoFilesOf(unsent)));
@@ -91,9 +92,11 @@ test.for(Object.keys(ENDINGS))(
   "%s wipes all but unsent work, which a teammate then sends in the inspector's name",
   async (ending) => {
     const shift = await midShift();
-    const { store, employee, phone, unsent } = shift;
+    const { store, employee, phone, uploaded, unsent } = shift;
+    // A restore from backup makes sessions lapse, and the server may then lack these.
+    const keptFiles = ending === "a lapsed session" ? filesOf(phone, uploaded) : [];
     await ENDINGS[ending](shift);
-    expectOnlyUnsentWorkLeft(shift);
+    expectOnlyUnsentWorkLeft(shift, keptFiles);
 
     phone.goOnline();
     await phone.app.account.signOut();
@@ -185,6 +188,39 @@ describe("a session", () => {
     await eventually(async () =>
       expect((await server.stranger.get("/me", bearer(token))).status).toBe(401),
     );
+  });
+
+  test("signed out with no signal is ended at the next sync, and its token is not kept", async () => {
+    const { phone } = await midShift();
+    const token = await phone.hardware.keychain.readToken();
+    const status = async () => (await server.stranger.get("/me", bearer(token))).status;
+    phone.goOffline();
+    await phone.app.account.signOut();
+    await phone.restart();
+    expect(JSON.stringify([...phone.disk.values])).not.toContain(token);
+    expect(await status()).toBe(200);
+
+    phone.goOnline();
+    await phone.app.sync();
+    expect(await status()).toBe(401);
+    expect(phone.app.stores.signOuts.all()).toEqual([]);
+  });
+
+  test("that lapses says what is kept, until someone signs in, who inherits nothing", async () => {
+    const shift = await midShift();
+    const { phone } = shift;
+    const lapsed = () => phone.app.stores.session.getState().lapsed;
+    await ENDINGS["a lapsed session"](shift);
+    await eventually(() => expect(lapsed()).not.toBeNull());
+    await phone.restart();
+    expect(keptWorkText(lapsed())).toMatch(
+      /^1 inspection is not uploaded yet. 1 draft is not finished. They are kept/,
+    );
+
+    phone.goOnline();
+    await signInOn(phone, server, (await openStore(server)).manager);
+    expect(lapsed()).toBeNull();
+    expectOnlyUnsentWorkLeft(shift);
   });
 
   test("outlasts a keychain that is locked for a while", async () => {
