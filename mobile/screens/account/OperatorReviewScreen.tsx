@@ -1,13 +1,11 @@
-import { LIMITS, type Location, type LocationRequest } from "@onceover/core";
+import type { Location, LocationRequest } from "@onceover/core";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useDebounce } from "use-debounce";
 import { ManagedLocation, PendingRequest } from "@/components/operator";
 import {
   Chip,
   EmptyState,
-  Field,
   Header,
   IconButton,
   Inline,
@@ -15,6 +13,7 @@ import {
   PagedList,
   Screen,
   QueryFallback,
+  useSearchField,
 } from "@/components/ui";
 import { useServices } from "@/contexts/ServicesContext";
 import { operatorListQuery } from "@/hooks/queries/accounts";
@@ -27,14 +26,12 @@ const ICONS = {
   locations: "storefront-outline",
   search: "search",
 } as const;
-const TYPING_PAUSE_MS = 200;
 
 export function OperatorReviewScreen({ navigation }: ScreenProps<"OperatorReview">) {
   const { t } = useTranslation();
   const { api } = useServices();
   const [shown, setShown] = useState<(typeof LISTS)[number]>("requests");
-  const [typed, setTyped] = useState("");
-  const [q] = useDebounce(typed.trim(), TYPING_PAUSE_MS);
+  const { q, field } = useSearchField(t("operator.search.title"), t("operator.search.placeholder"));
   const request = useInfiniteQuery(
     operatorListQuery<LocationRequest | Location>([shown, q], (cursor) =>
       shown === "requests" ? api.pendingRequests(cursor) : api.searchLocations(q, cursor),
@@ -72,21 +69,7 @@ export function OperatorReviewScreen({ navigation }: ScreenProps<"OperatorReview
                 />
               ))}
             </Inline>
-            {shown === "locations" && (
-              <Field
-                label={t("operator.search.title")}
-                hidesLabel
-                icon="search"
-                placeholder={t("operator.search.placeholder")}
-                maxLength={LIMITS.searchLength}
-                autoCapitalize="none"
-                autoCorrect={false}
-                clearButtonMode="while-editing"
-                returnKeyType="search"
-                value={typed}
-                onChangeText={setTyped}
-              />
-            )}
+            {shown === "locations" && field}
             {request.isError && items.length > 0 && (
               <Notice icon="cloud-offline-outline" text={errorMessage(request.error)} />
             )}
