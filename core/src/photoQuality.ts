@@ -14,10 +14,10 @@ export interface Pixels {
 export const QUALITY_SAMPLE_PX = 256;
 
 const MIN_LIT_BRIGHTNESS = 60;
-const MIN_LIT_SHARE = 0.015;
+const MIN_LIT_SHARE = 0.025;
 // A readable dashboard is a few lit digits in a dark cabin.
 const MIN_LIT_SHARE_OF_DASHBOARD = 0.001;
-const MIN_SHARPNESS = 0.25;
+const MIN_SHARPNESS = 0.3;
 
 /** Why a photo may be worth retaking, or null if nothing seems wrong with it. */
 export function photoProblem(sample: Pixels, step: PhotoStep): PhotoProblem | null {
