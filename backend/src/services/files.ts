@@ -44,6 +44,8 @@ export async function receiveFile(
   await orUnavailable(context.media.put(fileKey(record, file, sha256), upload.path));
   const confirmed = await context.models.inspections.addFile(record.id, id, sha256);
   if (!confirmed) {
+    // A phone drops its copy on hearing of a deletion, so only the marker may say so.
+    if (!(await context.models.inspections.find(record.id))) throw problems.notFound("inspection");
     await removeFiles(context, record);
     throw problems.inspectionDeleted();
   }

@@ -31,11 +31,11 @@ export function FinishedScreen({ navigation, route: { params } }: ScreenProps<"F
       />
       <Body joinsHeader>
         <Card>
-          <MileageSummary inspection={inspection} />
-        </Card>
-        <Card>
           {!isDeleted && <ReportStatus record={inspection} />}
           <UploadStatus inspectionId={inspection.id} />
+        </Card>
+        <Card>
+          <MileageSummary inspection={inspection} />
         </Card>
       </Body>
     </Screen>

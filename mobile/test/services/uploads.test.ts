@@ -3,8 +3,8 @@ import { describe, expect, test } from "vitest";
 import { photoPaths, reportPath } from "@/services/paths";
 import { ok } from "../../../backend/test/support";
 import { inspect, inspectAndUpload, isFile, isRecord, photograph, getCached } from "../support";
-import {
-  createGate,
+import STORED_V1 from "./fixtures/storedV1.json";
+import { createGate,
   eventually,
   filesOf,
   historyRows,
@@ -36,6 +36,20 @@ test.concurrent(
     expect(phone.app.uploads.isSending(record.id)).toBe(false);
   },
 );
+
+test.concurrent("what the first release stored uploads", async () => {
+  const { store, phone } = await newStore();
+  const { id } = await inspect(phone);
+  const [, { value: old }] = Object.entries(STORED_V1).find(([key]) => key.startsWith("unsent:"));
+  const { record, orderedAt } = phone.app.stores.unsent.get(id);
+  const oldRecord = Object.fromEntries(Object.keys(old.record).map((key) => [key, record[key]]));
+  const value = { ...old, record: oldRecord, orderedAt, refusals: [] };
+  await phone.disk.storage.setItem(`unsent:${id}`, JSON.stringify({ version: 1, value }));
+
+  await phone.restart();
+  await phone.app.sync();
+  expect(await onServer(store, record)).toMatchObject({ ...oldRecord, status: "uploaded" });
+});
 
 test.concurrent("a record waits behind no file, so teammates get the mileage at once", async () => {
   const { store, phone } = await newStore();
