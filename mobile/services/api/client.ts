@@ -1,5 +1,6 @@
 import { clockCorrection, toInstant } from "@onceover/core";
 import axios, { isAxiosError, type AxiosRequestConfig, type AxiosResponse } from "axios";
+import axiosRetry, { exponentialDelay, isNetworkError } from "axios-retry";
 import { millisecondsInDay } from "date-fns/constants";
 import type { z } from "zod";
 import type { Stores } from "@/stores";
@@ -7,6 +8,7 @@ import { ApiError, isNewVehicle, UnreadableAnswer } from "./errors";
 import { startStallTimer } from "./stallTimer";
 
 const TIMEOUT_MS = 15_000;
+const FIRST_REPEAT_MS = 50;
 const DEVICE_TIME = "X-Device-Time";
 
 /** Leaves the phone's time out of a request, so that the server corrects no time in it. */
@@ -38,6 +40,11 @@ export function createClient(
     // Expo's fetch cannot send a file by its address, so that adapter is left out.
     adapter: ["xhr", "http"],
   });
+  axiosRetry(http, {
+    retries: 0,
+    retryCondition: isNetworkError,
+    retryDelay: (attempt, error) => exponentialDelay(attempt - 1, error, FIRST_REPEAT_MS),
+  });
   http.interceptors.request.use((request) => {
     request.headers.set(DEVICE_TIME, toInstant(new Date()));
     return request;
@@ -55,7 +62,7 @@ export function createClient(
       .catch(log.failed("Saving the clock's error"));
   }
 
-  // A request ends with the session that made it.
+  // Neither a request nor its repeats outlive the session that made it.
   const underWay = new Set<AbortController>();
   runtime.subscribe((now, before) => {
     if (now.token !== before.token) underWay.forEach((call) => call.abort());
@@ -70,7 +77,12 @@ export function createClient(
     const stallTimer = startStallTimer(timeout, uploadBytes, () => call.abort());
     const isSessionOver = () => !outlivesSession && runtime.getState().token !== token;
     try {
-      const response = await http.request({ signal: call.signal, ...request, ...stallTimer.listeners, headers });
+      const response = await http.request({
+        signal: call.signal,
+        ...request,
+        ...stallTimer.listeners,
+        headers,
+      });
       const body = reply.safeParse(response.status === 204 ? undefined : response.data);
       // A Wi-Fi portal answers 200 too, but not in our shapes, nor with our headers.
       const isFromServer = body.success || "x-server-time" in response.headers;
@@ -87,7 +99,8 @@ export function createClient(
       const error = new ApiError(response);
       runtime.setState({ isOnline: error.status !== null });
       if (response) await followServerClock(response, sentAt);
-      if (token && !outlivesSession && error.problem && !isNewVehicle(error)) onProblem(error.problem.code);
+      if (token && !outlivesSession && error.problem && !isNewVehicle(error))
+        onProblem(error.problem.code);
       throw error;
     } finally {
       stallTimer.stop();

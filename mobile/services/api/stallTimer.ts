@@ -20,7 +20,8 @@ export function startStallTimer(quietMs: number, uploadBytes: number, onStall: (
 
   return {
     listeners: {
-      onUploadProgress: ({ loaded, total = loaded }: AxiosProgressEvent) => restart(Math.max(total, uploadBytes)),
+      onUploadProgress: ({ loaded, total = loaded }: AxiosProgressEvent) =>
+        restart(Math.max(total, uploadBytes)),
       onDownloadProgress: () => restart(0),
     },
     stop() {

@@ -35,7 +35,8 @@ export function createFailureHandler({ stores, log }: Context, account: Account,
       return "finished";
     }
     // A server that has lost a file's record, as in a restore, only needs that record again.
-    const isTurnedDown = fault === "server" && isRefusal(error) && problemCode(error) !== "not_found";
+    const isTurnedDown =
+      fault === "server" && isRefusal(error) && problemCode(error) !== "not_found";
     if (!isTurnedDown && !(error instanceof UnusableFile)) return undefined;
     const refusal = { fileId, reason: errorMessage(error) };
     await stores.unsent.update(record.id, ({ refusals }) => ({
@@ -47,7 +48,9 @@ export function createFailureHandler({ stores, log }: Context, account: Account,
   return async (error: unknown, attempt: Attempt): Promise<Outcome> => {
     log.add(attempt.fileId ? "Uploading a file" : "Uploading a record", error);
     const fault = await faultOf(error, attempt);
-    const type = await settle(error, fault, attempt).catch(log.failed("Saving an upload's outcome"));
+    const type = await settle(error, fault, attempt).catch(
+      log.failed("Saving an upload's outcome"),
+    );
     if (type) return { type };
 
     const answer = error instanceof ApiError && error.status !== null ? error : null;

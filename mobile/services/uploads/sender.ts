@@ -17,7 +17,10 @@ export interface Collaborators {
 }
 
 /** Makes one step's request, saves what came of it, and gives the outcome. It never rejects. */
-export function createSender(context: Context, { account, fleet, history, reports }: Collaborators) {
+export function createSender(
+  context: Context,
+  { account, fleet, history, reports }: Collaborators,
+) {
   const { device, stores, api } = context;
   const progress = createProgress(context, fleet, history);
   const handleFailure = createFailureHandler(context, account, history);
@@ -33,7 +36,9 @@ export function createSender(context: Context, { account, fleet, history, report
       await progress.allArrived(inspection);
       return { type: "finished" };
     }
-    const files = missing.filter(({ photoId }) => !refusals.some(({ fileId }) => fileId === photoId));
+    const files = missing.filter(
+      ({ photoId }) => !refusals.some(({ fileId }) => fileId === photoId),
+    );
     return files.length > 0 ? { type: "filesWanted", files } : { type: "refused" };
   }
 

@@ -18,7 +18,13 @@ const event = fc.oneof(
   fc.constant("delivered"),
   fc.constantFrom("lostRequest", "lostReply", 500, 503, 200, 511, "lapsedSession"),
   fc.constantFrom("delivered", "killedBeforeRequest", "killedBeforeReply", "killedAtNextWrite"),
-  fc.constantFrom("delivered", "stalledRequest", "stalledReply", "restored", "restoredWithoutFiles"),
+  fc.constantFrom(
+    "delivered",
+    "stalledRequest",
+    "stalledReply",
+    "restored",
+    "restoredWithoutFiles",
+  ),
 );
 
 /** What happens to the first inspection's files before it is sent. */
@@ -78,7 +84,7 @@ async function sendThrough(events, phone, inspector, car) {
   async function passTimeUntil(done) {
     while ((await Promise.race([done, sleep(3, "waiting")])) === "waiting") {
       const isPaused = !unsentIds(phone).some(phone.app.uploads.isSending);
-      vi.advanceTimersByTime(stalls > 0 ? 90_000 : isPaused * 500);
+      vi.advanceTimersByTime(stalls > 0 ? 90_000 : 3 + isPaused * 500);
       stalls = 0;
     }
   }
@@ -142,7 +148,10 @@ test.for(fc.sample(fc.record({ schedules: schedulesOfOnePhone }), PHONES))(
         const parts = partsOf(record);
         if (index === 0) await DAMAGES[damage](phone.disk.files, parts);
         if (index === 0 && damage.endsWith("Photo")) parts.shift();
-        sendableIds.set(record.id, parts.map(({ photoId }) => photoId));
+        sendableIds.set(
+          record.id,
+          parts.map(({ photoId }) => photoId),
+        );
         records.unshift(record);
       }
 

@@ -4,7 +4,7 @@ import { expect, test } from "vitest";
 import { folderOf, reportPath } from "@/services/paths";
 import { UPLOADED_FILES_BUDGET_BYTES } from "@/services/storageCleanup";
 import { partsOf } from "@/services/uploads";
-import { hire, ok } from "../../../backend/test/support";
+import { hire, inviteTo, ok } from "../../../backend/test/support";
 import { getCached, inspect, inspectAndUpload, isFile, isRecord, signInOn } from "../support";
 import { fetchHistory, filesOf, onServer, signedOut, suiteWorld, unsentIds } from "./suite";
 
@@ -42,16 +42,19 @@ const DISCOVERIES = {
   },
 };
 
-test.for(Object.keys(DISCOVERIES))("an inspection that a restore lost is sent again when %s", async (way) => {
-  const { store, phone } = await newStore();
-  const restore = await backUp();
-  const record = await inspectAndUpload(phone, { photos: 2 });
-  await restore();
+test.for(Object.keys(DISCOVERIES))(
+  "an inspection that a restore lost is sent again when %s",
+  async (way) => {
+    const { store, phone } = await newStore();
+    const restore = await backUp();
+    const record = await inspectAndUpload(phone, { photos: 2 });
+    await restore();
 
-  await DISCOVERIES[way](phone, record);
-  await expectWholeOnServer(store, phone, record);
-  expect(getCached(phone).history.previousMileage).toBe(48213);
-});
+    await DISCOVERIES[way](phone, record);
+    await expectWholeOnServer(store, phone, record);
+    expect(getCached(phone).history.previousMileage).toBe(48213);
+  },
+);
 
 test("a record that the backup caught without its files gets only those", async () => {
   const { store, phone } = await newStore();
@@ -72,13 +75,15 @@ test("a record that the backup caught without its files gets only those", async 
 test("the work of someone who joined after the backup outlives their lost session", async () => {
   const { store } = await newStore();
   const restore = await backUp();
-  const phone = await phoneOf(await hire(server, store));
+  const { email } = await hire(server, store);
+  const phone = await phoneOf({ email });
   const record = await inspectAndUpload(phone);
   await restore();
 
   await phone.app.sync();
   await signedOut(phone);
-  await signInOn(phone, server, store.manager);
+  await signInOn(phone, server, { email });
+  await phone.app.account.join(await inviteTo(store));
   await phone.app.sync();
   await expectWholeOnServer(store, phone, record);
 });
@@ -107,7 +112,11 @@ test("a deleted inspection's files leave the phone, though it is in no list or w
   for (const { id } of [unlisted, refused]) await ok(store.manager.delete(`/inspections/${id}`));
 
   await phone.app.sync();
-  expect([filesOf(phone, unlisted), filesOf(phone, refused), unsentIds(phone)]).toEqual([[], [], []]);
+  expect([filesOf(phone, unlisted), filesOf(phone, refused), unsentIds(phone)]).toEqual([
+    [],
+    [],
+    [],
+  ]);
 });
 
 test("a phone that only downloads is trimmed to its budget too", async () => {
@@ -115,7 +124,8 @@ test("a phone that only downloads is trimmed to its budget too", async () => {
   const teammate = await teammatePhone(store);
   const [older, newer] = [await inspectAndUpload(phone), await inspectAndUpload(phone)];
   const overHalf = new Uint8Array(UPLOADED_FILES_BUDGET_BYTES / 2 + 1);
-  for (const record of [older, newer]) await teammate.disk.files.write(reportPath(record), overHalf);
+  for (const record of [older, newer])
+    await teammate.disk.files.write(reportPath(record), overHalf);
 
   await teammate.app.sync();
   expect([filesOf(teammate, older), filesOf(teammate, newer)]).toEqual([[], [reportPath(newer)]]);

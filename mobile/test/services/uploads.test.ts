@@ -4,7 +4,8 @@ import { photoPaths, reportPath } from "@/services/paths";
 import { ok } from "../../../backend/test/support";
 import { inspect, inspectAndUpload, isFile, isRecord, photograph, getCached } from "../support";
 import STORED_V1 from "./fixtures/storedV1.json";
-import { createGate,
+import {
+  createGate,
   eventually,
   filesOf,
   historyRows,
