@@ -48,7 +48,7 @@ test("buttons say what is missing, and the kind can be changed until Finish", as
   await phone.tap("Change to check-in");
   await phone.finish();
   const [page] = (await phone.sharePdf()).pages;
-  for (const words of ["A12345 · Check-in", "1 of 9 photographed", "Not recorded", "Fuel 5/8"])
+  for (const words of ["A12345 · Check-in", "1 of 9 photographed", "No mileage", "Fuel 5/8"])
     expect(page).toContain(words);
 });
 
@@ -78,4 +78,17 @@ test("a dark shot says so without blocking, and Review's tile keeps the hint", a
   await expect(phone.button("Mark damage: Front driver corner")).toContainText(
     /Blurred.*Front driver corner/,
   );
+});
+
+test("a shot that cannot be read is named, and can be skipped from the marker", async ({
+  phone,
+}) => {
+  await phone.start();
+  await phone.aimAt(Buffer.from("not a picture"));
+  await phone.tap("Take photo");
+  await expect(phone.text("Front driver corner could not be read")).toBeVisible();
+  await phone.tap("Damage");
+  await phone.tap("Skip this photo");
+  await phone.tap("All steps");
+  await expect(phone.button(/^1\/8 Front driver corner · (Skipped|Not taken yet)/)).toBeVisible();
 });

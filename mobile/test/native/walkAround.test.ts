@@ -18,8 +18,8 @@ test("an inspection goes from the barcode to a shared report and the server", as
   await tap("Start check-out");
 
   const shutter = await control("Take photo");
-  fireEvent.press(shutter);
-  fireEvent.press(shutter);
+  fireEvent.press(shutter, { nativeEvent: {} });
+  fireEvent.press(shutter, { nativeEvent: {} });
   await heading("2/8 Front");
   expect(phone.camera.takePictureAsync.mock.calls).toMatchObject([[{ skipProcessing: true }]]);
   expect(screen.getAllByTestId("camera", { includeHiddenElements: true })).toHaveLength(1);
