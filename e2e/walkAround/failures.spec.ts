@@ -51,19 +51,24 @@ test("a camera that does not start offers to try again", async ({ phone }) => {
   await expect(phone.heading("2/8 Front")).toBeVisible();
 });
 
-test("a retake that is no image is named, and the old photo and its pin stay", async ({
+test("an empty file is refused at the shutter, and an unreadable retake can be skipped", async ({
   phone,
 }) => {
   await phone.reachReview();
   await phone.tap("Mark damage: Passenger side");
   await phone.dropPin("Passenger side", 0.5, 0.5, "Dent");
-  await phone.aimAt(Buffer.from("Not a picture"));
+  await phone.savePin();
+  await phone.aimAt(Buffer.alloc(0), Buffer.from("Not a picture"));
   await phone.tap("Retake");
   await phone.tap("Retake photo");
-  await phone.tap("Take photo");
 
-  await expect(phone.text("Passenger side: that picture could not be read")).toBeVisible();
-  await expect(phone.button("Mark 1: Dent")).toBeVisible();
+  await phone.tap("Take photo");
+  await expect(phone.text("Passenger side: that picture could not be read. Take it")).toBeVisible();
+  await phone.tap("Take photo");
+  await expect(phone.heading("This picture could not be read")).toBeVisible();
+
+  await phone.tap("Skip this photo");
+  await expect(phone.button("Damage 1: Dent")).toBeVisible();
 });
 
 test("a full disk says so, and the walk goes on once there is room", async ({ phone, site }) => {
