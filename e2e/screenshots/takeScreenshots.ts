@@ -1,8 +1,8 @@
 import { writeFile } from "node:fs/promises";
 import path from "node:path";
-import { milliseconds } from "date-fns";
 import sharp from "sharp";
 import { LOGINS } from "../../dev/sample/logins";
+import { DENT } from "../../dev/sample/marks";
 import { expect, test } from "../support/fixtures";
 import { drawn } from "../support/pictures";
 
@@ -33,26 +33,12 @@ async function writeStrip(name: string, pictures: Buffer[], radius: number) {
 test("the README's pictures and the sample report", async ({ site, openPhone }) => {
   await site.addSampleData();
 
-  site.clock.aheadMs = -milliseconds({ days: 3, hours: 2 });
-  const earlier = await openPhone();
-  await earlier.page.clock.setSystemTime(Date.now() + site.clock.aheadMs);
-  await earlier.signIn({ email: LOGINS.employee });
-  await earlier.start();
-  await earlier.walk();
-  await earlier.enterReadings({ mileage: "48213", fuel: "F" });
-  await earlier.tap("Mark damage: Passenger side");
-  await earlier.dropPin("Passenger side", 0.37, 0.55, "Scratch");
-  await earlier.tap("Close");
-  await earlier.finish();
-  await earlier.text(/^Uploaded$/).waitFor();
-  site.clock.aheadMs = 0;
-
   const phone = await openPhone(
     { email: LOGINS.manager },
     { deviceScaleFactor: 1.5, viewport: { width: 390, height: 780 } },
   );
   const picture = () => phone.settle().then(() => phone.page.screenshot());
-  await phone.set({ odometer: 48500 });
+  await phone.set({ odometer: 48500, hasDent: true });
   await phone.tap("Scan MVA");
   await phone.figure("Previous mileage 48,213").waitFor();
   const scanner = await picture();
@@ -78,18 +64,16 @@ test("the README's pictures and the sample report", async ({ site, openPhone }) 
 
   await phone.tap("Continue");
   await phone.tap("Mark damage: Passenger side");
-  await phone.dropPin("Passenger side", 0.37, 0.55, "Scratch");
-  await phone.dropPin("Passenger side", 0.6, 0.53, "Dent");
-  await phone.field("Note").fill("Front door, coin size");
-  await phone.tap("Close-up");
-  await phone.role("switch", "New since last inspection").click();
-  await phone.button("Retake close-up").waitFor();
+  await phone.dropPin("Passenger side", DENT.x, DENT.y, "Dent");
+  await phone.field("Note").fill(DENT.note);
+  await phone.takeCloseUp();
+  await phone.savePin();
   const marker = await picture();
-  await phone.tap("Close");
+  const review = await phone.tap("Back to review").then(picture);
   await phone.finish();
   const pdf = await phone.sharePdf();
   expect(pdf.pages[0]).toMatch(
-    /Skipped: Trunk .* 48,213 .* 48,500 .* \+287 .* 1 Scratch .* 2 Dent New/,
+    /RA-204518 .* 48,213 .* 48,500 .* \+287 .* F → 3\/4 .* 1 Dent New .* Before .* Scratch/,
   );
   await phone.text(/^Uploaded$/).waitFor();
 
@@ -102,7 +86,7 @@ test("the README's pictures and the sample report", async ({ site, openPhone }) 
   await phone.page.emulateMedia({ colorScheme: "dark" });
   const detail = await phone.rows("A12345").first().click().then(picture);
 
-  await writeStrip("walk-around.png", [scanner, capture, readings, marker], 44);
+  await writeStrip("walk-around.png", [scanner, capture, readings, marker, review], 44);
   await writeStrip("history.png", [home, history, vehicle, detail], 44);
   await writeStrip("report.png", [pdf.png(1, 110), pdf.png(2, 110)], 6);
   await writeFile(path.join(DOCS, "sample-report.pdf"), pdf.bytes);
