@@ -20,11 +20,11 @@ export const SAMPLE_CAR: SampleCar = {
   hasDent: false,
 };
 
-/** Where the digits of the mileage are, in a landscape photo of the dashboard. */
+/** Where the mileage is, in a landscape photo of the dashboard. */
 export const odometerFrameIn = ({ width, height }: Size): Frame => ({
-  left: 0.415 * width,
+  left: 0.41 * width,
   top: 0.64 * height,
-  width: 0.118 * width,
+  width: 0.18 * width,
   height: 0.05 * height,
 });
 
@@ -48,7 +48,7 @@ const FILLS: Record<string, string> = {
 /** An extra and a close-up are parts of the car's side, seen from nearer. */
 const NEAR_VIEWS: Partial<Record<Subject, string>> = {
   extra: "translate(-115 -485) scale(3.6)",
-  close_up: "translate(-1000 -640) scale(5)",
+  close_up: "translate(-1720 -1122) scale(8)",
 };
 
 const gradient = (id: string, top: string, bottom: string) =>

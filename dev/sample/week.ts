@@ -19,16 +19,16 @@ export const WEEK: { barcode: string; paint: string; visits: Visit[] }[] = [
   {
     ...SAMPLE_CAR,
     visits: [
-      { hoursAgo: 165, kind: "checkin", mileage: 48_210, fuel: "1/2", marks: [CHIP] },
-      { hoursAgo: 72, kind: "checkout", mileage: 48_213, fuel: "F", agreement: "RA-204518", marks: [SCRATCH] },
+      { hoursAgo: 169, kind: "checkin", mileage: 48_210, fuel: "1/2", marks: [CHIP] },
+      { hoursAgo: 74.3, kind: "checkout", mileage: 48_213, fuel: "F", agreement: "RA-204518", marks: [SCRATCH] },
     ],
   },
   {
     barcode: "B20981",
     paint: "#B45353",
     visits: [
-      { hoursAgo: 160, kind: "checkout", mileage: 11_128, fuel: "F", agreement: "RA-204377", marks: [SCRATCH] },
-      { hoursAgo: 52, kind: "checkin", mileage: 12_040, fuel: "1/2", marks: [DENT] },
+      { hoursAgo: 146, kind: "checkout", mileage: 11_128, fuel: "F", agreement: "RA-204377", marks: [SCRATCH] },
+      { hoursAgo: 49, kind: "checkin", mileage: 12_040, fuel: "1/2", marks: [DENT] },
       { hoursAgo: 0.6, kind: "checkout", mileage: 12_044, fuel: "F", agreement: "RA-204602" },
     ],
   },
@@ -44,7 +44,7 @@ export const WEEK: { barcode: string; paint: string; visits: Visit[] }[] = [
     barcode: "C77410",
     paint: "#5B6472",
     visits: [
-      { hoursAgo: 142, kind: "checkout", mileage: 8_402, fuel: "F", agreement: "RA-204411" },
+      { hoursAgo: 145, kind: "checkout", mileage: 8_402, fuel: "F", agreement: "RA-204411" },
       { hoursAgo: 3, kind: "checkin", mileage: 8_790, fuel: "3/4", marks: [CHIP] },
     ],
   },

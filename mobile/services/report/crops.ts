@@ -8,7 +8,7 @@ export const FRESH_CROP = { width: 104, height: 78, share: 0.18 };
 export const KNOWN_CROP = { width: 88, height: 66, share: 0.26 };
 export const DIGITS_CROP = { width: 128, height: 32 };
 /** The digits leave room on both sides, which shows that none was cut off. */
-const DIGITS = { width: 58, height: 24 };
+const DIGITS = { width: 78, height: 25 };
 
 export interface PhotoCopy {
   inspectionId: string;
