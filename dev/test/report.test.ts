@@ -150,7 +150,7 @@ test("it names both inspectors, the true time, another rental, and damage cleare
     "another rental, RA-204518",
     "6 existing 1 cleared",
     "No new damage marked",
-    "Not listed: 4 more",
+    "Older damage that is not listed here: 4",
     "Cleared: repaired or not there Scratch · Front Hood",
   ]) {
     expect(page).toContain(fact);

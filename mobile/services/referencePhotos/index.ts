@@ -1,6 +1,6 @@
 import type { Vehicle } from "@onceover/core";
 import pLimit from "p-limit";
-import { isRefusal, isUnreachable } from "../api";
+import { isUnreachable } from "../api";
 import type { Context } from "../context";
 import type { Fleet } from "../fleet";
 import { singleFlight } from "../singleFlight";
@@ -11,6 +11,8 @@ import { createSavedFiles } from "./savedFiles";
 
 export { recordInStores, recordOnPhone } from "./records";
 
+// So that a failing server is not asked for hundreds of photos at every sync.
+const MAX_FAILURES = 3;
 const RETRY_AFTER_MS = 15 * 60_000;
 
 const lastSeen = ({ lastInspection }: Vehicle) => lastInspection?.orderedAt ?? "";
@@ -36,22 +38,19 @@ export function createReferencePhotos(context: Context, fleet: Fleet) {
     return merged([...ownWork.flatMap(needsOf), ...cars.flatMap(needsOfVehicle)]);
   }
 
-  /** One that the server turns down, such as a deleted inspection, holds up no other. */
-  async function fetchOne(need: Need) {
-    try {
-      if (stores.hasAccessTo(need.locationId)) await serially(download, need);
-    } catch (error) {
-      if (!isUnreachable(error)) retryAt.set(need.id, Date.now() + RETRY_AFTER_MS);
-      if (!isRefusal(error)) throw error;
-      log.add("Fetching an earlier inspection", error);
-    }
-  }
-
+  /** An inspection that the server cannot give, such as a deleted one, holds up no other. */
   async function fetchWithinBudget(needs: Need[], isDue = (_need: Need) => true) {
-    let room = budget.bytesToFill();
+    let [room, failures] = [budget.bytesToFill(), 0];
     for (const need of needs) {
-      if (room <= 0) return;
-      if (isDue(need)) await fetchOne(need);
+      if (room <= 0 || failures === MAX_FAILURES) return;
+      try {
+        if (stores.hasAccessTo(need.locationId) && isDue(need)) await serially(download, need);
+      } catch (error) {
+        if (isUnreachable(error)) throw error;
+        log.add("Fetching an earlier inspection", error);
+        retryAt.set(need.id, Date.now() + RETRY_AFTER_MS);
+        failures++;
+      }
       room -= saved.bytesOf(need.id);
     }
   }
