@@ -55,7 +55,7 @@ export function createReferencePhotos(context: Context, fleet: Fleet) {
     }
   }
 
-  const fetchFor = (draft: CarHistory) => fetchWithinBudget(merged(needsOf(draft)));
+  const fetchFor = (draft: CarHistory) => fetchWithinBudget(needsOf(draft));
 
   // Each time that the server confirms a draft's history, there is signal to fetch it with.
   stores.drafts.subscribe((drafts, before) => {

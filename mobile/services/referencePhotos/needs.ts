@@ -23,21 +23,28 @@ export function needsOf(history: CarHistory): Need[] {
   const { locationId, existingDamage, previousReadingId, previousInspectionId } = history;
   const need = (id: string | null | undefined, photos: Partial<Need>): Need[] =>
     id ? [{ id, locationId, steps: [], photoIds: [], ...photos }] : [];
-  return [
+  return merged([
     ...(existingDamage ?? []).flatMap(({ inspectionId, photoId, closeUpPhotoId }) =>
       need(inspectionId, { photoIds: closeUpPhotoId ? [photoId, closeUpPhotoId] : [photoId] }),
     ),
     ...need(previousInspectionId, { steps: STEP_IDS }),
     ...need(previousReadingId, { steps: [ODOMETER_STEP] }),
-  ];
+  ]);
 }
+
+// Every sync asks about thousands of cars, of which a few have changed.
+const needsByVehicle = new WeakMap<Vehicle, Need[]>();
 
 /** A car that is out needs all that its check-in will show; any other, its known damage. */
 export function needsOfVehicle(vehicle: Vehicle): Need[] {
+  const known = needsByVehicle.get(vehicle);
+  if (known) return known;
   const { locationId, lastInspection } = vehicle;
-  const history = knownHistoryOf(vehicle);
+  const { existingDamage, ...cited } = knownHistoryOf(vehicle);
   const isOut = lastInspection?.kind === "checkout";
-  return needsOf({ locationId, ...(isOut ? history : { existingDamage: history.existingDamage }) });
+  const needs = needsOf({ locationId, existingDamage, ...(isOut && cited) });
+  needsByVehicle.set(vehicle, needs);
+  return needs;
 }
 
 /** One need for each inspection, in the place where it first appears. */

@@ -6,7 +6,7 @@ import { CONTENT_WIDTH, GAP, row, space, together, type Block } from "../layout"
 import { paragraph, widthInEms } from "../text";
 
 const VALUE_SIZE = 14;
-const TALLEST_COLUMN = 124;
+const TALLEST_COLUMN = 110;
 const WIDEST_COLUMN = 150;
 
 interface Fact {
@@ -76,12 +76,11 @@ export function factsBlock(content: ReportFacts): Block {
   const facts = factsOf(content);
   const narrow = facts.filter(({ width = 0 }) => width <= WIDEST_COLUMN);
   const fitting = narrow.filter((fact) => columnAmong(narrow, fact).height <= TALLEST_COLUMN);
-  const rows = [fitting, ...facts.flatMap((fact) => (fitting.includes(fact) ? [] : [[fact]]))];
+  const tooLong = facts.filter((fact) => !fitting.includes(fact));
   return together(
-    ...rows.flatMap((each) => [
-      space(10),
-      row(each.map((fact) => [widthAmong(each, fact), columnAmong(each, fact)])),
-    ]),
+    space(10),
+    row(fitting.map((fact) => [widthAmong(fitting, fact), columnAmong(fitting, fact)])),
+    ...tooLong.flatMap((fact) => [space(6), column(fact, CONTENT_WIDTH)]),
     space(10),
   );
 }
