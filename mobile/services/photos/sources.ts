@@ -6,6 +6,8 @@ export interface ImageAddress {
   uri: string;
   /** The server's files need the session's token. */
   isRemote: boolean;
+  /** The server's full photo, when `uri` is only a smaller copy that was fetched ahead. */
+  sharperUri?: string;
 }
 
 /** Where to show a picture from: the phone's own file when it has one, else the server. */
@@ -22,9 +24,12 @@ export function createImageSources({ device: { files, apiUrl }, stores }: Contex
       const { raw, stamped, small } = photoPaths(inspection, photoId);
       const apiPath = fileUrl(inspection.id, photoId);
       const reference = referencePaths(inspection.id).photo(photoId);
-      return size === "thumb"
-        ? firstOf([small, stamped, raw, reference], `${apiPath}?size=thumb`)
-        : firstOf([stamped, raw, reference], apiPath);
+      if (size === "thumb")
+        return firstOf([small, stamped, raw, reference], `${apiPath}?size=thumb`);
+      const full = firstOf([stamped, raw], apiPath);
+      return full.isRemote && files.exists(reference)
+        ? { uri: files.uri(reference), isRemote: false, sharperUri: full.uri }
+        : full;
     },
     logo: (apiPath: string) => firstOf([logoPathOnPhone(apiPath)], apiPath),
     headers: () => authorization(stores.runtime.getState().token),

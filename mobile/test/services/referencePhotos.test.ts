@@ -45,6 +45,10 @@ test("a phone fetches a teammate's check-out once, and keeps only its damage whe
 
   await garage.app.sync();
   expect(stepsFetched(garage, out)).toEqual(["front", "back"]);
+  expect(garage.app.imageSources.photo(out, out.damages[0].photoId, "full")).toMatchObject({
+    isRemote: false,
+    sharperUri: expect.stringMatching(`/files/${out.damages[0].photoId}$`),
+  });
   await garage.restart();
   expect(await downloadsAtSync(garage)).toEqual([]);
   await phone.app.sync();
