@@ -34,14 +34,13 @@ export function useInspections(order: ListOrder, filter: Omit<ListQuery, "locati
   const pages = request.data?.pages ?? [];
   const fetched = pages.flatMap(({ items }) => items).filter(({ id }) => !deletions[id]);
   const lastFetched = pages.at(-1)?.next?.after;
-  const all = listItems(stores, query, fetched).sort(order);
-  const beyondGap = all.filter((row) => isBeyond(lastFetched, row));
+  const all = order(listItems(stores, query, fetched));
 
   return {
     /** Older rows that the phone holds wait for their page, unless it cannot be had. */
-    rows: request.isError ? all : all.filter((row) => !beyondGap.includes(row)),
+    rows: request.isError ? all : all.filter((row) => !isBeyond(lastFetched, row)),
     /** Inspections may be missing from this row on. */
-    firstBeyondGap: beyondGap[0],
+    firstBeyondGap: all.find((row) => isBeyond(lastFetched, row)),
     lastFetched,
     unreadableCount: pages.reduce((count, page) => count + page.unreadableCount, 0),
     request,

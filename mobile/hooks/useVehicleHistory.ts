@@ -1,13 +1,13 @@
 import { knownHistoryOf, newestFirst, summarizeVehicle } from "@onceover/core";
 import type { KnownVehicle } from "@/services/fleet";
-import type { InspectionListItem } from "@/services/history";
+import { lastSeenFirst, type InspectionListItem } from "@/services/history";
 import { useInspections } from "./useInspections";
 import { useVehicle } from "./useVehicle";
 
 /** A car's summary and its list, which agree even if only one of their requests is answered. */
 export function useVehicleHistory(mva: string) {
   const { known, isChecking, request } = useVehicle(mva);
-  const list = useInspections(newestFirst, { mva });
+  const list = useInspections(lastSeenFirst, { mva });
   const isListNewer = list.request.dataUpdatedAt > request.dataUpdatedAt;
   const last = known.vehicle.lastInspection;
   return {

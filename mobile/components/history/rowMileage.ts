@@ -1,15 +1,17 @@
-import { compareMileage } from "@onceover/core";
+import { compareMileage, type Instant } from "@onceover/core";
 import { t } from "@/locales";
 import { mileageWording } from "@/locales/mileageWording";
 import { joined, whenText } from "@/locales/wording";
 import type { InspectionListItem } from "@/services/history";
+
+const unbrokenTime = (instant: Instant) => whenText(instant).replaceAll(" ", "\u00a0");
 
 export type RowMileage = ReturnType<typeof rowMileage>;
 
 /** What every list says of an inspection's mileage, and of the distance that led to it. */
 export function rowMileage(row: InspectionListItem) {
   const comparison = compareMileage(row, row.completedAt);
-  const { previous, difference, mark } = mileageWording(comparison, whenText);
+  const { previous, difference, mark } = mileageWording(comparison, unbrokenTime);
   const { current, isVoid } = comparison;
   const shown = {
     isVoid,

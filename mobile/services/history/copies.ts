@@ -6,37 +6,23 @@ import { cacheInspections } from "./cache";
 import { listItemOf } from "./listItems";
 import { reviseDistancesFrom } from "./revisions";
 
-type SendAgain = (copy: Inspection) => Promise<unknown>;
-
 /** Keeps the phone's copies of inspections in step with the server's answers. */
 export function createCopies({ device, stores, log }: Context) {
   /** By id, since the app started: screens may still hold these. */
   const deletions = createStore<Record<string, boolean>>(() => ({}));
-  const savedCopy = (id: string) => stores.cached.get(id)?.inspection;
-  let sendAgain: SendAgain | undefined;
 
   // Requests are numbered, so that a slow answer never replaces that of a later request.
   let requestCount = 0;
   const latestRequests = new Map<string, number>();
 
-  async function serverLacks(id: string) {
-    const saved = savedCopy(id);
-    if (saved?.status === "uploaded") await sendAgain?.(saved);
-  }
-
   async function save(inspections: Inspection[]) {
-    const voided = inspections.filter((each) => each.mileageVoid);
-    const incomplete = inspections.filter(({ status }) => status !== "uploaded");
-    // The queue saves its own answers through here, so it is not waited for.
-    for (const { id } of incomplete) void serverLacks(id).catch(log.failed("Sending files again"));
     await cacheInspections(stores, inspections);
-    for (const inspection of voided) await reviseDistancesFrom(stores, inspection);
+    for (const voided of inspections.filter(({ mileageVoid }) => mileageVoid))
+      await reviseDistancesFrom(stores, voided);
   }
 
   return {
     deletions,
-    serverLacks,
-    onServerLacks: (handler: SendAgain) => void (sendAgain = handler),
 
     /** Call it as a request leaves. It gives the function that saves the answer. */
     expectAnswer() {
@@ -51,7 +37,7 @@ export function createCopies({ device, stores, log }: Context) {
 
     /** Only for an inspection that the server has marked as deleted. */
     async remove(id: string, knownLocationId?: string) {
-      const last = listItemOf(stores.unsent.get(id), savedCopy(id));
+      const last = listItemOf(stores.unsent.get(id), stores.cached.get(id)?.inspection);
       const locationId = knownLocationId ?? last?.locationId;
       latestRequests.set(id, Infinity);
       deletions.setState({ [id]: true });

@@ -8,6 +8,7 @@ import { createCopies } from "./copies";
 import { belongsIn, type ListQuery } from "./listItems";
 
 export * from "./listItems";
+export * from "./listOrder";
 
 const CHECKS_AT_ONCE = 4;
 
@@ -18,6 +19,8 @@ export interface PageStart {
   after?: Inspection;
 }
 
+type SendAgain = (copy: Inspection) => Promise<unknown>;
+
 export type History = ReturnType<typeof createHistory>;
 
 /** Reads and changes inspections on the server, and keeps the phone's copies in step. */
@@ -27,6 +30,7 @@ export function createHistory(context: Context) {
   const checks = pLimit(CHECKS_AT_ONCE);
   /** Those that the server lacks are not asked for with every list. */
   const absentIds = new Set<string>();
+  let sendAgain: SendAgain | undefined;
 
   const removeFromPhone = ({ id, locationId }: InspectionRef) => copies.remove(id, locationId);
 
@@ -46,20 +50,20 @@ export function createHistory(context: Context) {
   const fetchOne = (id: string) => follow(id, api.inspection);
 
   /** Finds out whether it was deleted, or the server merely lacks it, as after a restore. */
-  async function verify(id: string) {
+  async function verify(saved: Inspection) {
     try {
-      await fetchOne(id);
+      await fetchOne(saved.id);
     } catch (error) {
       if (isDeleted(error)) return;
       if (problemCode(error) !== "not_found") throw error;
-      await copies.serverLacks(id);
-      absentIds.add(id);
+      await sendAgain?.(saved);
+      absentIds.add(saved.id);
     }
   }
 
   return {
     deletions: copies.deletions,
-    onServerLacks: copies.onServerLacks,
+    onServerLacks: (handler: SendAgain) => void (sendAgain = handler),
     cache: (inspections: Inspection[]) => copies.expectAnswer()(inspections),
     removeFromPhone,
     fetchOne,
@@ -79,8 +83,8 @@ export function createHistory(context: Context) {
         (!next?.after || newestFirst(saved, next.after) < 0) &&
         !page.items.some(({ id }) => id === saved.id) &&
         !absentIds.has(saved.id);
-      await checks.map(expected.filter(isMissing), ({ id }) =>
-        verify(id).catch(log.failed("Checking a missing inspection")),
+      await checks.map(expected.filter(isMissing), (saved) =>
+        verify(saved).catch(log.failed("Checking a missing inspection")),
       );
       await stores.listSavedAt
         .put(query.locationId, toInstant(new Date()))

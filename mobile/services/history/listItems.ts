@@ -1,10 +1,7 @@
 import {
   localDate,
   matchesFilter,
-  newestFirst,
   parseSearch,
-  recordedDate,
-  seenAt,
   type InspectionQuery,
   type InspectionRecord,
   type ReadableInspection,
@@ -49,23 +46,3 @@ export function belongsIn({ locationId, ...filter }: ListQuery) {
 
 export const listItems = (stores: Stores, query: ListQuery, fetched: ReadableInspection[]) =>
   listItemsOnPhone(stores, fetched).filter(belongsIn(query));
-
-/** When Finish was tapped, by the server's clock. A draft can lie for days after its photos. */
-const finishedAt = (row: InspectionListItem) =>
-  Date.parse(row.orderedAt) + Math.max(0, Date.parse(row.completedAt) - Date.parse(seenAt(row)));
-
-export type ListOrder = (a: InspectionListItem, b: InspectionListItem) => number;
-
-export const lastFinishedFirst: ListOrder = (a, b) =>
-  finishedAt(b) - finishedAt(a) || newestFirst(a, b);
-
-/** Keeps together the rows whose reports print the same day. */
-export const latestDayFirst: ListOrder = (a, b) =>
-  Date.parse(recordedDate(b.completedAt)) - Date.parse(recordedDate(a.completedAt)) ||
-  lastFinishedFirst(a, b);
-
-/** Whether rows that have not been fetched may belong between the last one fetched and this one. */
-export const isBeyond = (lastFetched: InspectionListItem | undefined, row: InspectionListItem) =>
-  lastFetched !== undefined &&
-  newestFirst(row, lastFetched) > 0 &&
-  lastFinishedFirst(row, lastFetched) > 0;
