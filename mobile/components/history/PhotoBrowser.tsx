@@ -12,7 +12,6 @@ import {
   TileGrid,
 } from "@/components/photos";
 import { Button, layout, SectionTitle, Sheet, Text } from "@/components/ui";
-import { RADIUS } from "@/constants/theme";
 import { photographedText, photoName, skippedText } from "@/locales/wording";
 
 /** A finished inspection's photos by name. Each opens large, with a way on to the others. */
@@ -59,12 +58,7 @@ export function PhotoBrowser({ record }: { record: InspectionRecord }) {
       )}
       {opened && (
         <Sheet title={t("detail.photos")} hidesTitle onClose={close}>
-          <PinnedPhoto
-            record={record}
-            photo={opened}
-            onSwipe={turn}
-            style={{ borderRadius: RADIUS.control }}
-          />
+          <PinnedPhoto record={record} photo={opened} onSwipe={turn} />
           {pinsOn(record, opened.id).map((pin) => (
             <DamageRow key={pin.id} pin={pin} />
           ))}

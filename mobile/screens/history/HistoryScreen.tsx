@@ -1,7 +1,5 @@
-import { LIMITS } from "@onceover/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useDebounce } from "use-debounce";
 import {
   datesOf,
   DayHeading,
@@ -13,22 +11,19 @@ import {
   SearchInterpretation,
   type Filters,
 } from "@/components/history";
-import { EmptyState, Field, Header, PagedList, Screen, Stack } from "@/components/ui";
+import { EmptyState, Header, PagedList, Screen, Stack, useSearchField } from "@/components/ui";
 import { useInspections } from "@/hooks/useInspections";
 import { useLocation } from "@/hooks/useSession";
 import { WRITES_DAY_FIRST } from "@/locales";
 import { latestDayFirst, searchOf } from "@/services/history";
 
-const TYPING_PAUSE_MS = 200;
-
 export function HistoryScreen() {
   const { t } = useTranslation();
-  const [typed, setTyped] = useState("");
+  const { q, field } = useSearchField(t("history.search"), t("history.searchPlaceholder"));
   const [{ period, newDamage }, setFilters] = useState<Filters>({
     period: "all",
     newDamage: false,
   });
-  const [q] = useDebounce(typed.trim(), TYPING_PAUSE_MS);
   const filter = { q, dayFirst: WRITES_DAY_FIRST, newDamage, ...datesOf(period) };
   const search = searchOf(filter);
   const list = useInspections(latestDayFirst, filter);
@@ -37,19 +32,7 @@ export function HistoryScreen() {
   return (
     <Screen>
       <Header title={t("history.title")} subtitle={useLocation().name}>
-        <Field
-          label={t("history.search")}
-          hidesLabel
-          icon="search"
-          placeholder={t("history.searchPlaceholder")}
-          maxLength={LIMITS.searchLength}
-          autoCapitalize="none"
-          autoCorrect={false}
-          clearButtonMode="while-editing"
-          returnKeyType="search"
-          value={typed}
-          onChangeText={setTyped}
-        />
+        {field}
       </Header>
       <PagedList
         items={rows}
