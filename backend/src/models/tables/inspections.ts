@@ -51,7 +51,9 @@ export const inspections = pgTable(
     printedMonthDay: text().generatedAlwaysAs(sql`substr(completed_at, 6, 5)`),
     printedTime: text().generatedAlwaysAs(sql`substr(completed_at, 12, 5)`),
   },
-  ({ id, locationId, mva, orderedAt, deletedAt, printedDate, printedMonthDay, printedTime }) => {
+  (table) => {
+    const { id, locationId, mva, agreementCode, orderedAt, deletedAt } = table;
+    const { printedDate, printedMonthDay, printedTime } = table;
     const undeleted = sql`deleted_at is null`;
     // The trailing columns let a search pick its page from the index alone.
     return [
@@ -62,7 +64,7 @@ export const inspections = pgTable(
       index("inspections_by_time").on(locationId, printedTime, orderedAt, id).where(undeleted),
       index("inspections_backdated").on(locationId, orderedAt, printedDate).where(isBackdated),
       index("inspections_with_new_damage")
-        .on(locationId, orderedAt, id, mva, printedDate)
+        .on(locationId, orderedAt, id, mva, printedDate, agreementCode)
         .where(sql`has_new_damage and ${undeleted}`),
       // With fast updates, every search would also read a list of all the latest additions.
       index("inspections_by_agreement")
