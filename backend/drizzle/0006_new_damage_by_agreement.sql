@@ -1,0 +1,2 @@
+DROP INDEX "inspections_with_new_damage";--> statement-breakpoint
+CREATE INDEX "inspections_with_new_damage" ON "inspections" USING btree ("location_id","ordered_at","id","mva","printed_date","agreement_code") WHERE has_new_damage and deleted_at is null;
