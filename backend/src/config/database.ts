@@ -32,6 +32,7 @@ export async function openDatabase(url: string, logger: Logger): Promise<OpenDat
   const pool = new Pool({
     ...connection,
     query_timeout: QUERY_TIMEOUT_MS,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool awaits it, though its types do not say so.
     onConnect: (client) => client.on("error", noteLoss).query(SET_TIMEOUTS),
   });
   // An error that nobody hears ends the process. The pool only repeats those of idle connections.

@@ -2,7 +2,7 @@ import { spawn } from "node:child_process";
 import { chmodSync, existsSync, mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { createServer } from "node:net";
 import { tmpdir } from "node:os";
-import { expect, onTestFinished, test, vi } from "vitest";
+import { onTestFinished, test, vi } from "vitest";
 import { buildInspection, openStore, runSql, sendInspection } from "../support";
 import { listenOnLoopback } from "../support/loopback";
 import { deploy, expectWhole } from "./shift";
