@@ -13,7 +13,7 @@ const LARGEST = { width: 800, height: 400 };
 // A file of 2 MB can unpack to gigabytes, so logos are opened one at a time, and only up to a size.
 const oneAtATime = pLimit(1);
 const MAX_DECODING_BYTES = 128 * 1024 * 1024;
-const ROWS_HELD_WHILE_SHRINKING = 1500;
+const ROWS_IN_A_BAND = 3000;
 
 export const logoFolder = (id: string) => `logos/${id}`;
 
@@ -21,9 +21,9 @@ const logoKey = (id: string) => `${logoFolder(id)}/logo.png`;
 
 /** An interlaced picture is held whole, and any other only a band at a time. */
 function decodingBytes({ width, height, channels, depth, format, isProgressive }: Metadata) {
-  const rows = ROWS_HELD_WHILE_SHRINKING + (isProgressive ? height : 0);
-  const bytesPerSample = depth === "ushort" || format === "jpeg" ? 2 : 1;
-  return rows * width * channels * bytesPerSample;
+  const rowBytes = width * channels * (depth === "ushort" ? 2 : 1);
+  const wholeBytes = rowBytes * height * (format === "jpeg" ? 2 : 1);
+  return rowBytes * ROWS_IN_A_BAND + (isProgressive ? wholeBytes : 0);
 }
 
 async function shrink(upload: Upload): Promise<Buffer> {

@@ -39,7 +39,7 @@ onBothStorages((server) => {
 
   test.each([
     ["small", picture(64, 48).webp(), 64, 48],
-    ["huge", picture(4000, 4000).jpeg(), 400, 400],
+    ["huge", picture(7000, 7000).jpeg(), 400, 400],
     ["interlaced", picture(2000, 1000).png({ progressive: true }), 800, 400],
     ["very wide", picture(8000, 200).png(), 800, 20],
     ["rotated", picture(300, 100).withMetadata({ orientation: 6 }).jpeg(), 100, 300],
