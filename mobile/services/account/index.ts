@@ -88,7 +88,10 @@ export function createAccount(
       await session.update({ user, locations, notices, chosenLocationId: user.currentLocationId });
       await device.keychain.saveToken(token);
       runtime.setState({ token });
-      await storageCleanup.wipeOtherLocations().catch(log.failed("Wiping other locations"));
+      // After a restore, someone who joined lately is on no team until they are invited again.
+      await storageCleanup
+        .wipeOtherLocations({ keepsUploadedFiles: !isMember })
+        .catch(log.failed("Wiping other locations"));
     },
 
     async signOut() {
