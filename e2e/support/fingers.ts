@@ -10,31 +10,19 @@ export async function drag({ page }: Phone, from: Point, to: Point) {
   await page.mouse.up();
 }
 
-async function touchScreen({ page }: Phone) {
+/** As a hand does it: one finger lands at the point and slides a little before the other lands. */
+export async function spreadFingers({ page }: Phone, { x, y }: Point) {
   const screen = await page.context().newCDPSession(page);
-  return (type, ...fingers: Point[]) =>
+  const touch = (type, ...fingers: Point[]) =>
     screen.send("Input.dispatchTouchEvent", {
       type,
       touchPoints: fingers.map((finger, id) => ({ ...finger, id })),
     });
-}
-
-/** As a hand does it: one finger lands at the point and slides a little before the other lands. */
-export async function spreadFingers(phone: Phone, { x, y }: Point) {
-  const touch = await touchScreen(phone);
   await touch("touchStart", { x, y });
   for (const gap of [8, 16, 20]) await touch("touchMove", { x: x - gap, y });
   await touch("touchStart", { x: x - 20, y }, { x: x + 20, y });
   for (let gap = 24; gap <= 90; gap += 6)
     await touch("touchMove", { x: x - gap, y }, { x: x + gap, y });
-  await touch("touchEnd");
-}
-
-/** A finger, unlike a mouse, can also scroll the page. */
-export async function slideUp(phone: Phone, { x, y }: Point) {
-  const touch = await touchScreen(phone);
-  await touch("touchStart", { x, y });
-  for (let by = 5; by <= 80; by += 5) await touch("touchMove", { x, y: y - by });
   await touch("touchEnd");
 }
 

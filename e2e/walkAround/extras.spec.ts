@@ -39,7 +39,7 @@ test("an extra that is retaken and marked at once is waited for", async ({ phone
 
   const slowStamp = await phone.page.evaluateHandle(() => {
     const { images } = window.onceover.services.device;
-    const [{ stamp }, pause] = [images, Promise.withResolvers<void>()];
+    const [{ stamp }, pause] = [images, Promise.withResolvers()];
     images.stamp = (...job) => pause.promise.then(() => stamp(...job));
     return pause;
   });
@@ -48,7 +48,7 @@ test("an extra that is retaken and marked at once is waited for", async ({ phone
   await expect(phone.text("Getting the photo ready…")).toBeVisible();
   await expect(phone.heading("Extra photo 1")).toBeVisible();
 
-  await slowStamp.evaluate((pause) => pause.resolve());
+  await slowStamp.evaluate((pause) => pause.resolve(null));
   await phone.dropPin("Extra photo 1", 0.5, 0.5, "Chip");
   await phone.savePin();
   await phone.tap("Next photo");

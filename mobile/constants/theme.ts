@@ -61,7 +61,6 @@ export const CAMERA_COLORS = {
   background: "#05070D",
   control: "rgba(255, 255, 255, 0.2)",
   plate: "rgba(15, 18, 24, 0.82)",
-  quiet: "#CBD5E1",
   found: "#22C55E",
   warning: "#FBBF24",
   open: "#6B7280",

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { QualityHint } from "@/components/capture";
 import { PhotoViewer, Thumbnail, useSheetPhotoStyle } from "@/components/photos";
 import { Button, Inline, layout, Sheet, showWarning, Touchable, useConfirm } from "@/components/ui";
-import { RADIUS, SIZE } from "@/constants/theme";
+import { SIZE } from "@/constants/theme";
 import { useEditDraft } from "@/hooks/useDraft";
 import { useStack } from "@/hooks/useStack";
 import { stepName } from "@/locales/wording";

@@ -18,23 +18,31 @@ export interface StoredImageProps extends ImageAddress {
   style?: StyleProp<ViewStyle>;
 }
 
+function useSource(uri: string | undefined, isRemote: boolean) {
+  const { imageSources } = useServices();
+  return useMemo(
+    () => (uri ? { uri, headers: isRemote ? imageSources.headers() : undefined } : null),
+    [uri, isRemote, imageSources],
+  );
+}
+
 /** A picture from the phone or the server, or an icon while neither can give it. */
 export function StoredImage({
   uri,
   isRemote,
+  sharperUri,
   label,
   fit = "contain",
   isZoomable,
   onSettled,
   style,
 }: StoredImageProps) {
-  const { imageSources } = useServices();
-  const source = useMemo(
-    () => (isRemote ? { uri, headers: imageSources.headers() } : { uri }),
-    [uri, isRemote, imageSources],
-  );
+  const isOnline = useIsOnline();
+  const source = useSource(uri, isRemote);
+  const sharper = useSource(isZoomable && isOnline ? sharperUri : undefined, true);
+  const look = { contentFit: fit, allowDownscaling: !isZoomable, style: layout.overlay };
   // A picture that failed is tried again when the signal returns.
-  const attempt = `${useIsOnline()} ${uri}`;
+  const attempt = `${isOnline} ${uri}`;
   const [failedAttempt, setFailedAttempt] = useState<string>();
 
   return (
@@ -46,9 +54,7 @@ export function StoredImage({
           source={source}
           accessible={label !== ""}
           accessibilityLabel={label}
-          contentFit={fit}
-          allowDownscaling={!isZoomable}
-          style={layout.overlay}
+          {...look}
           onLoad={({ source: { width, height } }) => onSettled?.({ width, height })}
           onError={() => {
             setFailedAttempt(attempt);
@@ -56,6 +62,8 @@ export function StoredImage({
           }}
         />
       )}
+      {/* Transparent until it has loaded, so the phone's smaller copy shows meanwhile. */}
+      {sharper && <Image source={sharper} accessible={false} accessibilityLabel="" {...look} />}
     </View>
   );
 }

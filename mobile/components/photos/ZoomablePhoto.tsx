@@ -63,7 +63,7 @@ export function ZoomablePhoto(props: ZoomablePhotoProps) {
 function Surface(props: SurfaceProps & { image: ReactNode; fit: Fit }) {
   const { image, fit, firstZoom = () => NO_ZOOM, children, ...handlers } = props;
   const zoom = useSharedValue(firstZoom(fit));
-  const { gesture, takesVerticalDrags, dragged } = usePhotoGestures(zoom, fit, handlers);
+  const { gesture, dragged } = usePhotoGestures(zoom, fit, handlers);
   const zoomed = useAnimatedStyle(() => {
     const { scale, x, y } = zoom.get();
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
@@ -79,7 +79,7 @@ function Surface(props: SurfaceProps & { image: ReactNode; fit: Fit }) {
   });
 
   return (
-    <GestureDetector gesture={gesture} touchAction={takesVerticalDrags ? "none" : "pan-y"}>
+    <GestureDetector gesture={gesture}>
       <View collapsable={false} style={[StyleSheet.absoluteFill, layout.centered]}>
         <Animated.View style={[fit.shown, zoomed]}>
           {image}

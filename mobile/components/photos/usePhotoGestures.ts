@@ -81,19 +81,17 @@ export function usePhotoGestures(
     .minDistance(takesVerticalDrags ? BEFORE_SCROLLING : AFTER_SCROLLING)
     .onBegin((finger) => {
       const point = photoPointAt(finger, zoom.get(), fit);
-      pinchCenter.set(null);
       grip.set(selected && isOnPin(point, selected) ? point : null);
     })
     .onTouchesDown(({ allTouches: [first, second] }) => {
       if (!first || !second) return;
       pinchCenter.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
       // The first finger turns out to be half of a pinch, so the pin goes back.
-      grip.set(null);
       dragged.set(null);
     })
     .onChange((finger) => {
       const [from, { scale, x, y }] = [grip.get(), zoom.get()];
-      if (!from || !selected)
+      if (!from || !selected || pinchCenter.get())
         return zoom.set(keptInBox({ scale, x: x + finger.changeX, y: y + finger.changeY }, fit));
       const to = photoPointAt(finger, zoom.get(), fit);
       dragged.set({
@@ -108,9 +106,11 @@ export function usePhotoGestures(
       const isSwipe = !isZoomed(zoom.get()) && Math.abs(translationX) > SWIPE_DISTANCE;
       if (place && onMove) scheduleOnRN(onMove, { x: place.x, y: place.y });
       else if (isSwipe && onSwipe) scheduleOnRN(onSwipe, translationX < 0 ? 1 : -1);
-    });
+    })
+    .onFinalize(() => pinchCenter.set(null));
 
   const doubleTap = Gesture.Tap()
+    .withTestId("photo-double-tap")
     .numberOfTaps(2)
     .maxDelay(SECOND_TAP_WITHIN_MS)
     .maxDistance(SIZE.target)
@@ -133,7 +133,6 @@ export function usePhotoGestures(
 
   return {
     gesture: Gesture.Race(Gesture.Simultaneous(pinch, pan), Gesture.Exclusive(doubleTap, tap)),
-    takesVerticalDrags,
     dragged,
   };
 }

@@ -8,8 +8,8 @@ import { SIZE, CAMERA_COLORS } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { IconButton } from "./IconButton";
-import { Inline, layout } from "./layout";
-import { Text } from "./Text";
+import { Inline } from "./layout";
+import { ScreenTitle } from "./ScreenTitle";
 
 interface CameraLayoutProps {
   title: string;
@@ -31,22 +31,7 @@ export function CameraLayout({ title, subtitle, onClose, action, children }: Cam
       {isFocused && <StatusBar style="light" />}
       <Inline gap={4} style={[styles.bar, isNarrow && styles.narrowBar, { paddingTop }]}>
         <IconButton icon="close" label={t("action.close")} onPress={onClose} />
-        <View style={layout.fill}>
-          <Text
-            role="heading"
-            variant={isNarrow ? "strong" : "heading"}
-            color="onBrand"
-            centered
-            maxFontSizeMultiplier={1.4}
-          >
-            {title}
-          </Text>
-          {subtitle !== undefined && (
-            <Text variant="caption" centered maxFontSizeMultiplier={1.2} style={styles.subtitle}>
-              {subtitle}
-            </Text>
-          )}
-        </View>
+        <ScreenTitle title={title} subtitle={subtitle} />
         <View style={styles.side}>{action}</View>
       </Inline>
       {children}
@@ -58,6 +43,5 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: CAMERA_COLORS.background },
   bar: { paddingHorizontal: SIZE.gutter, paddingBottom: 10 },
   narrowBar: { paddingHorizontal: 8 },
-  subtitle: { color: CAMERA_COLORS.quiet },
   side: { minWidth: SIZE.target },
 });

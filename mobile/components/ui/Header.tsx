@@ -4,11 +4,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SIZE } from "@/constants/theme";
-import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { Gradient } from "./Gradient";
 import { IconButton } from "./IconButton";
-import { Inline, layout } from "./layout";
-import { Text } from "./Text";
+import { Inline } from "./layout";
+import { ScreenTitle } from "./ScreenTitle";
 
 interface HeaderBackgroundProps {
   /** Square below, for a `Body` that carries the gradient on behind its first card. */
@@ -45,7 +44,6 @@ export function Header({
 }: HeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isNarrow = useIsNarrow();
   return (
     <HeaderBackground joinsBody={joinsBody}>
       <Inline>
@@ -58,28 +56,7 @@ export function Header({
             />
           )}
         </View>
-        <View style={layout.fill}>
-          <Text
-            role="heading"
-            variant={isNarrow ? "strong" : "heading"}
-            color="onBrand"
-            centered
-            maxFontSizeMultiplier={1.4}
-          >
-            {title}
-          </Text>
-          {subtitle !== undefined && (
-            <Text
-              variant="caption"
-              color="onBrand"
-              centered
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.4}
-            >
-              {subtitle}
-            </Text>
-          )}
-        </View>
+        <ScreenTitle title={title} subtitle={subtitle} />
         <View style={styles.side}>{action}</View>
       </Inline>
       {children}

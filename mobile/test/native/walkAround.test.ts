@@ -1,9 +1,20 @@
 import { expect, test } from "@jest/globals";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { finishCheckOut, showBarcode, signIn, walkRound } from "./support/journeys";
 import { signal } from "./support/networking";
 import { inspectionsOnServer } from "./support/server";
-import { control, drag, enter, heading, returnToApp, tap, tapPhoto } from "./support/user";
+import {
+  control,
+  doubleTapPhoto,
+  drag,
+  enter,
+  heading,
+  layOut,
+  returnToApp,
+  tap,
+  tapPhoto,
+} from "./support/user";
 
 async function atStep(title: string, action: string) {
   await heading(title);
@@ -104,4 +115,21 @@ test("with no signal a check-in shows the difference, and uploads on coming back
     { status: "uploaded", mileage: 48500, previousMileage: 48213 },
     { status: "uploaded", mileage: 48213 },
   ]);
+});
+
+// How far a finger goes before a scroll view takes the drag.
+const SCROLLS_AFTER = { android: 8, ios: 10 };
+
+test("a zoomed photo in Detail takes a drag before the page can, and a whole one after", async () => {
+  const photoMovesAfter = () => getByGestureTestId("photo-drag")["config"].minDist;
+  await signIn();
+  await finishCheckOut();
+  await tap("Close");
+  await tap(/^A12345/);
+  await tap("Show Front driver corner");
+  layOut();
+  await waitFor(() => expect(photoMovesAfter()).toBeGreaterThan(SCROLLS_AFTER.ios));
+
+  await doubleTapPhoto([0.5, 0.5]);
+  await waitFor(() => expect(photoMovesAfter()).toBeLessThan(SCROLLS_AFTER.android));
 });

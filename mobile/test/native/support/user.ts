@@ -51,8 +51,12 @@ function touchAt([across, down]) {
   return { x, y, absoluteX: x, absoluteY: y };
 }
 
+const tapAt = (point) => [{ state: State.ACTIVE, ...touchAt(point) }];
+
 /** Points are fractions of the view. */
-export const tapPhoto = (point) => gesture("marker-tap", [touchAt(point)]);
+export const tapPhoto = (point) => gesture("marker-tap", tapAt(point));
+
+export const doubleTapPhoto = (point) => gesture("photo-double-tap", tapAt(point));
 
 export const drag = (testId: string, from, to) =>
   gesture(testId, [
