@@ -1,6 +1,8 @@
+import pLimit from "p-limit";
 import { fitInside } from "@/services/photos/sizes";
 import { sceneSvg, type Subject } from "../../sample/scenes";
 import { devControls } from "../devControls";
+import { temporaryUri } from "./temporaryFiles";
 
 const PREVIEW = { width: 900, height: 1200 };
 // The sample car is photographed with the phone held sideways.
@@ -11,6 +13,8 @@ const canvas = Object.assign(document.createElement("canvas"), PREVIEW);
 const context = canvas.getContext("2d", { alpha: false });
 let subject: Subject = "barcode";
 let paints = 0;
+const previews = new WeakMap<File, Promise<ImageBitmap | null>>();
+const serially = pLimit(1);
 
 async function drawScene(of: Subject, size: typeof PREVIEW) {
   const image = new Image();
@@ -24,13 +28,17 @@ function pickedFile() {
   return source === "files" ? files[fileIndex] : undefined;
 }
 
+function previewOf(file: File) {
+  // A file that is no image leaves the preview black, and the app finds out after the shutter.
+  const decode = () => createImageBitmap(file, { resizeWidth: PREVIEW.width }).catch(() => null);
+  if (!previews.has(file)) previews.set(file, serially(decode));
+  return previews.get(file);
+}
+
 async function paintPreview() {
   const paint = ++paints;
   const file = pickedFile();
-  // A file that is no image leaves the preview black, and the app finds out after the shutter.
-  const picture = await (file
-    ? createImageBitmap(file).catch(() => null)
-    : drawScene(subject, PREVIEW));
+  const picture = await (file ? previewOf(file) : drawScene(subject, PREVIEW));
   if (paint !== paints) return;
   context?.fillRect(0, 0, PREVIEW.width, PREVIEW.height);
   if (!picture) return;
@@ -44,7 +52,11 @@ async function paintPreview() {
   );
 }
 
-devControls.subscribe(() => void paintPreview());
+devControls.subscribe(({ files }) => {
+  void paintPreview();
+  // Decoded ahead, since a real viewfinder does no work at the shutter.
+  for (const file of files) void previewOf(file);
+});
 
 /** What the pretend camera sees: the sample car, or the picked files one after another. */
 export const fakeCamera = {
@@ -77,7 +89,7 @@ export const fakeCamera = {
     const file = pickedFile();
     if (file) {
       fakeCamera.nextFile();
-      return URL.createObjectURL(file);
+      return temporaryUri(file);
     }
     const still = Object.assign(document.createElement("canvas"), STILL);
     still.getContext("2d")?.drawImage(await drawScene(of, STILL), 0, 0);

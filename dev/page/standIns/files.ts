@@ -1,4 +1,5 @@
 import type { Files, FolderEntry } from "@/device/types";
+import { takeTemporary } from "./temporaryFiles";
 
 export const base64Of = (blob: Blob) =>
   new Promise<string>((resolve, reject) => {
@@ -67,10 +68,7 @@ export async function openBrowserFiles(): Promise<Files> {
     read: async (path) => new Uint8Array(await entryAt(path).file.arrayBuffer()),
     readBase64: async (path) => base64Of(entryAt(path).file),
     write,
-    async moveIn(uri, path) {
-      await write(path, await (await fetch(uri)).blob());
-      URL.revokeObjectURL(uri);
-    },
+    moveIn: async (uri, path) => write(path, await takeTemporary(uri)),
     async remove(folder) {
       const paths = pathsUnder(folder);
       paths.forEach(unlist);

@@ -1,0 +1,16 @@
+// Fetching an object URL copies its whole file, so the files are also kept here by their addresses.
+const temporaryFiles = new Map<string, Blob>();
+
+export function temporaryUri(file: Blob): string {
+  const uri = URL.createObjectURL(file);
+  temporaryFiles.set(uri, file);
+  return uri;
+}
+
+/** Gives the file at any address, which then stops working. */
+export async function takeTemporary(uri: string): Promise<Blob> {
+  const file = temporaryFiles.get(uri) ?? (await (await fetch(uri)).blob());
+  temporaryFiles.delete(uri);
+  URL.revokeObjectURL(uri);
+  return file;
+}
