@@ -6,6 +6,7 @@ import { isStale, nextOpenStep, withoutPicture, withSkipped } from "@/services/w
 import { openStore, sha256 } from "../../../backend/test/support";
 import { finish, latest, photograph, pin, pressShutter, shoot, start, wordsOn } from "../support";
 import {
+  createGate,
   eventually,
   filesOf,
   holdUp,
@@ -100,7 +101,12 @@ test("an edit that comes while Finish is saving takes no photo from the record",
   const { phone, draft } = await started();
   const extra = await shoot(phone, draft, "extra");
   await phone.app.walkAround.edit(draft.id, { fuel: "F" });
-  const saving = holdUp(phone.hardware.storage, "setItem");
+  const saving = createGate();
+  const { setItem } = phone.hardware.storage;
+  phone.hardware.storage.setItem = async (key, value) => {
+    if (key.startsWith("unsent:")) await saving.pass();
+    await setItem(key, value);
+  };
 
   const finishing = phone.app.walkAround.finish(draft.id);
   await saving.reached;
