@@ -19,7 +19,7 @@ export function attachCaptions(rows: Row[]): Row[] {
   const displays = numbered.filter((row) => !isDialMark(row));
   const captions = rows.filter(isCaption).map((caption) => ({
     caption,
-    owner: neighboursOf(caption, rows).find((row) => displays.includes(row)),
+    owner: neighborsOf(caption, rows).find((row) => displays.includes(row)),
   }));
   return numbered.map((row) =>
     captions
@@ -32,7 +32,7 @@ const withCaption = (row: Row, caption: Row) =>
   LEADING.test(caption.text) ? joinRows(caption, row) : joinRows(row, caption);
 
 /** The rows within a caption's reach, nearest first. Without frames, reading order has to do. */
-function neighboursOf(caption: Row, rows: Row[]): Row[] {
+function neighborsOf(caption: Row, rows: Row[]): Row[] {
   const expected = rows[rows.indexOf(caption) + (LEADING.test(caption.text) ? 1 : -1)];
   const gapTo = (row: Row) => {
     if (!caption.frame || !row.frame) return row === expected ? 0 : Infinity;

@@ -3,7 +3,7 @@ const FEWEST_MARKS_ON_A_DIAL = 4;
 /** One mark of a speedometer or several run together: "60", "3040", "80100120". */
 export const isSpeedMark = (digits: string): boolean => /^(?:[1-9]0|[12]\d0)+$/.test(digits);
 
-/** A tick beside a long stretch of marks is often recognised as a 1. */
+/** A tick beside a long stretch of marks is often recognized as a 1. */
 const isMarksWithTick = (digits: string) => /^1?(?:[12]\d0){2,}1?$/.test(digits);
 
 const isOnDial = (digits: string) =>

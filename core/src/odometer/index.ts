@@ -1,2 +1,3 @@
 export { NO_MILEAGE, pickMileage } from "./pickMileage";
+export { readOdometer } from "./readOdometer";
 export type * from "./types";

@@ -1,15 +1,15 @@
 import { candidatesIn, type Candidate } from "./candidates";
 import { attachCaptions } from "./captions";
 import { digitRuns, showsDial } from "./dial";
-import { compareLikelihood, isConvincing, isPlausible, type Context } from "./reasons";
+import { compareLikelihood, isConvincing, isPlausible, isShorterThanPrevious, type Context } from "./reasons";
 import { readRows } from "./rows";
-import type { MileagePick, RecognizedText } from "./types";
+import type { FoundNumber, MileagePick, RecognizedText } from "./types";
 
 const MAX_ALTERNATIVES = 3;
 
 export const NO_MILEAGE: MileagePick = { value: null, frame: null, alternatives: [] };
 
-/** Finds the odometer among the text recognised on a dashboard. It never makes up a digit. */
+/** Finds the odometer among the text recognized on a dashboard. It never makes up a digit. */
 export function pickMileage(
   recognized: RecognizedText,
   { previousMileage = null }: { previousMileage?: number | null } = {},
@@ -22,6 +22,12 @@ export function pickMileage(
     .filter((number) => isPlausible(number, context))
     .sort((a, b) => compareLikelihood(a, b, context));
   const winner = clearWinner(ranked, context);
+  // Either it lost a digit or the previous reading gained one, and only the inspector can tell.
+  return toPick(winner && !isShorterThanPrevious(winner, context) ? winner : undefined, ranked);
+}
+
+/** Fills in the winner, and offers the first few other numbers once each. */
+export function toPick(winner: FoundNumber | undefined, ranked: FoundNumber[]): MileagePick {
   const others = ranked.filter(
     ({ value }, index) =>
       value !== winner?.value && ranked.findIndex((each) => each.value === value) === index,
@@ -29,11 +35,13 @@ export function pickMileage(
   return {
     value: winner?.value ?? null,
     frame: winner?.frame ?? null,
-    alternatives: others
-      .slice(0, MAX_ALTERNATIVES)
-      .map(({ value, frame }) => ({ value, frame: frame ?? null })),
+    alternatives: others.slice(0, MAX_ALTERNATIVES).map(({ value, frame }) => ({ value, frame })),
   };
 }
+
+/** All of a pick's numbers, the likeliest first. */
+export const numbersIn = ({ value, frame, alternatives }: MileagePick): FoundNumber[] =>
+  value === null ? alternatives : [{ value, frame }, ...alternatives];
 
 /** The likeliest convincing number, unless another is just as likely. */
 function clearWinner(ranked: Candidate[], context: Context): Candidate | null {

@@ -1,6 +1,6 @@
 import { LARGE_DIFFERENCE } from "../mileage";
 import type { Candidate } from "./candidates";
-import { isLong, isOrdinaryMileage, isShort, isTiny } from "./sizes";
+import { digitCount, isLong, isOrdinaryMileage, isShort, isTiny } from "./sizes";
 
 /** What is known beyond a number's own words. */
 export interface Context {
@@ -18,6 +18,9 @@ function fitsPrevious({ value }: Candidate, { previousMileage }: Context): boole
   return isShort(value) || value - previousMileage <= Math.min(LARGE_DIFFERENCE, previousMileage);
 }
 
+export const isShorterThanPrevious = ({ value }: Candidate, { previousMileage }: Context): boolean =>
+  digitCount(value) < digitCount(previousMileage ?? 0);
+
 /** Whether a number is worth offering at all. */
 export function isPlausible(number: Candidate, context: Context): boolean {
   if (!isShort(number.value) && fitsPrevious(number, context)) return true;
@@ -30,8 +33,7 @@ export function isPlausible(number: Candidate, context: Context): boolean {
 /** Whether a number is safe to fill in. An empty field is better than a wrong one. */
 export function isConvincing(number: Candidate, context: Context): boolean {
   const { value, hasLabel, hasUnit } = number;
-  const isShorterThanBefore = String(value).length < String(context.previousMileage ?? 0).length;
-  if (!isLong(value) && isShorterThanBefore) return hasLabel && hasUnit;
+  if (!isLong(value) && isShorterThanPrevious(number, context)) return hasLabel && hasUnit;
   if (hasLabel) return true;
   if (number.isLikeTripMeter) return false;
   if (number.isLikeDial && !hasUnit) return !context.showsDial && fitsPrevious(number, context);
@@ -44,10 +46,11 @@ type Reason = (number: Candidate, context: Context) => boolean | number;
 
 /** What makes one number likelier than another. The first reason that tells them apart decides. */
 const REASONS = Object.values<Reason>({
-  isClearlyLabelled: ({ value, hasLabel, hasUnit, isLikeTripMeter }) =>
+  isClearlyLabeled: ({ value, hasLabel, hasUnit, isLikeTripMeter }) =>
     hasLabel && !isLikeTripMeter && (hasUnit || !isShort(value)),
   isLongAndFits: (number, context) => isLong(number.value) && fitsPrevious(number, context),
-  isClearlyADistance: ({ value, hasUnit }) => hasUnit && !isShort(value),
+  isClearlyADistance: ({ value, hasUnit, hasTraceOfUnit }) =>
+    isLong(value) ? hasTraceOfUnit : hasUnit && !isShort(value),
   fitsPrevious,
   isPlain: ({ isPlain }) => isPlain,
   // Among short numbers length says nothing: a new car's range is longer than its mileage.

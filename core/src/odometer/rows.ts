@@ -9,9 +9,13 @@ export interface Row {
   wordFrames: (Frame | undefined)[];
 }
 
-/** The recognised lines, with those that were cut in two put together again. */
-export const readRows = ({ blocks }: RecognizedText): Row[] =>
-  blocks.flatMap(({ lines }) => lines.map(toRow)).reduce(withLine, []);
+export const linesOf = ({ blocks }: RecognizedText): RecognizedLine[] =>
+  blocks.flatMap(({ lines }) => lines);
+
+export const asText = (lines: RecognizedLine[]): RecognizedText => ({ blocks: [{ lines }] });
+
+/** The recognized lines, with those that were cut in two put together again. */
+export const readRows = (text: RecognizedText): Row[] => linesOf(text).map(toRow).reduce(withLine, []);
 
 export const joinRows = (first: Row, second: Row): Row => ({
   text: `${first.text} ${second.text}`,

@@ -52,16 +52,3 @@ function isOneNumber(chain: Span, words: Span[]): boolean {
   const holdsSpeedMark = words.some(({ printed }) => isSpeedMark(printed));
   return isOrdinaryMileage(value) && longWords.length === 0 && !holdsSpeedMark;
 }
-
-/** What the chain says if recognition misplaced a space, lost a point or added a digit. */
-export function otherReadings(chain: Span): Span[] {
-  const respaced = [chain, ...find(WORD, chain)];
-  const isPlainlyWhole = isNamed(chain) && isOrdinaryMileage(valueOf(chain));
-  if (isPlainlyWhole || readsLikeDial(chain.printed)) return respaced;
-  const parts = [...chain.printed.matchAll(/\d/g)].flatMap(({ index }) => [
-    slice(chain, 0, index + 1),
-    slice(chain, index),
-  ]);
-  // A shorter part would too often fit the previous reading by chance.
-  return [...respaced, ...parts.filter((part) => isLong(valueOf(part)))];
-}

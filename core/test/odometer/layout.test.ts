@@ -18,7 +18,7 @@ describe("the frame", () => {
     expect(pick([line]).frame).toEqual(line.frame);
   });
 
-  test("is null when none was recognised", () => {
+  test("is null when none was recognized", () => {
     expect(pick(["48213"])).toMatchObject({ value: 48213, frame: null });
   });
 });
@@ -32,8 +32,8 @@ describe("lines side by side", () => {
   test.each([
     ["far apart", lineAt(60, 50, "4")],
     ["on different levels", lineAt(100, 30, "4")],
-  ])("stay two when %s", (_place, neighbour) => {
-    expect(pick([neighbour, lineAt(115, 50, "8213")]).value).toBe(8213);
+  ])("stay two when %s", (_place, neighbor) => {
+    expect(pick([neighbor, lineAt(115, 50, "8213")]).value).toBe(8213);
   });
 });
 

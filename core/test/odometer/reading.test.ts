@@ -26,6 +26,11 @@ describe("reading a number", () => {
     expect(pick([line]).value).toBe(mileage);
   });
 
+  test.each(["miles", "mlles", "mles"])("%s is a unit", (unit) => {
+    expect(pick([...DIALS, "91234", `6416${unit}`]).value).toBe(6416);
+    expect(pick([`312 ${unit} to empty`]).value).toBeNull();
+  });
+
   test("a photo with no text gives nothing", () => {
     expect(pickMileage({ blocks: [] })).toEqual({ value: null, frame: null, alternatives: [] });
   });
