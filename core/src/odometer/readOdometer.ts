@@ -1,17 +1,9 @@
-import { middleCrops, readCrops } from "./crops";
-import { contains, isSamePlace } from "./frames";
+import { middleCrops } from "./crops";
+import { isSamePlace } from "./frames";
 import { numbersIn, pickMileage, toPick } from "./pickMileage";
-import { likelyRows, rereadRow } from "./rereadRow";
-import { asText, linesOf } from "./rows";
+import { likelyRows, rereadRegion, rereadRow } from "./reread";
 import { isLong } from "./sizes";
-import type {
-  Dashboard,
-  DashboardCrop,
-  FoundNumber,
-  Frame,
-  MileagePick,
-  RecognizedText,
-} from "./types";
+import type { Dashboard, FoundNumber, Frame, MileagePick } from "./types";
 import { followsPrevious } from "./votes";
 
 /**
@@ -47,14 +39,4 @@ export async function readOdometer(
     }
   }
   return toPick(shortWinner, [...voted, ...seen]);
-}
-
-/** The whole photo's text with one region read again. Alone, a range there would pass for the odometer. */
-async function rereadRegion(photo: Dashboard, whole: RecognizedText, crop: DashboardCrop) {
-  const outside = linesOf(whole).filter(({ frame }) => !contains(crop.region, frame));
-  const [inside = []] = await readCrops(photo, [crop]);
-  const uncut = inside.filter(
-    (line) => !outside.some(({ frame }) => isSamePlace(frame, line.frame)),
-  );
-  return asText([...outside, ...uncut]);
 }

@@ -1,7 +1,7 @@
-import type { RecognizedText } from "@onceover/core";
-import { PaddleOcrService, type ImageInput, type OrtModule } from "paddleocr";
+import type { RecognizedText, Size } from "@onceover/core";
+import { PaddleOcrService, type OrtModule } from "paddleocr";
 
-export type OcrFile = "detection.onnx" | "recognition.onnx" | "dictionary.txt";
+type OcrFile = "detection.onnx" | "recognition.onnx" | "dictionary.txt";
 
 /** PaddleOCR, answering as ML Kit does. A browser and Node each hand in their runtime and files. */
 export async function loadOcrReader(ort: unknown, read: (name: OcrFile) => Promise<Blob>) {
@@ -19,7 +19,7 @@ export async function loadOcrReader(ort: unknown, read: (name: OcrFile) => Promi
     },
   });
 
-  return async (pixels: ImageInput): Promise<RecognizedText> => {
+  return async (pixels: Size & { data: Uint8Array }): Promise<RecognizedText> => {
     const lines = (await service.recognize(pixels)).map(({ text, box }) => ({
       text,
       frame: { left: box.x, top: box.y, width: box.width, height: box.height },

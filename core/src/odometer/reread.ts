@@ -4,7 +4,14 @@ import { contains, isSamePlace } from "./frames";
 import { withoutOtherFigures } from "./otherFigures";
 import { numbersIn, pickMileage } from "./pickMileage";
 import { asText, linesOf, readRows, type Row } from "./rows";
-import type { Dashboard, Frame, MileagePick, RecognizedLine, RecognizedText } from "./types";
+import type {
+  Dashboard,
+  DashboardCrop,
+  Frame,
+  MileagePick,
+  RecognizedLine,
+  RecognizedText,
+} from "./types";
 import { countVotes, isSettled, type Vote } from "./votes";
 
 const MIN_DIGITS_IN_OTHER_ROW = 4;
@@ -47,4 +54,14 @@ export async function rereadRow(photo: Dashboard, { text, row, previousMileage }
     if (isSettled(votes)) break;
   }
   return countVotes(votes, previousMileage);
+}
+
+/** Reads a region again. The text round it stays, or a range there could pass for the odometer. */
+export async function rereadRegion(photo: Dashboard, whole: RecognizedText, crop: DashboardCrop) {
+  const outside = linesOf(whole).filter(({ frame }) => !contains(crop.region, frame));
+  const [inside = []] = await readCrops(photo, [crop]);
+  const uncut = inside.filter(
+    (line) => !outside.some(({ frame }) => isSamePlace(frame, line.frame)),
+  );
+  return asText([...outside, ...uncut]);
 }
