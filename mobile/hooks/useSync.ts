@@ -1,5 +1,5 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useEffectEvent, useRef } from "react";
 import { useServices } from "@/contexts/ServicesContext";
 import { useOnForeground } from "./useOnForeground";
 
@@ -18,8 +18,11 @@ export function useSync() {
   useOnForeground(() => catchUp());
   const onTimer = useEffectEvent(catchUp);
 
+  const wasConnected = useRef(true);
   const onNetworkChange = useEffectEvent((isConnected: boolean) => {
     // The report can be wrong, so it changes the banner and never forbids a request.
+    if (isConnected && !wasConnected.current) uploads.dropStalled();
+    wasConnected.current = isConnected;
     if (isConnected) catchUp();
     else stores.runtime.setState({ isOnline: false });
   });

@@ -35,6 +35,8 @@ const fleetSyncSchema = z.object({ since: instantSchema, syncedAt: instantSchema
 interface RuntimeState {
   token: string | null;
   isOnline: boolean;
+  /** Raised to have transfers that have fallen silent given up at once. */
+  stallChecks: number;
   /** The latest failure of work that no screen was waiting for. */
   backgroundFailure: { error: unknown } | null;
 }
@@ -67,6 +69,7 @@ export function createStores(storage: KeyValueStorage) {
   const runtime = createStore<RuntimeState>(() => ({
     token: null,
     isOnline: true,
+    stallChecks: 0,
     backgroundFailure: null,
   }));
 

@@ -75,6 +75,9 @@ export function createClient(
     const call = new AbortController();
     if (!outlivesSession) underWay.add(call);
     const stallTimer = startStallTimer(timeout, uploadBytes, () => call.abort());
+    const stopChecks = runtime.subscribe((now, before) => {
+      if (now.stallChecks !== before.stallChecks) stallTimer.checkNow();
+    });
     const isSessionOver = () => !outlivesSession && runtime.getState().token !== token;
     try {
       const response = await http.request({
@@ -104,6 +107,7 @@ export function createClient(
       throw error;
     } finally {
       stallTimer.stop();
+      stopChecks();
       underWay.delete(call);
     }
   };

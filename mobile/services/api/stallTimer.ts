@@ -11,8 +11,10 @@ const SLOWEST_BYTES_PER_MS = 1.5;
 export function startStallTimer(quietMs: number, uploadBytes: number, onStall: () => void) {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
+  let heardAt = 0;
 
   function restart(bufferedBytes: number) {
+    heardAt = Date.now();
     clearTimeout(timer);
     if (!isStopped) timer = setTimeout(onStall, quietMs + bufferedBytes / SLOWEST_BYTES_PER_MS);
   }
@@ -24,6 +26,8 @@ export function startStallTimer(quietMs: number, uploadBytes: number, onStall: (
         restart(Math.max(total, uploadBytes)),
       onDownloadProgress: () => restart(0),
     },
+    /** For when there is reason to doubt the connection: it makes no allowance for buffers. */
+    checkNow: () => void (Date.now() - heardAt >= quietMs && onStall()),
     stop() {
       isStopped = true;
       clearTimeout(timer);

@@ -18,7 +18,7 @@ export const isVisibleTo =
 
 /** Sends whatever the unsent store holds. */
 export function createUploads(context: Context, others: Collaborators) {
-  const { unsent } = context.stores;
+  const { unsent, runtime } = context.stores;
   const { queue, sendDue, keepSending } = createRunner(
     context.stores,
     createSender(context, others),
@@ -36,11 +36,16 @@ export function createUploads(context: Context, others: Collaborators) {
     return sendDue();
   }
 
+  /** A connection that died with the signal would otherwise hold up the queue for minutes. */
+  const dropStalled = () =>
+    runtime.setState(({ stallChecks }) => ({ stallChecks: stallChecks + 1 }));
+
   async function reopen(ids: string[], change: (current: Unsent) => Partial<Unsent>) {
     for (const id of ids.filter((each) => unsent.get(each)?.refusals.length)) {
       await unsent.update(id, change);
       queue.setState((state) => reopened(state, id));
     }
+    dropStalled();
     await flush();
   }
 
@@ -48,6 +53,7 @@ export function createUploads(context: Context, others: Collaborators) {
     flush,
     sendDue,
     keepSending,
+    dropStalled,
     checkSent: sentCopies.check,
 
     /** Sends again what was refused. */

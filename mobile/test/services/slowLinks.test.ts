@@ -67,6 +67,29 @@ test.for([
   expect(unsentIds(phone)).toEqual([]);
 });
 
+test("Upload now starts a photo over once it has been silent for a minute, and no sooner", async () => {
+  const phone = await phoneWithBacklog(1);
+  const stall = createGate();
+  phone.outcomeOf = (call) => (isFile(call) ? stall.pass() : "delivered");
+  void phone.app.uploads.flush();
+  await stall.reached;
+  await sleep(100);
+  phone.goOnline();
+  phone.calls.length = 0;
+
+  vi.advanceTimersByTime(MINUTE / 2);
+  void phone.app.uploads.retry(unsentIds(phone));
+  await sleep(100);
+  expect(phone.calls).toEqual([]);
+
+  vi.advanceTimersByTime(2 * MINUTE);
+  void phone.app.uploads.retry(unsentIds(phone));
+  const askedAt = Date.now();
+  await leaveOpen(phone, 10_000);
+  expect(unsentIds(phone)).toEqual([]);
+  expect(Date.now() - askedAt).toBeLessThan(2 * MINUTE);
+});
+
 test("a download may take an hour, but not fall silent for a minute", async () => {
   const phone = await phoneWithBacklog(0);
   let answer;
