@@ -2,7 +2,13 @@ import type { DamageType, KnownDamage, StepId } from "@onceover/core";
 
 export type SampleMark = Pick<KnownDamage, "type" | "step" | "x" | "y" | "note">;
 
-const mark = (type: DamageType, step: StepId, x: number, y: number, note: string): SampleMark => ({ type, step, x, y, note });
+const mark = (type: DamageType, step: StepId, x: number, y: number, note: string): SampleMark => ({
+  type,
+  step,
+  x,
+  y,
+  note,
+});
 
 export const SCRATCH = mark("scratch", "passenger_side", 0.37, 0.55, "Rear door, 5 in");
 export const DENT = mark("dent", "passenger_side", 0.6, 0.53, "Front door, coin size");

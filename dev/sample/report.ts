@@ -32,7 +32,9 @@ export async function sampleReport(
   const onPhone = [...photos, ...earlier.flatMap((each) => each.photos)];
   const open: PictureTools["open"] = ({ photoId }) => {
     const bytes = onPhone.find(({ id }) => id === photoId)?.bytes;
-    return Promise.resolve(bytes ? { bytes, base64: () => Promise.resolve(base64Of(bytes)) } : null);
+    return Promise.resolve(
+      bytes ? { bytes, base64: () => Promise.resolve(base64Of(bytes)) } : null,
+    );
   };
   const facts = {
     record,

@@ -1,8 +1,14 @@
-import { summarizeVehicle, unseenVehicle, type Invite, type Location, type LocationRequest, type Session } from "@onceover/core";
+import {
+  summarizeVehicle,
+  unseenVehicle,
+  type Invite,
+  type Location,
+  type LocationRequest,
+  type Session,
+} from "@onceover/core";
 import axios, { type AxiosInstance } from "axios";
 import { addHours } from "date-fns";
 import sharp from "sharp";
-
 import type { DevServer } from "../server/devServer";
 import { sampleInspection } from "./inspection";
 import { LOGINS } from "./logins";
@@ -21,10 +27,9 @@ const LETTERHEAD = {
   companyAddress: STORE.address,
   companyPhone: STORE.phone,
   locationName: STORE.name,
-    locationAddress: STORE.address,
+  locationAddress: STORE.address,
   locationPhone: STORE.phone,
   logoPath: null,
-
 };
 
 const fileOf = (bytes: Uint8Array) => new Blob([new Uint8Array(bytes)]);
@@ -63,7 +68,11 @@ async function openStore(server: DevServer, logo: Buffer) {
 async function upload(api: AxiosInstance, { record, photos }: PhotographedRecord, pdf: Buffer) {
   await api.post("/inspections", record);
   for (const { id, step, bytes } of [...photos, { id: record.id, step: "report", bytes: pdf }])
-    await api.postForm(`/inspections/${record.id}/files`, { photoId: id, step, file: fileOf(bytes) });
+    await api.postForm(`/inspections/${record.id}/files`, {
+      photoId: id,
+      step,
+      file: fileOf(bytes),
+    });
 }
 
 /** Opens a store with a team and a week of inspections, through the API as phones would. */

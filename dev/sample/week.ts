@@ -20,14 +20,28 @@ export const WEEK: { barcode: string; paint: string; visits: Visit[] }[] = [
     ...SAMPLE_CAR,
     visits: [
       { hoursAgo: 169, kind: "checkin", mileage: 48_210, fuel: "1/2", marks: [CHIP] },
-      { hoursAgo: 74.3, kind: "checkout", mileage: 48_213, fuel: "F", agreement: "RA-204518", marks: [SCRATCH] },
+      {
+        hoursAgo: 74.3,
+        kind: "checkout",
+        mileage: 48_213,
+        fuel: "F",
+        agreement: "RA-204518",
+        marks: [SCRATCH],
+      },
     ],
   },
   {
     barcode: "B20981",
     paint: "#B45353",
     visits: [
-      { hoursAgo: 146, kind: "checkout", mileage: 11_128, fuel: "F", agreement: "RA-204377", marks: [SCRATCH] },
+      {
+        hoursAgo: 146,
+        kind: "checkout",
+        mileage: 11_128,
+        fuel: "F",
+        agreement: "RA-204377",
+        marks: [SCRATCH],
+      },
       { hoursAgo: 49, kind: "checkin", mileage: 12_040, fuel: "1/2", marks: [DENT] },
       { hoursAgo: 0.6, kind: "checkout", mileage: 12_044, fuel: "F", agreement: "RA-204602" },
     ],

@@ -1,4 +1,4 @@
-import {  DAMAGE_TYPES, LIMITS, MAX_PHOTOS, STEP_IDS } from "@onceover/core";
+import { DAMAGE_TYPES, LIMITS, MAX_PHOTOS, STEP_IDS } from "@onceover/core";
 import fc from "fast-check";
 import sharp from "sharp";
 import { expect, test } from "vitest";
@@ -72,7 +72,9 @@ test("at the limits, with photos as detailed as gravel, the HTML is under 14 MB 
 
   expect(Buffer.byteLength(html)).toBeLessThan(14_000_000);
   const beforeAndAfter = 2 * STEP_IDS.length;
-  expect(html.match(/<img /g)).toHaveLength(MAX_PHOTOS + 2 * LIMITS.pins + beforeAndAfter + LIMITS.existingDamage);
+  expect(html.match(/<img /g)).toHaveLength(
+    MAX_PHOTOS + 2 * LIMITS.pins + beforeAndAfter + LIMITS.existingDamage,
+  );
 });
 
 test("no mix of photos and text splits a photo or overruns a page", async () => {

@@ -30,7 +30,7 @@ export function createLogos(context: Context) {
 
     /** Keeps each company's logo on the phone, for reports made with no signal. */
     async refresh() {
-            for (const apiPath of apiPaths())
+      for (const apiPath of apiPaths())
         await fetchLogo(context, apiPath).catch(log.failed("Fetching a logo"));
       await removeUnused();
     },
@@ -39,7 +39,7 @@ export function createLogos(context: Context) {
     async choose(): Promise<string | null> {
       const uri = await device.picker.chooseImage();
       if (!uri) return null;
-            const logo = await device.images.resize(uri, LOGO).catch((cause: unknown) => {
+      const logo = await device.images.resize(uri, LOGO).catch((cause: unknown) => {
         throw new UserFacingError(t("failure.logoNotAnImage"), { cause });
       });
       // A new name each time, because image views cache by address.

@@ -4,10 +4,10 @@ export const letterheadSchema = z.object({
   companyName: z.string(),
   companyAddress: z.string(),
   companyPhone: z.string(),
-    /** The logo's path on the server. */
+  /** The logo's path on the server. */
   logoPath: z.string().nullable().default(null),
   locationName: z.string(),
-    locationAddress: z.string(),
+  locationAddress: z.string(),
   locationPhone: z.string().nullable().default(null),
 });
 

@@ -52,7 +52,7 @@ function SampleCarFields() {
           onChange={({ target }) => devControls.setState({ odometer: Number(target.value) })}
         />
       </label>
-            <label>
+      <label>
         Dent in the passenger door
         <input
           type="checkbox"

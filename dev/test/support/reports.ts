@@ -1,5 +1,11 @@
 import { randomUUID } from "node:crypto";
-import { knownHistoryOf, recordSchema, STEP_IDS, summarizeVehicle, unseenVehicle } from "@onceover/core";
+import {
+  knownHistoryOf,
+  recordSchema,
+  STEP_IDS,
+  summarizeVehicle,
+  unseenVehicle,
+} from "@onceover/core";
 import sharp from "sharp";
 import { afterAll } from "vitest";
 import { buildRecord, sha256, uniqueCopy } from "../../../backend/test/support";
@@ -41,7 +47,13 @@ function historyAfter(earlier) {
  * `steps` and `extras` give each photo's picture, or null for a skipped step; a mark with a
  * `closeUp` picture gets one. Marks are spread over the photos, unless they name a `step`.
  */
-export async function inspection({ steps = [LANDSCAPE], extras = [], marks = [], earlier = [], ...fields }) {
+export async function inspection({
+  steps = [LANDSCAPE],
+  extras = [],
+  marks = [],
+  earlier = [],
+  ...fields
+}) {
   const photo = (step: string, picture) => ({
     id: randomUUID(),
     step,
@@ -66,7 +78,10 @@ export async function inspection({ steps = [LANDSCAPE], extras = [], marks = [],
     type: "dent",
     ...mark,
   }));
-  const photos = [...walked, ...closeUps.filter(Boolean)].map((each, index) => ({ ...each, index }));
+  const photos = [...walked, ...closeUps.filter(Boolean)].map((each, index) => ({
+    ...each,
+    index,
+  }));
   const known = { inspectorName: "Sam Rivera", ...historyAfter(earlier), photos, damages };
   const taken = photos.filter(({ skipped }) => !skipped);
   return {
@@ -76,7 +91,13 @@ export async function inspection({ steps = [LANDSCAPE], extras = [], marks = [],
 }
 
 /** Of the `earlier` inspections, the phone has those that are `onPhone`. */
-export async function reportHtml({ earlier = [], onPhone = earlier, letterhead = {}, logo = null, ...parts }) {
+export async function reportHtml({
+  earlier = [],
+  onPhone = earlier,
+  letterhead = {},
+  logo = null,
+  ...parts
+}) {
   const made = await inspection({ earlier, ...parts });
   const company = { ...LETTERHEAD, ...letterhead, logo: logo && (await jpegOf(logo)) };
   return { record: made.record, html: await sampleReport(made, onPhone, company) };

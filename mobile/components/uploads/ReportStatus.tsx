@@ -22,7 +22,6 @@ export function ReportStatus({ record }: { record: InspectionRecord }) {
       />
     );
 
-  
   return (
     <Row
       icon="document-text-outline"

@@ -2,7 +2,7 @@ import { readableInspectionSchema, type Inspection, type InspectionRecord } from
 import type { Context } from "../context";
 import { referencePaths } from "../paths";
 
-// Fetched records are files, because Android's key-value storage has no room for them.
+// Fetched records are files, because every stored value is read at launch.
 export const encodeRecord = (inspection: Inspection) =>
   new TextEncoder().encode(JSON.stringify(inspection));
 

@@ -45,7 +45,11 @@ export function createReports(context: Context) {
 
   async function print(unsent: Unsent) {
     const { record } = unsent;
-    const tools = { open: photoOpener(context, record.locationId), drawing: device.images, onFailure: log.failed("Adding a picture to a report") };
+    const tools = {
+      open: photoOpener(context, record.locationId),
+      drawing: device.images,
+      onFailure: log.failed("Adding a picture to a report"),
+    };
     try {
       const printing = device.printToPdf(await composeReport(await factsOf(unsent), tools));
       const uri = await pTimeout(printing, { milliseconds: PRINT_TIMEOUT_MS });
@@ -65,7 +69,9 @@ export function createReports(context: Context) {
   async function download(record: InspectionRecord) {
     const { pdfPath } = await api.inspection(record.id);
     if (!pdfPath) throw new UserFacingError(t("detail.reportNotUploaded"));
-    await files.write(reportPath(record), await api.downloadReport(record.id));
+    const pdf = await api.downloadReport(record.id);
+    if (!isWholePdf(pdf)) throw new UserFacingError(t("report.damagedOnServer"));
+    await files.write(reportPath(record), pdf);
   }
 
   return {
@@ -73,7 +79,6 @@ export function createReports(context: Context) {
     async share(record: InspectionRecord) {
       await make(record.id);
       if (!(await hasReport(record))) await download(record);
-      if (!(await hasReport(record))) throw new UserFacingError(t("report.damagedOnServer"));
       await device.sharePdf(reportPath(record));
     },
   };

@@ -37,6 +37,6 @@ export function photoOpener({ device, log }: Context, locationId: string): Pictu
       size === "full"
         ? ((await openWhole(stamped)) ?? (await openWhole(small)))
         : ((await openWhole(small)) ?? (await remakeSmall()));
-        return own ?? openWhole(referencePaths(inspectionId).photo(photoId));
+    return own ?? openWhole(referencePaths(inspectionId).photo(photoId));
   };
 }

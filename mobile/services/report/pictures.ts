@@ -2,7 +2,6 @@ import { takenPhotos } from "@onceover/core";
 import { fromByteArray } from "base64-js";
 import { atMost } from "@/device/pictureSize";
 import type { Bytes, Drawing } from "@/device/types";
-
 import { SMALL } from "../photos/sizes";
 import { comparisonsOf, type ReportFacts, type ReportPictures } from "./content";
 import { placeCrop, wantedCrops, type PhotoCopy, type WantedCrop } from "./crops";
@@ -48,7 +47,7 @@ export async function gatherPictures(
   }
 
   async function addPhoto(copy: PhotoCopy) {
-        const file = await open(copy);
+    const file = await open(copy);
     if (!file) return;
     const base64 = await (scale < 1 ? shrink(file.bytes) : file.base64());
     pictures.photos.set(copy.photoId, jpegUri(base64));
@@ -56,7 +55,7 @@ export async function gatherPictures(
 
   /** All of one photo's crops, so that it is decoded once. */
   async function addCrops(copy: PhotoCopy) {
-        const file = await open(copy);
+    const file = await open(copy);
     if (!file) return;
     const whole = await drawing.measure(file.bytes);
     const place = (crop: WantedCrop) => {

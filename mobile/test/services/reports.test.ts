@@ -84,22 +84,25 @@ test("a logo whose download failed earlier is fetched for the report, but never 
   expect(await sharedReport(phone, await inspect(phone))).toContain(saved.toString("base64"));
 });
 
-test.each([0, 20, -200])("a PDF cut at byte %i is printed again, or once uploaded, downloaded again", async (end) => {
-  const { store, phone } = await newStore();
-  const record = await inspect(phone);
-  await phone.app.reports.make(record.id);
+test.each([0, 20, -200])(
+  "a PDF cut at byte %i is printed again, or once uploaded, downloaded again",
+  async (end) => {
+    const { store, phone } = await newStore();
+    const record = await inspect(phone);
+    await phone.app.reports.make(record.id);
 
-  await cutShort(phone, reportPath(record), end);
-  expect(isWholePdf(Buffer.from(await sharedReport(phone, record)))).toBe(true);
+    await cutShort(phone, reportPath(record), end);
+    expect(isWholePdf(Buffer.from(await sharedReport(phone, record)))).toBe(true);
 
-  await cutShort(phone, reportPath(record), end);
-  await phone.app.uploads.flush();
-  const uploaded = (await store.manager.get((await onServer(store, record)).pdfPath)).bytes;
-  expect(isWholePdf(uploaded)).toBe(true);
+    await cutShort(phone, reportPath(record), end);
+    await phone.app.uploads.flush();
+    const uploaded = (await store.manager.get((await onServer(store, record)).pdfPath)).bytes;
+    expect(isWholePdf(uploaded)).toBe(true);
 
-  await cutShort(phone, reportPath(record), end);
-  expect(await sharedReport(phone, record)).toBe(uploaded.toString());
-});
+    await cutShort(phone, reportPath(record), end);
+    expect(await sharedReport(phone, record)).toBe(uploaded.toString());
+  },
+);
 
 test("a small copy is made again from its photo, and a photo that is lost is only left out", async () => {
   const { phone } = await newStore();
@@ -112,14 +115,17 @@ test("a small copy is made again from its photo, and a photo that is lost is onl
   }
   const record = await finish(phone, draft);
   const [withoutSmall, withCutSmall, onlySmall, lost] = paths;
-  for (const path of [withoutSmall.small, onlySmall.stamped, lost.small]) await phone.disk.files.remove(path);
+  for (const path of [withoutSmall.small, onlySmall.stamped, lost.small])
+    await phone.disk.files.remove(path);
   for (const path of [withCutSmall.small, lost.stamped]) await cutShort(phone, path, 300);
 
   const report = await sharedReport(phone, record);
 
   for (const { small } of [withoutSmall, withCutSmall, onlySmall]) {
     expect(report).toContain(await phone.disk.files.readBase64(small));
-    expect(await sharp(await phone.disk.files.read(small)).stats()).toMatchObject({ isOpaque: true });
+    expect(await sharp(await phone.disk.files.read(small)).stats()).toMatchObject({
+      isOpaque: true,
+    });
   }
   // Three photos, and the enlarged crop of each one's mark.
   expect(report.match(/<img /g)).toHaveLength(6);

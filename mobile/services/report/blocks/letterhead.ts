@@ -22,7 +22,11 @@ export function letterheadBlock(facts: ReportFacts): Block {
   const titleWidth = Math.min(TITLE.maxWidth, TITLE.fontSize * widthInEms(title));
   const titleLines = together(
     line(16, html`${t("report.title")}`, "right quiet"),
-    line(30, html`<h1 style="font-size: ${titleWidth / widthInEms(title)}px">${title}</h1>`, "right"),
+    line(
+      30,
+      html`<h1 style="font-size: ${titleWidth / widthInEms(title)}px">${title}</h1>`,
+      "right",
+    ),
   );
 
   const width = CONTENT_WIDTH - titleWidth - GAP - (logo ? LOGO.width + GAP : 0);

@@ -24,7 +24,8 @@ export function picture(source: Html, size: Size, pins: Pin[] = []): Html {
   });
   const numbers = placed.map(
     ({ pin, number: { x, y, radius } }) =>
-      pin.number && disc(pin.type, radius, pin.number, `left: ${x - radius}px; top: ${y - radius}px`),
+      pin.number &&
+      disc(pin.type, radius, pin.number, `left: ${x - radius}px; top: ${y - radius}px`),
   );
   return html`<div class="picture" style="width: ${size.width}px; height: ${size.height}px">
     <img src="${source}" alt="" />
