@@ -1,19 +1,28 @@
-import type * as SkiaPackage from "@shopify/react-native-skia";
-import type { SkCanvas, SkImage } from "@shopify/react-native-skia";
+import type {
+  AlphaType,
+  BlendMode,
+  ColorType,
+  FilterMode,
+  ImageFormat,
+  MipmapMode,
+  SkCanvas,
+  Skia,
+  SkImage,
+  TileMode,
+} from "@shopify/react-native-skia";
 import type { Bytes, Size } from "../types";
 
 /** Skia is handed in because a browser and Node must load it first; the drawing is the same. */
-export type SkiaModule = Pick<
-  typeof SkiaPackage,
-  | "Skia"
-  | "AlphaType"
-  | "BlendMode"
-  | "ColorType"
-  | "FilterMode"
-  | "ImageFormat"
-  | "MipmapMode"
-  | "TileMode"
->;
+export interface SkiaModule {
+  Skia: typeof Skia;
+  AlphaType: typeof AlphaType;
+  BlendMode: typeof BlendMode;
+  ColorType: typeof ColorType;
+  FilterMode: typeof FilterMode;
+  ImageFormat: typeof ImageFormat;
+  MipmapMode: typeof MipmapMode;
+  TileMode: typeof TileMode;
+}
 
 export interface Tools extends SkiaModule {
   /** Has a native object disposed of when the job ends. */
