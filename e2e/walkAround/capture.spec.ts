@@ -57,12 +57,15 @@ test("a dark shot says so without blocking, and Review's tile keeps the hint", a
 }) => {
   await phone.start();
   await expect(phone.text("A12345 · Check-out")).toBeVisible();
+  const segments = phone.page.getByTestId("step-strip").locator("div:empty");
+  await expect(segments).toHaveCount(8);
   await phone.tap("Damage");
   await expect(phone.text("Take a photo first.")).toBeVisible();
 
   await phone.aimAt(await plainJpeg(400, 300, "#111"));
   await phone.tap("Take photo");
   await expect(phone.text("Front driver corner looks too dark")).toBeVisible();
+  await expect(segments.first()).toHaveCSS("background-color", "rgb(251, 191, 36)");
   await expect(phone.heading("2/8 Front")).toBeVisible();
 
   await phone.aimAt(await plainJpeg(400, 300, "silver"));

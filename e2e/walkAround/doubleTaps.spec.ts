@@ -17,7 +17,9 @@ for (const seconds of [0.1, 0.4]) {
     await phone.walk([], { from: "Passenger side" });
     await phone.choose("Fuel F");
     await doubleTap("Continue");
-    await phone.tap("Mark damage: Front driver corner");
+    // The marker puts its photo under the finger.
+    await doubleTap("Mark damage: Front driver corner");
+    await expect(phone.button("Back to review")).toBeVisible();
     await phone.dropPin("Front driver corner", 0.5, 0.5, "Dent");
     // Save, Back to review and Finish are all in one place.
     await doubleTap("Save");

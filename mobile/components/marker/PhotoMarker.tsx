@@ -7,13 +7,7 @@ import { Button, CameraLayout, layout, Panel, useLeaveGuard } from "@/components
 import { SchemeContext } from "@/contexts/ThemeContext";
 import { useStack } from "@/hooks/useStack";
 import { photoName } from "@/locales/wording";
-import {
-  isStamped,
-  pictures,
-  type Picture,
-  missingChoice,
-  possibleDuplicates,
-} from "@/services/walkAround";
+import { isStamped, pictures, possibleDuplicates, type Picture } from "@/services/walkAround";
 import type { Draft } from "@/stores/draft";
 import { BeforeAndAfter, stackedHeight } from "./BeforeAndAfter";
 import { MarkablePhoto } from "./MarkablePhoto";
@@ -36,9 +30,7 @@ export function PhotoMarker({ draft, picture, pinId, ...pager }: PhotoMarkerProp
   const lastTime = useLastTime(draft, picture.step);
   const marking = useMarking(draft, picture.id, pinId);
   const { editing } = marking;
-  const leaveQuestion = useLeaveGuard(
-    editing !== null && !editing.isBlank && missingChoice(editing.pin) !== null,
-  );
+  const leaveQuestion = useLeaveGuard(marking.hasUnsavedWork);
   const [isComparing, setIsComparing] = useState(false);
   const [isFlipped, setIsFlipped] = useState(false);
   const { box, onLayout } = useBoxSize();

@@ -23,11 +23,12 @@ export function useMarking(draft: Draft, photoId: string, firstPinId?: string) {
   const [open, setOpen] = useState(() => reopenedPin(draft, firstPinId));
   const saved = pinsOn(draft, photoId);
   const close = () => setOpen(null);
+  const savedNumber = saved.find(({ id }) => id === open?.id)?.number;
 
   const editing = open && {
     pin: {
       ...open,
-      number: saved.find(({ id }) => id === open.id)?.number ?? draft.damages.length + 1,
+      number: savedNumber ?? draft.damages.length + 1,
     },
     isBlank: open.type === null && open.note === null,
     change(fields: Partial<OpenPin>) {
@@ -50,5 +51,6 @@ export function useMarking(draft: Draft, photoId: string, firstPinId?: string) {
   }
 
   const pins = editing ? [...saved.filter(({ id }) => id !== open.id), editing.pin] : saved;
-  return { pins, editing, select, tap };
+  const hasUnsavedWork = editing !== null && !editing.isBlank && savedNumber === undefined;
+  return { pins, editing, hasUnsavedWork, select, tap };
 }
