@@ -4,7 +4,6 @@ import { SIGNED_OUT } from "@/stores/session";
 import type { Context } from "../context";
 import type { StorageCleanup } from "../storageCleanup";
 import type { Logos } from "../logos";
-import { singleFlight } from "../singleFlight";
 import { countKeptWork } from "./keptWork";
 import { noticesOf, withLocations, withoutNotice } from "./ownLocations";
 import { createSignOuts } from "./signOuts";
@@ -24,6 +23,8 @@ export function createAccount(
   const signOuts = createSignOuts(context);
   // A slow refresh must not undo a newer change.
   const serially = pLimit(1);
+  // Nor may a slow sign-out end the next session.
+  const afterEarlierWipes = pLimit(1);
 
   const applyLocations = (locations: Location[]) =>
     session.update(withLocations(session.getState(), locations));
@@ -59,17 +60,16 @@ export function createAccount(
     });
 
   /** Ends the session on this phone. Drafts and unsent inspections stay. */
-  const clearSession = singleFlight(async (wipe: typeof KEEP_UPLOADED | void) => {
+  function clearSession(wipe = { keepsUploadedFiles: false }) {
     runtime.setState({ token: null });
-    try {
-      await Promise.all([
-        device.keychain.deleteToken(),
-        storageCleanup.wipeOtherLocations({ ...wipe }),
-      ]);
-    } finally {
-      await session.update(SIGNED_OUT);
-    }
-  });
+    return afterEarlierWipes(async () => {
+      try {
+        await Promise.all([device.keychain.deleteToken(), storageCleanup.wipeOtherLocations(wipe)]);
+      } finally {
+        await session.update(SIGNED_OUT);
+      }
+    });
+  }
 
   return {
     check,

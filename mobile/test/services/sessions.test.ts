@@ -223,6 +223,23 @@ describe("a session", () => {
     expectOnlyUnsentWorkLeft(shift);
   });
 
+  test("is not ended by the slow sign-out before it", async () => {
+    const { store, phone } = await midShift();
+    const { images } = phone.hardware;
+    const { clearCache } = images;
+    const wiping = holdUp(images, "clearCache");
+    const signingOut = phone.app.account.signOut();
+    await wiping.reached;
+    images.clearCache = clearCache;
+
+    const { api } = phone.app;
+    const { verifyCode } = api;
+    api.verifyCode = (...attempt) =>
+      verifyCode(...attempt).finally(() => setTimeout(wiping.open, 300));
+    await Promise.all([signingOut, signInOn(phone, server, store.manager)]);
+    expect(locationOf(phone)?.id).toBe(store.id);
+  });
+
   test("outlasts a keychain that is locked for a while", async () => {
     const { phone } = await midShift();
     const { readToken } = phone.hardware.keychain;
