@@ -44,3 +44,13 @@ const WRONG_CLOCK_MS = 5 * 60_000;
 /** Whether a phone's clock is far enough off to tell the inspector, and the report's reader. */
 export const isClockWrong = (correctionMs: number): boolean =>
   Math.abs(correctionMs) > WRONG_CLOCK_MS;
+
+/** A clock's error as last checked, unless the time that it now shows suggests it was put right. */
+export function lastingCorrection(
+  correctionMs: number,
+  checkedAtMs: number,
+  nowMs: number,
+): number {
+  const wasPutRight = correctionMs > 0 ? nowMs >= checkedAtMs + correctionMs : nowMs < checkedAtMs;
+  return wasPutRight ? 0 : correctionMs;
+}

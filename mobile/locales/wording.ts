@@ -23,10 +23,14 @@ export const today = () => localDate(new Date());
 
 const isThisYear = (instant: Instant) => instant.startsWith(today().slice(0, 4));
 
-export const dayText = (instant: Instant) =>
-  formatAsRecorded(instant, t(isThisYear(instant) ? "format.day" : "format.dayWithYear"));
+// With spaces at which no line breaks.
+const formatted = (instant: Instant, pattern: string) =>
+  formatAsRecorded(instant, pattern).replaceAll(" ", "\u00a0");
 
-export const timeText = (instant: Instant) => formatAsRecorded(instant, t("format.time"));
+export const dayText = (instant: Instant) =>
+  formatted(instant, t(isThisYear(instant) ? "format.day" : "format.dayWithYear"));
+
+export const timeText = (instant: Instant) => formatted(instant, t("format.time"));
 
 export const dayAndTimeText = (instant: Instant) => `${dayText(instant)}, ${timeText(instant)}`;
 

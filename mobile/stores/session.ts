@@ -1,4 +1,11 @@
-import { idSchema, locationSchema, orNull, userSchema, type Location } from "@onceover/core";
+import {
+  idSchema,
+  lastingCorrection,
+  locationSchema,
+  orNull,
+  userSchema,
+  type Location,
+} from "@onceover/core";
 import { z } from "zod";
 
 const locationNoticeSchema = locationSchema.pick({ id: true, name: true }).extend({
@@ -14,6 +21,8 @@ export const sessionSchema = z.object({
   /** This phone's own choice; the server's is only the default at sign-in. */
   chosenLocationId: idSchema.nullable(),
   clockCorrectionMs: z.number(),
+  /** When that was measured, by the phone's clock. */
+  clockCheckedAt: z.number().default(0),
   /** What has happened to the user's locations, until they dismiss it. */
   notices: z.array(locationNoticeSchema).default([]),
   /** Set when the server ended the last session, and not the user. */
@@ -29,6 +38,7 @@ export const SIGNED_OUT: SessionState = {
   locations: [],
   chosenLocationId: null,
   clockCorrectionMs: 0,
+  clockCheckedAt: 0,
   notices: [],
   lapsed: null,
 };
@@ -42,5 +52,5 @@ export const currentLocation = ({
 export const isMemberOf = ({ user }: SessionState, locationId: string): boolean =>
   user?.locationIds.includes(locationId) ?? false;
 
-export const serverNow = ({ clockCorrectionMs }: SessionState): Date =>
-  new Date(Date.now() + clockCorrectionMs);
+export const serverNow = ({ clockCorrectionMs, clockCheckedAt }: SessionState): Date =>
+  new Date(Date.now() + lastingCorrection(clockCorrectionMs, clockCheckedAt, Date.now()));

@@ -11,7 +11,7 @@ import { checkUpload, LOGO, wrongFormat, type Upload } from "./uploads";
 const LARGEST = { width: 800, height: 400 };
 
 // A file of 2 MB can unpack to gigabytes, so logos are opened one at a time, and only up to a size.
-const oneAtATime = pLimit(1);
+const serially = pLimit(1);
 const MAX_DECODING_BYTES = 128 * 1024 * 1024;
 const ROWS_IN_A_BAND = 3000;
 
@@ -23,7 +23,7 @@ const logoKey = (id: string) => `${logoFolder(id)}/logo.png`;
 function decodingBytes({ width, height, channels, depth, format, isProgressive }: Metadata) {
   const rowBytes = width * channels * (depth === "ushort" ? 2 : 1);
   const wholeBytes = rowBytes * height * (format === "jpeg" ? 2 : 1);
-  return rowBytes * ROWS_IN_A_BAND + (isProgressive ? wholeBytes : 0);
+  return rowBytes * Math.min(height, ROWS_IN_A_BAND) + (isProgressive ? wholeBytes : 0);
 }
 
 async function shrink(upload: Upload): Promise<Buffer> {
@@ -42,7 +42,7 @@ async function shrink(upload: Upload): Promise<Buffer> {
 /** Stores a logo as an upright PNG, and gives its id. */
 export async function storeLogo({ models, media, clock }: Context, upload: Upload) {
   await checkUpload(upload, LOGO);
-  const png = await oneAtATime(shrink, upload);
+  const png = await serially(shrink, upload);
   const id: string = randomUUID();
   await models.logos.add({ id, createdAt: clock() });
   await orUnavailable(putBytes(media, logoKey(id), png));

@@ -4,6 +4,7 @@ import axiosRetry, { exponentialDelay, isNetworkError } from "axios-retry";
 import { millisecondsInDay } from "date-fns/constants";
 import type { z } from "zod";
 import type { Stores } from "@/stores";
+import { serverNow } from "@/stores/session";
 import { ApiError, isNewVehicle, UnreadableAnswer } from "./errors";
 import { startStallTimer } from "./stallTimer";
 
@@ -53,12 +54,16 @@ export function createClient(
   async function followServerClock({ headers, config }: AxiosResponse, sentAt: number) {
     // The time in a slow answer is long past, and a file may come from the HTTP cache.
     if (Math.abs(Date.now() - sentAt) >= TIMEOUT_MS || config.responseType) return;
-    const { clockCorrectionMs } = session.getState();
+    const known = session.getState();
     const serverMs = Date.parse(String(headers["x-server-time"]));
-    if (clockCorrection(Date.now() + clockCorrectionMs, serverMs) === 0) return;
+    const estimates = [Date.now() + known.clockCorrectionMs, serverNow(known).getTime()];
+    if (estimates.every((estimate) => clockCorrection(estimate, serverMs) === 0)) return;
     // The next answer brings the time again, should this write fail.
     await session
-      .update({ clockCorrectionMs: clockCorrection(Date.now(), serverMs) })
+      .update({
+        clockCorrectionMs: clockCorrection(Date.now(), serverMs),
+        clockCheckedAt: Date.now(),
+      })
       .catch(log.failed("Saving the clock's error"));
   }
 

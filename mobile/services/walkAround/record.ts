@@ -1,5 +1,6 @@
 import {
   isClockWrong,
+  lastingCorrection,
   recordSchema,
   stepsWithoutPhoto,
   toInstant,
@@ -56,10 +57,7 @@ export function recordOf(
   });
 }
 
-/** The clock's error at Start, unless the time since then suggests that it was put right. */
 function correctionSinceStart({ startedAt, serverStartedAt }: Draft, now: Date): number {
-  if (!serverStartedAt) return 0;
-  const [byPhone, byServer] = [Date.parse(startedAt), Date.parse(serverStartedAt)];
-  const startsBeforeNow = [byPhone, byServer].filter((start) => start <= now.getTime());
-  return Math.max(...startsBeforeNow) === byPhone ? byServer - byPhone : 0;
+  const [byPhone, byServer] = [Date.parse(startedAt), Date.parse(serverStartedAt ?? startedAt)];
+  return lastingCorrection(byServer - byPhone, byPhone, now.getTime());
 }

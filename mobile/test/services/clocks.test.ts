@@ -172,6 +172,15 @@ describe("on a phone that the server has shown to be 30 days slow", () => {
     expect(Math.abs(trueTime - serverClock().getTime())).toBeLessThan(5 * millisecondsInMinute);
   });
 
+  test("putting the clock right with no signal does not end a trial of 14 days", async () => {
+    const { phone } = await newStore();
+    setPhoneClock(-30 * millisecondsInDay);
+    await phone.app.refresh();
+    phone.goOffline();
+    setPhoneClock(0);
+    expect(await messageOf(start(phone))).toBe("It succeeded");
+  });
+
   test("a clock that is put right with no signal is not corrected twice", async () => {
     const putRight = (phone) => [phone.goOffline(), setPhoneClock(0)];
     expect(await finishAfter(putRight)).toBeNull();

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { MAX_CARS } from "@/services/fleet/savedVehicles";
 import { buildRecord, ok, openStore } from "../../../backend/test/support";
-import { ANDROID_LIMITS, fleetMva, inspectAndUpload, getCached } from "../support";
+import { fleetMva, inspectAndUpload, getCached } from "../support";
 import { suiteWorld } from "./suite";
 
 const { server, newStore, addCars, teammatePhone } = await suiteWorld();
