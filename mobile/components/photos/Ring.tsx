@@ -5,6 +5,8 @@ import { RADIUS } from "@/constants/theme";
 import { Pin, pinColors, type ShownPin } from "./Pin";
 import type { Point } from "./zoom";
 
+const MIN_LINE_WIDTH = 2;
+
 /** The place of a `Ring`'s parent. */
 export function squareAround({ x, y }: Point, radius: number) {
   "worklet";
@@ -16,7 +18,10 @@ export function Ring({ pin, ring, number }: { pin: ShownPin } & PinLayout) {
   const away = { x: number.x - ring.x, y: number.y - ring.y };
   const distance = Math.hypot(away.x, away.y);
   const pastRim = 1 - ring.radius / distance;
-  const line = { borderWidth: ring.lineWidth, borderColor: pinColors(pin.type).fill };
+  const line = {
+    borderWidth: Math.max(ring.lineWidth, MIN_LINE_WIDTH),
+    borderColor: pinColors(pin.type).fill,
+  };
   return (
     <>
       <View style={[layout.overlay, styles.ring, line]} />
