@@ -156,7 +156,7 @@ test("past 500 MB the oldest uploaded files leave, and come back on demand", asy
   const report = await sharedReport(phone, uploaded[0]);
   for (const inspection of [draft, unsent, ...uploaded]) await weighDown(inspection);
 
-  await inspectAndUpload(phone);
+  await phone.app.sync();
 
   const isOnPhone = (inspection) => filesOf(phone, inspection).length > 0;
   expect([draft, unsent, ...uploaded].map(isOnPhone)).toEqual([true, true, false, true, true]);
