@@ -11,7 +11,8 @@ export function ContinueButton({ draft, onPress }: { draft: Draft; onPress: () =
   const { t } = useTranslation();
   const { mileage, mileageSource, odometer } = draft;
   const isFirst = draft.previousMileage === null;
-  const isReading = !mileageSource && !odometer && pictureOf(draft, ODOMETER_STEP) !== undefined;
+  const dashboard = pictureOf(draft, ODOMETER_STEP);
+  const isReading = !mileageSource && !odometer && dashboard && dashboard.problem !== "unreadable";
   const odometerFrame = odometerFrameOf(draft);
 
   if (isFirst && isReading)

@@ -42,8 +42,14 @@ export function OdometerPhoto({ draft }: { draft: Draft }) {
   if (!isStamped(picture) || !draft.odometer) {
     return (
       <View style={[styles.photo, layout.centered]}>
-        <Thumbnail inspection={draft} photo={picture} style={layout.overlay} />
-        <Prompt text={t("readings.reading")} />
+        {isStamped(picture) && (
+          <Thumbnail inspection={draft} photo={picture} style={layout.overlay} />
+        )}
+        <Prompt
+          text={t(
+            picture.problem === "unreadable" ? "quality.unreadableTitle" : "readings.reading",
+          )}
+        />
       </View>
     );
   }
@@ -105,7 +111,12 @@ function DigitsFrame({ digits, shown, zoom }: { digits: Frame } & PhotoSurface) 
 }
 
 const styles = StyleSheet.create({
-  photo: { height: 150, overflow: "hidden", borderRadius: RADIUS.control },
+  photo: {
+    height: 150,
+    overflow: "hidden",
+    borderRadius: RADIUS.control,
+    backgroundColor: CAMERA_COLORS.background,
+  },
   missing: { height: 96 },
   frame: {
     position: "absolute",
