@@ -73,3 +73,26 @@ test("photos are JPEG 80 within 2000 px, never enlarged, with a stamp that reads
     expect([...bytes.subarray(table, table + 4)]).toEqual([6, 4, 5, 6]);
   }
 });
+
+test("files that release 1.0.0's page stored are still there, also after a reload", async ({
+  phone,
+}) => {
+  const names = ["a.jpg", "b.jpg", "c.pdf"];
+  await phone.page.evaluate(async (each) => {
+    const root = await navigator.storage.getDirectory();
+    for (const name of each) {
+      const file = await root.getFileHandle(`kept%2F${name}`, { create: true });
+      await new Blob([name]).stream().pipeTo(await file.createWritable());
+    }
+  }, names);
+
+  for (let launch = 0; launch < 2; launch++) {
+    await phone.page.reload();
+    await phone.button("Scan MVA").waitFor();
+    const contents = await phone.page.evaluate(() => {
+      const { list, readBase64 } = window.onceover.services.device.files;
+      return Promise.all(list("kept").map(({ name }) => readBase64(`kept/${name}`).then(atob)));
+    });
+    expect(contents.sort()).toEqual(names);
+  }
+});

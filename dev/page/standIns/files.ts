@@ -9,23 +9,19 @@ export const base64Of = (blob: Blob) =>
     reader.readAsDataURL(blob);
   });
 
-/** Files in the browser's private file system, which outlive a reload. Each is named by its whole path. */
+const keyOf = (path: string) => `/${encodeURIComponent(path)}`;
+
+/** Files in the browser's cache storage, which outlive a reload. Each is named by its whole path. */
 export async function openBrowserFiles(): Promise<Files> {
-  const root = await navigator.storage.getDirectory();
+  const cache = await caches.open("files");
   const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
   // A phone answers `exists` and `uri` at once, so this keeps an index.
-  const index = new Map<string, { file: File; uri: string }>();
+  const index = new Map<string, { file: Blob; modifiedAt: number; uri?: string }>();
 
   function unlist(path: string) {
-    URL.revokeObjectURL(index.get(path)?.uri ?? "");
+    const uri = index.get(path)?.uri;
+    if (uri) URL.revokeObjectURL(uri);
     index.delete(path);
-  }
-
-  async function enlist(handle: FileSystemFileHandle) {
-    const [path, file] = [decodeURIComponent(handle.name), await handle.getFile()];
-    unlist(path);
-    // A write that was cut short leaves an empty file.
-    if (file.size > 0) index.set(path, { file, uri: URL.createObjectURL(file) });
   }
 
   function entryAt(path: string) {
@@ -34,12 +30,10 @@ export async function openBrowserFiles(): Promise<Files> {
     return entry;
   }
 
-  async function write(path: string, content: BufferSource | Blob) {
-    const handle = await root.getFileHandle(encodeURIComponent(path), { create: true });
-    const stream = await handle.createWritable();
-    await stream.write(content);
-    await stream.close();
-    await enlist(handle);
+  async function write(path: string, file: Blob, modifiedAt = Date.now()) {
+    await cache.put(keyOf(path), new Response(file, { headers: { modified: String(modifiedAt) } }));
+    unlist(path);
+    index.set(path, { file, modifiedAt });
   }
 
   const pathsUnder = (folder: string) =>
@@ -52,27 +46,45 @@ export async function openBrowserFiles(): Promise<Files> {
     return [...byName].map(([name, paths]) => ({
       name,
       bytes: paths.reduce((sum, path) => sum + entryAt(path).file.size, 0),
-      modifiedAt: Math.max(...paths.map((path) => entryAt(path).file.lastModified)),
+      modifiedAt: Math.max(...paths.map((path) => entryAt(path).modifiedAt)),
     }));
   }
 
+  for (const key of await cache.keys()) {
+    const path = decodeURIComponent(new URL(key.url).pathname.slice(1));
+    const stored = await cache.match(key);
+    if (stored)
+      index.set(path, {
+        file: await stored.blob(),
+        modifiedAt: Number(stored.headers.get("modified")),
+      });
+  }
+
+  // Release 1.0.0 kept them in the private file system, whose writes take twice as long.
+  const root = await navigator.storage.getDirectory();
   for await (const handle of root.values()) {
-    // Chromium writes into a swap file first, and clears it away by itself.
-    if (handle.kind === "file" && !handle.name.endsWith(".crswap")) await enlist(handle);
+    if (handle.kind !== "file") continue;
+    const file = await handle.getFile();
+    await write(
+      decodeURIComponent(file.name),
+      new Blob([await file.arrayBuffer()]),
+      file.lastModified,
+    );
+    await root.removeEntry(file.name);
   }
 
   return {
-    uri: (path) => entryAt(path).uri,
+    uri: (path) => (entryAt(path).uri ??= URL.createObjectURL(entryAt(path).file)),
     exists: (path) => index.has(path),
     list,
     read: async (path) => new Uint8Array(await entryAt(path).file.arrayBuffer()),
     readBase64: async (path) => base64Of(entryAt(path).file),
-    write,
+    write: (path, bytes) => write(path, new Blob([bytes])),
     moveIn: async (uri, path) => write(path, await takeTemporary(uri)),
     async remove(folder) {
       const paths = pathsUnder(folder);
       paths.forEach(unlist);
-      await Promise.all(paths.map((path) => root.removeEntry(encodeURIComponent(path))));
+      await Promise.all(paths.map((path) => cache.delete(keyOf(path))));
     },
     freeBytes: () => quota - usage,
     formPart: (path, type) => new Blob([entryAt(path).file], { type }),
