@@ -59,7 +59,7 @@ describe("how sure the previous mileage is", () => {
     const record = await inspect(phone, { mileage: 48500 });
 
     expect(figuresOf(record)).toMatchObject({ certainty: "asOfLastSync", syncedAt });
-    expect(await sharedReport(phone, record)).toMatch(/48,213.*as of last sync.*\+287/is);
+    expect(await sharedReport(phone, record)).toMatch(/48,213.*\+287.*mileage as of last sync/s);
   });
 
   test.for([
