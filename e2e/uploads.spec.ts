@@ -51,9 +51,8 @@ test("a phone with damaged storage can leave out a lost photo, and clear Home's 
   await inspectOffline(phone);
   await phone.page.evaluate(async () => {
     localStorage.setItem(`draft:${crypto.randomUUID()}`, "{");
-    const folder = await navigator.storage.getDirectory();
-    for await (const name of folder.keys())
-      if (name.endsWith(".jpg")) await folder.removeEntry(name);
+    const files = await caches.open("files");
+    for (const key of await files.keys()) if (key.url.endsWith(".jpg")) await files.delete(key);
   });
   await phone.page.reload();
   await phone.tap(/^1 saved item could not be opened/);

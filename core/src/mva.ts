@@ -4,7 +4,7 @@ const MVA_PATTERN = /^[A-Z0-9]{4,12}$/;
 
 export const isMva = (text: string): boolean => MVA_PATTERN.test(text);
 
-/** The MVA in a barcode, without what scanners add round it; null for any other barcode. */
+/** The MVA in a barcode, without what scanners add around it; null for any other barcode. */
 export function mvaFromScan(scanned: string): string | null {
   const mva = scanned
     .trim()

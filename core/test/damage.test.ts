@@ -9,7 +9,7 @@ function luminance(color: string) {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
-test("each type of damage has a colour of its own", () => {
+test("each type of damage has a color of its own", () => {
   const fills = new Set(DAMAGE_TYPES.map((type) => DAMAGE_COLORS[type].fill));
   expect(fills.size).toBe(DAMAGE_TYPES.length);
 });

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { SAMPLE_CAR, type SampleCar } from "../sample/scenes";
 import { AIRPLANE_COOKIE } from "../server/protocol";
 
-/** The world round the pretend phone, which the panel and the browser tests control. */
+/** The world around the pretend phone, which the panel and the browser tests control. */
 export interface DevControls extends SampleCar {
   source: "sample" | "webcam" | "files";
   files: File[];

@@ -14,7 +14,7 @@ export const SCRATCH = mark("scratch", "passenger_side", 0.37, 0.55, "Rear door,
 export const DENT = mark("dent", "passenger_side", 0.6, 0.53, "Front door, coin size");
 export const CHIP = mark("chip", "front", 0.56, 0.26, "Windshield");
 
-/** Each is drawn round the origin, in a scene that is 400 by 300. */
+/** Each is drawn around the origin, in a scene that is 400 by 300. */
 const DRAWINGS: Partial<Record<DamageType, string>> = {
   scratch: `<g fill="none" stroke-linecap="round">
     <path d="M-9 3.6Q0 1.6 9 -3.4" stroke="#475569" stroke-width="0.5"/>

@@ -47,7 +47,7 @@ export class Phone {
   button = (name: Name) => this.role("button", name);
   heading = (name: Name) => this.role("heading", name);
   field = (name: Name) => this.role("textbox", name);
-  /** A labelled number, such as "Difference +287". */
+  /** A labeled number, such as "Difference +287". */
   figure = (start: string) => this.page.getByRole("group", { name: start });
   text = (text: Name) => this.page.getByText(text).filter({ visible: true });
   rows = (mva = "") => this.button(new RegExp(`^${mva}.* · (Completed|Uploaded)$`));

@@ -3,7 +3,7 @@ import { DIALS } from "../support/clusters";
 import { lineAt, pick } from "../support/recognized";
 
 describe("the frame", () => {
-  test("is round the digits, not their label or unit", () => {
+  test("is around the digits, not their label or unit", () => {
     const { frame } = pick([lineAt(100, 50, "ODO 48 213 mi")]);
     expect(frame).toEqual({ left: 140, top: 50, width: 60, height: 20 });
   });

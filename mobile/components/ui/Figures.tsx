@@ -18,7 +18,7 @@ export interface Figure {
   onPress?: () => void;
 }
 
-/** A row of labelled numbers with a rule between each two. */
+/** A row of labeled numbers with a rule between each two. */
 export function Figures({ figures }: { figures: Figure[] }) {
   const { border } = usePalette();
   return (

@@ -30,11 +30,5 @@ export const damage = {
       other: "1 new",
     },
     none: "No damage marked",
-    marks: "Marks",
-    pin: "Mark {{number}}: {{type}}",
-    count_zero: "no marks",
-    count_one: "1 mark",
-    count_other: "{{count}} marks",
-    ofWhichNew: "{{marks}}, {{count}} new",
   },
 } as const;

@@ -50,8 +50,8 @@ test("a failed print leaves the inspection completed, and the queue prints again
 
 test("a report printed late shows the company, logo and inspector as at Finish", async () => {
   const { store, phone } = await newStore();
-  async function rebrand(companyName, colour) {
-    const logo = await picture(40, 20, colour).png().toBuffer();
+  async function rebrand(companyName, color) {
+    const logo = await picture(40, 20, color).png().toBuffer();
     await ok(store.manager.patch(`/companies/${store.companyId}`, formOf({ companyName, logo })));
     await phone.app.refresh();
     return (await store.manager.get(locationOf(phone).company.logoPath)).bytes.toString("base64");

@@ -32,7 +32,7 @@ describe("reading a barcode", () => {
     expect(verdicts(["A12345", "A12345"], { everyMs: 10_000 }).at(-1)).toBe("keepLooking");
   });
 
-  test("drops what scanners add round the MVA", () => {
+  test("drops what scanners add around the MVA", () => {
     expect(verdicts([" *a12345* ", "]C1A12345"]).at(-1)).toEqual(FOUND);
   });
 
