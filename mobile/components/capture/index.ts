@@ -2,6 +2,7 @@ export * from "./LastTime";
 export * from "./RetakeButton";
 export * from "./PositionMap";
 export * from "./StepStrip";
+export * from "./useCurrentStep";
 export * from "./useRetake";
 export * from "./CaptureControls";
 export * from "./QualityHint";

@@ -1,5 +1,5 @@
-import { ODOMETER_STEP, STEP_IDS } from "@onceover/core";
-import { useEffect, useState } from "react";
+import { STEP_IDS } from "@onceover/core";
+import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { FlashlightButton, Viewfinder } from "@/components/camera";
 import {
@@ -8,6 +8,7 @@ import {
   PositionMap,
   QualityHint,
   StepStrip,
+  useCurrentStep,
   useRetake,
   type StepPicture,
 } from "@/components/capture";
@@ -34,7 +35,7 @@ export function CaptureScreen({ navigation, route: { params } }: ScreenProps<"Ca
   const draft = useDraft(params.draftId);
   const camera = useCamera();
   const { retake, sheet } = useRetake(draft);
-  const [step, setStep] = useState(() => nextOpenStep(draft) ?? ODOMETER_STEP);
+  const [step, setStep] = useCurrentStep(draft);
   const shots = inOrderTaken(draft);
 
   // Android's back swipe is the system's own, and starts where a hand grips the phone.

@@ -12,7 +12,7 @@ import { pictures } from "../walkAround/progress";
 import { createDashboardReader } from "./dashboardReader";
 import { stampPhoto } from "./stampPhoto";
 
-const NEXT_PROMPT_FIRST_MS = 100;
+const NEXT_PROMPT_FIRST_MS = 40;
 
 export type PhotoProcessor = ReturnType<typeof createPhotoProcessor>;
 
