@@ -1,4 +1,5 @@
 import type { Files, FolderEntry } from "@/device/types";
+import { addressOf, keyOf } from "./storage";
 import { takeTemporary } from "./temporaryFiles";
 
 export const base64Of = (blob: Blob) =>
@@ -8,8 +9,6 @@ export const base64Of = (blob: Blob) =>
     reader.onerror = reject;
     reader.readAsDataURL(blob);
   });
-
-const keyOf = (path: string) => `/${encodeURIComponent(path)}`;
 
 /** Files in the browser's cache storage, which outlive a reload. Each is named by its whole path. */
 export async function openBrowserFiles(): Promise<Files> {
@@ -31,7 +30,10 @@ export async function openBrowserFiles(): Promise<Files> {
   }
 
   async function write(path: string, file: Blob, modifiedAt = Date.now()) {
-    await cache.put(keyOf(path), new Response(file, { headers: { modified: String(modifiedAt) } }));
+    await cache.put(
+      addressOf(path),
+      new Response(file, { headers: { modified: String(modifiedAt) } }),
+    );
     unlist(path);
     index.set(path, { file, modifiedAt });
   }
@@ -51,7 +53,7 @@ export async function openBrowserFiles(): Promise<Files> {
   }
 
   for (const key of await cache.keys()) {
-    const path = decodeURIComponent(new URL(key.url).pathname.slice(1));
+    const path = keyOf(key);
     const stored = await cache.match(key);
     if (stored)
       index.set(path, {
@@ -84,7 +86,7 @@ export async function openBrowserFiles(): Promise<Files> {
     async remove(folder) {
       const paths = pathsUnder(folder);
       paths.forEach(unlist);
-      await Promise.all(paths.map((path) => cache.delete(keyOf(path))));
+      await Promise.all(paths.map((path) => cache.delete(addressOf(path))));
     },
     freeBytes: () => quota - usage,
     formPart: (path, type) => new Blob([entryAt(path).file], { type }),

@@ -1,5 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
-
 import { crypto } from "@/device/crypto";
 import { fontUri } from "@/device/fonts";
 import { picker } from "@/device/picker";
@@ -14,6 +12,7 @@ import { base64Of, openBrowserFiles } from "./files";
 import { createBrowserImages } from "./images";
 import { download, printToPdf } from "./printer";
 import { recognizeText } from "./recognizeText";
+import { openBrowserStorage } from "./storage";
 
 const TOKEN_KEY = "keychain";
 
@@ -28,7 +27,7 @@ export async function createBrowserDevice(): Promise<Device> {
   ]);
   return {
     apiUrl: window.location.origin + API_PATH,
-    storage: AsyncStorage,
+    storage: await openBrowserStorage(),
     files,
     keychain: {
       readToken: () => AsyncStorage.getItem(TOKEN_KEY),
