@@ -1,4 +1,4 @@
-import { STEPS } from "@onceover/core";
+import { DAMAGE_COLORS, pinLayout, STEPS } from "@onceover/core";
 import sharp from "sharp";
 import { expect, near, test } from "../support/fixtures";
 import { inspectionsOnServer } from "../support/history";
@@ -42,6 +42,37 @@ test("each of the eight EXIF orientations comes out upright", async ({ phone, st
     expect(placeIn({ x: 0, y: 0, width, height }, photo.find(TOP_LEFT))).toEqual(near(0.2, 0.2));
   }
 });
+
+for (const [shape, picture] of [
+  ["landscape", () => storedWith(6)],
+  ["portrait", () => plainJpeg(600, 900, GROUND)],
+] as const) {
+  test(`a pin on a ${shape} photo is at the same spot in the app and the PDF`, async ({
+    phone,
+  }) => {
+    await phone.start();
+    await phone.aimAt(await picture());
+    // Far enough on to print after page 1, which has its crop and the legend.
+    await phone.walk(["Trunk"]);
+    await phone.enterReadings();
+    await phone.tap("Mark damage: Trunk");
+    await phone.dropPin("Trunk", 0.25, 0.75, "Dent");
+    await phone.savePin();
+    await phone.settle();
+    const inApp = await phone.page.screenshot();
+    await phone.tap("Back to review");
+    await phone.finish();
+
+    for (const shown of [inApp, (await phone.sharePdf()).png(2)]) {
+      const pixels = await pixelsOf(shown);
+      const [photo, pin] = [pixels.find(GROUND), pixels.find(DAMAGE_COLORS.dent.fill)];
+      // The number is at the ring's upper right, so the opposite edges are the ring's own.
+      const size = 2 * pinLayout({ x: 0.25, y: 0.75 }, photo).ring.radius;
+      const ring = { x: pin.x, y: pin.y + pin.height - size, width: size, height: size };
+      expect(placeIn(photo, ring)).toEqual(near(0.25, 0.75));
+    }
+  });
+}
 
 test("photos are JPEG 80 within 2000 px, never enlarged, with a stamp that reads on snow and at night", async ({
   phone,
