@@ -1,4 +1,4 @@
-import type { Frame, Pixels, RecognizedText } from "@onceover/core";
+import type { Frame, Pixels, RecognizedText, Size } from "@onceover/core";
 import type { CameraPictureOptions, CameraViewProps } from "expo-camera";
 import type { ComponentType, ReactNode, Ref } from "react";
 
@@ -27,10 +27,7 @@ export interface Device {
 export type Bytes = Uint8Array<ArrayBuffer>;
 export type FontWeight = "regular" | "bold";
 
-export interface Size {
-  width: number;
-  height: number;
-}
+export type { Size };
 
 export interface KeyValueStorage {
   getAllKeys: () => Promise<readonly string[]>;

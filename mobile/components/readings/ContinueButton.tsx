@@ -15,8 +15,8 @@ export function ContinueButton({ draft, onPress }: { draft: Draft; onPress: () =
   const isReading = !mileageSource && !odometer && dashboard && dashboard.problem !== "unreadable";
   const odometerFrame = odometerFrameOf(draft);
 
-  if (isFirst && isReading)
-    return <Button isBusy label={t("readings.waiting")} onPress={onPress} />;
+  // Finish would have to wait for the number anyway, and then ask for a second tap.
+  if (isReading) return <Button isBusy label={t("readings.waiting")} onPress={onPress} />;
   if (!isFirst || mileage === null)
     return <Button label={t("action.continue")} onPress={onPress} />;
   return (

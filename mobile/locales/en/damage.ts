@@ -8,7 +8,6 @@ export const damage = {
     new: "New",
     title: "Damage",
     firstRecorded: "First recorded",
-    existing: "Existing",
     cleared: "Repaired or not there",
     clearedShort: "Cleared",
     stillThere: "Undo: it is still there",

@@ -43,7 +43,7 @@ export const mileage = {
     anotherRental:
       "The check-out was for another rental, {{agreement}}, so the difference is not this rental's alone.",
     source: { ocr: "Read from the photo", manual: "Typed", none: "Not recorded" },
-    notRecorded: "No mileage was recorded.",
+    notRecorded: "No mileage is recorded.",
     voided: "Voided",
     digits: "The odometer's digits",
     previousDigits: "The previous reading's digits",
