@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { crypto } from "@/device/crypto";
 import { fontUri } from "@/device/fonts";
 import { picker } from "@/device/picker";
