@@ -11,7 +11,9 @@ import {
 const { printedDate, printedMonthDay, printedTime, ...rowColumns } = getTableColumns(inspections);
 
 /** A deleted inspection has no content. */
-export type HistoryRow = InspectionRow & { content: ContentRow | null };
+export type HistoryRow = InspectionRow & {
+  content: Pick<ContentRow, "record" | "mileageVoid" | "revised"> | null;
+};
 
 const inspectionById = preparedOnce((db) =>
   db
@@ -61,8 +63,9 @@ export const inspectionModel = (db: Database) => ({
 
   /** All of one car's inspections, the deleted ones included, in no order. */
   async historyOf(locationId: string, mva: string): Promise<HistoryRow[]> {
+    const { record, mileageVoid, revised } = contents;
     return db
-      .select({ ...rowColumns, content: contents })
+      .select({ ...rowColumns, content: { record, mileageVoid, revised } })
       .from(inspections)
       .leftJoin(contents, eq(contents.id, inspections.id))
       .where(and(eq(inspections.locationId, locationId), eq(inspections.mva, mva)));

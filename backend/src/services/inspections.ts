@@ -1,13 +1,12 @@
 import {
   filesOf,
   OPTIONAL_RECORD_FIELDS,
-    parseSearch,
+  parseSearch,
   recordedDate,
-
   type Inspection,
   type InspectionQuery,
   type InspectionRecord,
-    type Instant,
+  type Instant,
   type Page,
 } from "@onceover/core";
 import type { AuthenticatedContext, Caller } from "../context";
@@ -17,10 +16,10 @@ import { listedLocation, requireMember } from "./access";
 import { readPage } from "./paging";
 
 /** The stored record, with the fields that records have gained since. */
-export const recordOf = ({ record }: ContentRow): InspectionRecord => ({
-  ...OPTIONAL_RECORD_FIELDS,
-  ...record,
-});
+export const recordOf = ({ record }: Pick<ContentRow, "record">): InspectionRecord =>
+  Object.keys(OPTIONAL_RECORD_FIELDS).every((field) => field in record)
+    ? record
+    : { ...OPTIONAL_RECORD_FIELDS, ...record };
 
 export function statusOf({ record, files }: Pick<ContentRow, "record" | "files">) {
   const isWhole = filesOf(record).every(({ photoId }) => photoId in files);

@@ -19,12 +19,24 @@ export async function readHistory({ inspections }: Queries, { locationId, mva }:
   const rows = await inspections.historyOf(locationId, mva);
   return orderHistory(
     rows.map((row) => {
-      const { orderedAt, content, ...columns } = row;
-      const record = content && recordOf(content);
-      const { photos, previousInspectionId, previousReadingId, previousMileageOffline } =
-        record ?? {};
-      const evidence = { photos, previousInspectionId, previousReadingId, previousMileageOffline };
-      return { ...columns, ...evidence, mileageVoid: content?.mileageVoid, record, row };
+      const record = row.content && recordOf(row.content);
+      return {
+        id: row.id,
+        mileage: row.mileage,
+        completedAt: row.completedAt,
+        receivedAt: row.receivedAt,
+        clockCorrectionMs: row.clockCorrectionMs,
+        deletedAt: row.deletedAt,
+        mileageVoid: row.content?.mileageVoid,
+        previousMileage: row.previousMileage,
+        previousMileageAt: row.previousMileageAt,
+        previousMileageOffline: record?.previousMileageOffline,
+        previousReadingId: record?.previousReadingId,
+        previousInspectionId: record?.previousInspectionId,
+        photos: record?.photos,
+        record,
+        row,
+      };
     }),
   );
 }
@@ -53,10 +65,12 @@ export async function changeHistory(
   const undeleted = undeletedIn(history);
   const revisions = revisedReadings(car, undeleted);
   for (const { id, row, record, orderedAt } of history) {
-    const { content, ...stored } = row;
+    const { content } = row;
     const columns = { orderedAt: new Date(orderedAt), ...(record && searchColumnsOf(record)) };
-    if (!isDeepStrictEqual({ ...stored, ...columns }, stored))
-      await tx.inspections.update(id, columns);
+    const isStored = Object.entries(columns).every(([name, value]) =>
+      isDeepStrictEqual(value, Reflect.get(row, name)),
+    );
+    if (!isStored) await tx.inspections.update(id, columns);
     const revised = revisions.get(id) ?? null;
     if (content && !isDeepStrictEqual(revised, content.revised))
       await tx.inspections.updateContent(id, { revised });

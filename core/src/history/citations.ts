@@ -8,6 +8,8 @@ export interface LinkedVisit<Entry extends Visit = Visit> {
   /** Its previous reading and its previous inspection, where the history holds them. */
   cited: LinkedVisit<Entry>[];
   previousReading?: LinkedVisit<Entry>;
+  /** The highest mileage that it traces back to, its own included. */
+  highestMileage: number;
   /** The first reading that it traces back to. Null when that may not have been the first. */
   originId: string | null;
   /** By the server's clock: not before what it cites, and not after its receipt. */
@@ -46,9 +48,12 @@ export function linkCitations<Entry extends Visit>(visits: Entry[]): LinkedVisit
       byClock <= receipt + CLOCK_TOLERANCE_MS;
     const { originId } = previousReading ?? { originId: isSurelyFirst ? visit.id : null };
 
+    const mileage = countedMileage(visit);
+    const highestMileage = Math.max(mileage ?? 0, previousReading?.highestMileage ?? 0);
     const linked = {
       visit,
-      mileage: countedMileage(visit),
+      mileage,
+      highestMileage,
       cited,
       previousReading,
       originId,

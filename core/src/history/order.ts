@@ -19,10 +19,20 @@ export function newestFirst(a: Ordered<{ id: string }>, b: Ordered<{ id: string 
  * 3. The phone's clock, corrected by the server's.
  */
 export function orderHistory<Entry extends Visit>(visits: Entry[]): Ordered<Entry>[] {
-  const unplaced = linkCitations(visits).sort(latestByClock);
+  const links = linkCitations(visits);
+  const citers = new Map(links.map((link) => [link, new Set<LinkedVisit>()]));
+  for (const link of links) for (const earlier of link.cited) citers.get(earlier)?.add(link);
+
+  // From the newest back: a visit can be placed once all that cite it are.
   const placed: LinkedVisit<Entry>[] = [];
-  for (let latest = latestOf(unplaced); latest; latest = latestOf(unplaced)) {
-    placed.unshift(...unplaced.splice(unplaced.indexOf(latest), 1));
+  const ready = new Set(links.filter((link) => !citers.get(link)?.size));
+  for (let latest = latestOf(ready); latest; latest = latestOf(ready)) {
+    placed.unshift(latest);
+    ready.delete(latest);
+    for (const earlier of latest.cited) {
+      citers.get(earlier)?.delete(latest);
+      if (!citers.get(earlier)?.size) ready.add(earlier);
+    }
   }
   return withTimesInOrder(placed);
 }
@@ -30,14 +40,12 @@ export function orderHistory<Entry extends Visit>(visits: Entry[]): Ordered<Entr
 const latestByClock = (a: LinkedVisit, b: LinkedVisit) =>
   b.time - a.time || (b.mileage ?? -1) - (a.mileage ?? -1) || (a.visit.id < b.visit.id ? 1 : -1);
 
-function latestOf<Link extends LinkedVisit>(byClock: Link[]): Link | undefined {
-  const cited = new Set<LinkedVisit>();
-  for (const link of byClock) for (const earlier of link.cited) cited.add(earlier);
-  const uncited = byClock.filter((link) => !cited.has(link));
+function latestOf<Link extends LinkedVisit>(links: Set<Link>): Link | undefined {
+  const byClock = [...links].sort(latestByClock);
   // When each line is ahead of the other, one of them holds a typo, and the clock decides.
   const isBehind = (link: Link) =>
-    uncited.some((other) => isAhead(other, link) && !isAhead(link, other));
-  return uncited.find((link) => !isBehind(link)) ?? uncited[0];
+    byClock.some((other) => isAhead(other, link) && !isAhead(link, other));
+  return byClock.find((link) => !isBehind(link)) ?? byClock[0];
 }
 
 /** A visit, the reading that it cites, the one that that cites, and so on. */
@@ -50,7 +58,8 @@ function readingsUpTo(link: LinkedVisit): LinkedVisit[] {
 /** Whether `link` traces back to a higher reading than `other`'s, which `other` knew nothing of. */
 function isAhead(link: LinkedVisit, other: LinkedVisit): boolean {
   const areUnrelated = link.originId && other.originId && link.originId !== other.originId;
-  if (link === other || areUnrelated) return false;
+  if (link === other || areUnrelated || link.highestMileage <= (other.mileage ?? Infinity))
+    return false;
   // The newest will do: whoever knows of it knows of all before it.
   const higher = readingsUpTo(link).find(({ mileage }) => isHigher(mileage, other.mileage));
   return higher !== undefined && !readingsUpTo(other).includes(higher);

@@ -37,8 +37,7 @@ export function seenAt({
   photos = [],
   completedAt,
 }: Pick<Visit, "photos" | "completedAt">): Instant {
-  const steps = takenPhotos(photos)
-    .filter(({ step }) => findStep(step))
-    .sort((a, b) => Date.parse(a.takenAt) - Date.parse(b.takenAt));
-  return (steps.find(({ step }) => step === ODOMETER_STEP) ?? steps.at(-1))?.takenAt ?? completedAt;
+  const steps = takenPhotos(photos).filter(({ step }) => findStep(step));
+  const last = () => steps.sort((a, b) => Date.parse(a.takenAt) - Date.parse(b.takenAt)).at(-1);
+  return (steps.find(({ step }) => step === ODOMETER_STEP) ?? last())?.takenAt ?? completedAt;
 }
