@@ -1,5 +1,13 @@
 import { linesOf } from "./rows";
-import type { Dashboard, DashboardCrop, Frame, RecognizedLine, RecognizedText, RecognizedWord, Size } from "./types";
+import type {
+  Dashboard,
+  DashboardCrop,
+  Frame,
+  RecognizedLine,
+  RecognizedText,
+  RecognizedWord,
+  Size,
+} from "./types";
 
 /** Where most odometers are, as shares of the photo's width and height. */
 const MIDDLE = { left: 0.2, right: 0.8, top: 0.3, bottom: 0.85 };

@@ -1,7 +1,13 @@
 import { candidatesIn, type Candidate } from "./candidates";
 import { attachCaptions } from "./captions";
 import { digitRuns, showsDial } from "./dial";
-import { compareLikelihood, isConvincing, isPlausible, isShorterThanPrevious, type Context } from "./reasons";
+import {
+  compareLikelihood,
+  isConvincing,
+  isPlausible,
+  isShorterThanPrevious,
+  type Context,
+} from "./reasons";
 import { readRows } from "./rows";
 import type { FoundNumber, MileagePick, RecognizedText } from "./types";
 

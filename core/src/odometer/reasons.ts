@@ -18,8 +18,10 @@ function fitsPrevious({ value }: Candidate, { previousMileage }: Context): boole
   return isShort(value) || value - previousMileage <= Math.min(LARGE_DIFFERENCE, previousMileage);
 }
 
-export const isShorterThanPrevious = ({ value }: Candidate, { previousMileage }: Context): boolean =>
-  digitCount(value) < digitCount(previousMileage ?? 0);
+export const isShorterThanPrevious = (
+  { value }: Candidate,
+  { previousMileage }: Context,
+): boolean => digitCount(value) < digitCount(previousMileage ?? 0);
 
 /** Whether a number is worth offering at all. */
 export function isPlausible(number: Candidate, context: Context): boolean {

@@ -15,7 +15,8 @@ export const linesOf = ({ blocks }: RecognizedText): RecognizedLine[] =>
 export const asText = (lines: RecognizedLine[]): RecognizedText => ({ blocks: [{ lines }] });
 
 /** The recognized lines, with those that were cut in two put together again. */
-export const readRows = (text: RecognizedText): Row[] => linesOf(text).map(toRow).reduce(withLine, []);
+export const readRows = (text: RecognizedText): Row[] =>
+  linesOf(text).map(toRow).reduce(withLine, []);
 
 export const joinRows = (first: Row, second: Row): Row => ({
   text: `${first.text} ${second.text}`,

@@ -14,4 +14,5 @@ export const isLong = (value: number): boolean => value >= 10_000;
 /** Farther than cars commonly go, so more often a mileage that gained a digit. */
 export const isUncommonlyHigh = (value: number): boolean => value > 400_000;
 
-export const isOrdinaryMileage = (value: number): boolean => isLong(value) && !isUncommonlyHigh(value);
+export const isOrdinaryMileage = (value: number): boolean =>
+  isLong(value) && !isUncommonlyHigh(value);

@@ -47,7 +47,9 @@ export function countVotes(votes: Vote[], previousMileage: number | null) {
     return (
       votesFor(value).length >= VOTES_TO_FILL &&
       votesFor(value).some(({ isPicked }) => isPicked) &&
-      rivals.every((rival) => isExpected(value) && score(value) - score(rival.value) >= LEAD_TO_FILL)
+      rivals.every(
+        (rival) => isExpected(value) && score(value) - score(rival.value) >= LEAD_TO_FILL,
+      )
     );
   }
 

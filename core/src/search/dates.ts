@@ -55,7 +55,8 @@ export function findDate(
 ): { words: string; date: SearchedDate | null } | null {
   const phrases = phrasesIn(text).map((words) => {
     const daysAgo = DAYS_AGO.indexOf(tidy(words));
-    const tidied = daysAgo < 0 ? tidy(words) : format(subDays(parseISO(today), daysAgo), "yyyy-M-d");
+    const tidied =
+      daysAgo < 0 ? tidy(words) : format(subDays(parseISO(today), daysAgo), "yyyy-M-d");
     return { words, tidied, shape: shapeOf(tidied) };
   });
   const fits = patternsFor(dayFirst).flatMap((pattern) => {

@@ -15,7 +15,10 @@ export interface InspectionFilter {
   newDamage?: boolean;
 }
 
-type Searchable = Pick<InspectionRecord, "mva" | "agreement" | "completedAt" | "photos" | "damages">;
+type Searchable = Pick<
+  InspectionRecord,
+  "mva" | "agreement" | "completedAt" | "photos" | "damages"
+>;
 
 /** Dates and times match the completion time as the report prints it. */
 export function matchesFilter(inspection: Searchable, filter: InspectionFilter): boolean {

@@ -58,7 +58,9 @@ const goesWithDate = (word: string) =>
   word === "at" || word === "on" || (word.length > 2 && isMatch(word, "EEEE"));
 
 const codeIn = (text: string) =>
-  compactCode(text.replace(/\b([a-z]+)\b\.?/g, (all, word: string) => (goesWithDate(word) ? "" : all)));
+  compactCode(
+    text.replace(/\b([a-z]+)\b\.?/g, (all, word: string) => (goesWithDate(word) ? "" : all)),
+  );
 
 function stampsOf({ code, date, times }: DatedSearch): string[] {
   if (!isMva(code) || !date?.year || !date.day) return [];

@@ -1,4 +1,9 @@
-import { readOdometer, type DashboardCrop, type MileagePick, type RecognizedText } from "@onceover/core";
+import {
+  readOdometer,
+  type DashboardCrop,
+  type MileagePick,
+  type RecognizedText,
+} from "@onceover/core";
 import type { Device, Size } from "@/device/types";
 
 const CROP_QUALITY = 0.95;
