@@ -12,5 +12,6 @@ export function useCurrentStep(draft: Draft) {
   const next = pictureId && pictureId !== current.pictureId && nextOpenStep(draft, current.step);
   if (next) setCurrent(asItIs(next));
 
-  return [current.step, (step: StepId) => setCurrent(asItIs(step))] as const;
+  const goTo = (step: StepId) => setCurrent((now) => (now.step === step ? now : asItIs(step)));
+  return [current.step, goTo] as const;
 }
