@@ -11,6 +11,7 @@ const FIELDS = {
     autoComplete: "street-address",
     autoCapitalize: "words",
     multiline: true,
+    numberOfLines: 3,
     submitBehavior: "blurAndSubmit",
   },
   phone: { icon: "call-outline", autoComplete: "tel", inputMode: "tel" },
