@@ -1,5 +1,3 @@
-import { readFile } from "node:fs/promises";
-import { createRequire } from "node:module";
 import type { InspectionRecord } from "@onceover/core";
 import type { Bytes } from "@/device/types";
 import { composeReport } from "@/services/report/compose";
@@ -11,13 +9,6 @@ import { drawing } from "../server/pictures";
 export interface PhotographedRecord {
   record: InspectionRecord;
   photos: { id: string; step: string; bytes: Bytes }[];
-}
-
-const require = createRequire(import.meta.url);
-
-async function font(weight: string) {
-  const path = require.resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`);
-  return dataUri("font/ttf", await readFile(path, "base64"));
 }
 
 const base64Of = (bytes: Uint8Array) => Buffer.from(bytes).toString("base64");
@@ -42,7 +33,6 @@ export async function sampleReport(
     previousReading: cited(record.previousReadingId),
     letterhead,
     logo: logo && dataUri("image/png", base64Of(logo)),
-    fonts: { regular: await font("400Regular"), bold: await font("700Bold") },
   };
   return composeReport(facts, { open, drawing, onFailure: console.error });
 }

@@ -189,3 +189,12 @@ test("a record from an app that kept no damage history prints what it has, and c
   );
   expect(pdf.text).not.toMatch(/Before|first inspection|Existing|null|undefined/);
 });
+
+test("Latin, Greek and Cyrillic names print in the app's own typeface", async () => {
+  const note = "Łukasz Nguyễn, Søn & Ελένη Щёлкова: “50 €”";
+
+  const { pdf } = await checkIn(await checkOut(), { mileage: 48212, marks: [{ ...DENT, note }] });
+
+  expect(pdf.pages[0]).toContain(note);
+  expect(pdf.fontNames).toEqual(["Inter-Bold", "Inter-Regular"]);
+});

@@ -38,6 +38,11 @@ export class Pdf {
       }));
   }
 
+  get fontNames() {
+    const rows = this.run("pdffonts", "-").toString();
+    return [...new Set(rows.match(/(?<=^[A-Z]{6}\+)\S+/gm))].sort();
+  }
+
   png = (page: number, dpi = 192) =>
     this.run("pdftoppm", "-png", "-r", `${dpi}`, "-f", `${page}`, "-l", `${page}`, "-");
 

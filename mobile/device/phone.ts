@@ -1,7 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import TextRecognition from "@react-native-ml-kit/text-recognition";
 import * as skia from "@shopify/react-native-skia";
-import { File } from "expo-file-system";
 import { Image } from "expo-image";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
@@ -12,11 +11,11 @@ import { crypto } from "./crypto";
 import { DateInput } from "./DateInput";
 import { createDrawing } from "./drawing";
 import { files } from "./files";
-import { fontUri } from "./fonts";
 import { keychain } from "./keychain";
 import { createNetworkWatch } from "./network";
 import { picker } from "./picker";
 import { resize } from "./resize";
+import { readStampFont } from "./stampFont";
 import type { Device } from "./types";
 
 const LETTER_PAGE = {
@@ -27,8 +26,6 @@ const LETTER_PAGE = {
   textZoom: 100,
 };
 
-const readFont: Device["readFont"] = async (weight) => new File(await fontUri(weight)).base64();
-
 export const phone: Device = {
   apiUrl: API_URL,
   storage: AsyncStorage,
@@ -38,12 +35,11 @@ export const phone: Device = {
   camera,
   picker,
   images: {
-    ...createDrawing(skia, () => readFont("bold")),
+    ...createDrawing(skia, readStampFont),
     resize,
     clearCache: () => Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]),
   },
   recognizeText: (uri) => TextRecognition.recognize(uri),
-  readFont,
   printToPdf: async (html) => (await printToFileAsync({ html, ...LETTER_PAGE })).uri,
   sharePdf: (path) =>
     shareAsync(files.uri(path), { mimeType: "application/pdf", UTI: "com.adobe.pdf" }),

@@ -13,8 +13,6 @@ export interface Device {
   picker: Picker;
   images: Images;
   recognizeText: (uri: string) => Promise<RecognizedText>;
-  /** The app's typeface as base64 TrueType, for the report. */
-  readFont: (weight: FontWeight) => Promise<string>;
   /** Prints Letter pages with no margins, and gives the address of a temporary PDF. */
   printToPdf: (html: string) => Promise<string>;
   sharePdf: (path: string) => Promise<void>;
@@ -25,7 +23,6 @@ export interface Device {
 }
 
 export type Bytes = Uint8Array<ArrayBuffer>;
-export type FontWeight = "regular" | "bold";
 
 export type { Size };
 

@@ -1,15 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { crypto } from "@/device/crypto";
-import { fontUri } from "@/device/fonts";
 import { picker } from "@/device/picker";
-
 import type { Device } from "@/device/types";
 import { API_PATH } from "../../server/protocol";
 import { devControls } from "../devControls";
 import { browserCamera } from "./camera";
 import { DateInput } from "./DateInput";
-import { base64Of, openBrowserFiles } from "./files";
-
+import { openBrowserFiles } from "./files";
 import { createBrowserImages } from "./images";
 import { download, printToPdf } from "./printer";
 import { recognizeText } from "./recognizeText";
@@ -17,15 +14,8 @@ import { openBrowserStorage } from "./storage";
 
 const TOKEN_KEY = "keychain";
 
-const readFont: Device["readFont"] = async (weight) =>
-  base64Of(await (await fetch(await fontUri(weight))).blob());
-
 export async function createBrowserDevice(): Promise<Device> {
-  const [files, regular, bold] = await Promise.all([
-    openBrowserFiles(),
-    readFont("regular"),
-    readFont("bold"),
-  ]);
+  const files = await openBrowserFiles();
   return {
     apiUrl: window.location.origin + API_PATH,
     storage: await openBrowserStorage(),
@@ -40,7 +30,6 @@ export async function createBrowserDevice(): Promise<Device> {
     picker,
     images: createBrowserImages(),
     recognizeText,
-    readFont: (weight) => Promise.resolve({ regular, bold }[weight]),
     printToPdf,
     sharePdf: (path) => Promise.resolve(download(files.uri(path), path.replace(/.*\//, ""))),
     shareText: (message) => Promise.resolve(void window.prompt("Share this message:", message)),

@@ -5,7 +5,7 @@ import {
   type InspectionRecord,
   type PhotoStep,
 } from "@onceover/core";
-import type { FontWeight } from "@/device/types";
+
 import type { Letterhead } from "@/stores/letterhead";
 import type { Html } from "./html";
 
@@ -17,7 +17,6 @@ export interface ReportFacts {
   previousReading: InspectionRecord | undefined;
   letterhead: Letterhead;
   logo: Html | undefined;
-  fonts: Record<FontWeight, Html>;
 }
 
 /** Fractions of a picture's width and height. */

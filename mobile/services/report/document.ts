@@ -9,7 +9,7 @@ import type { ReportContent } from "./content";
 import { html, type Html } from "./html";
 import { PAGE } from "./layout";
 import { paginate } from "./paginate";
-import { styles } from "./styles";
+import { STYLES } from "./styles";
 
 export function reportDocument(content: ReportContent): Html {
   const { record } = content;
@@ -37,7 +37,7 @@ export function reportDocument(content: ReportContent): Html {
         <meta charset="utf-8" />
         <meta name="viewport" content="width=${PAGE.width}" />
         <title>${title}</title>
-        ${styles(content)}
+        ${STYLES}
       </head>
       <body>
         ${pages}

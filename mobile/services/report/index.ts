@@ -1,7 +1,6 @@
 import { isWholePdf, type InspectionRecord } from "@onceover/core";
 import pLimit from "p-limit";
 import pTimeout from "p-timeout";
-import type { FontWeight } from "@/device/types";
 import { t } from "@/locales";
 import type { Unsent } from "@/stores/unsent";
 import type { Context } from "../context";
@@ -12,7 +11,6 @@ import { singleFlight } from "../singleFlight";
 import { composeReport } from "./compose";
 import type { ReportFacts } from "./content";
 import { frozenLogo } from "./frozenLetterhead";
-import { dataUri } from "./html";
 import { photoOpener } from "./photoFiles";
 
 export const PRINT_TIMEOUT_MS = 45_000;
@@ -31,16 +29,12 @@ export function createReports(context: Context) {
 
   async function factsOf({ record, letterhead }: Unsent): Promise<ReportFacts> {
     const cited = (id: string | null) => (id ? recordOnPhone(context, id) : undefined);
-    const font = async (weight: FontWeight) => dataUri("font/ttf", await device.readFont(weight));
-    const [previousInspection, previousReading, logo, regular, bold] = await Promise.all([
+    const [previousInspection, previousReading, logo] = await Promise.all([
       cited(record.previousInspectionId),
       cited(record.previousReadingId),
       frozenLogo(context, record, letterhead),
-      font("regular"),
-      font("bold"),
     ]);
-    const fonts = { regular, bold };
-    return { record, previousInspection, previousReading, letterhead, logo, fonts };
+    return { record, previousInspection, previousReading, letterhead, logo };
   }
 
   async function print(unsent: Unsent) {

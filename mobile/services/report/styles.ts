@@ -1,7 +1,7 @@
 import { DAMAGE_COLORS } from "@onceover/core";
+import fonts from "@/assets/reportFonts.json";
 import { BRAND_GRADIENT, PALETTES } from "@/constants/theme";
-import type { ReportFacts } from "./content";
-import { html, Html } from "./html";
+import { dataUri, html, Html } from "./html";
 import { GAP, PAGE } from "./layout";
 
 const { text, quiet, border, inset, primary, warning, error, tints } = PALETTES.light;
@@ -14,9 +14,7 @@ const PIN_COLORS = Object.entries(DAMAGE_COLORS)
 const RULES = `
 @page { size: letter; margin: 0; }
 * { box-sizing: border-box; margin: 0; print-color-adjust: exact; -webkit-print-color-adjust: exact; }
-body { width: ${PAGE.width}px; font: 12px/16px Report, sans-serif; color: ${text}; overflow-wrap: anywhere; -webkit-text-size-adjust: none; }
-/* Inter's alternate glyphs would make "2026-03-08" unsearchable in the PDF. */
-body { font-variant-ligatures: none; text-rendering: geometricPrecision; }
+body { width: ${PAGE.width}px; font: 12px/16px Report, sans-serif; color: ${text}; overflow-wrap: anywhere; -webkit-text-size-adjust: none; text-rendering: geometricPrecision; }
 [dir] { text-align: left; }
 time, .line { white-space: nowrap; }
 h1 { letter-spacing: -0.4px; }
@@ -56,11 +54,12 @@ ${PIN_COLORS}
 .mat > p { flex: 1; padding: 0 8%; white-space: normal; text-align: center; color: ${quiet}; }
 `;
 
-const fontFace = (weight: number, source: Html) =>
-  html`@font-face { font-family: Report; font-weight: ${weight}; font-display: swap; src:
-  url(${source}); }`;
+const FONT_FACES = Object.entries(fonts).map(
+  ([weight, base64]) =>
+    html`@font-face { font-family: Report; font-weight: ${weight}; font-display: swap; src:
+    url(${dataUri("font/woff2", base64)}); }`,
+);
 
-export const styles = ({ fonts }: ReportFacts) =>
-  html`<style>
-    ${[fontFace(400, fonts.regular), fontFace(700, fonts.bold), new Html([RULES])]}
-  </style>`;
+export const STYLES = html`<style>
+  ${[FONT_FACES, new Html([RULES])]}
+</style>`;

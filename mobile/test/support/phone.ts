@@ -21,7 +21,6 @@ function createHardware(disk: Disk, shared: { path: string; bytes: Buffer }[]) {
     crypto: { randomId: () => randomUUID(), sha256: async (bytes: Buffer) => sha256(bytes) },
     picker: { chooseImage: async () => null },
     recognizeText: async (uri: string) => recognized(wordsOn(disk.bytesAt(uri))),
-    readFont: async () => "",
     // No two prints give the same bytes, as on a phone. The browser tests make real PDFs.
     printToPdf: async (html: string) => disk.temporary(Buffer.from(`${newPdf()}${html}\n%%EOF\n`)),
     sharePdf: async (path: string) =>

@@ -78,7 +78,6 @@ export function createPhone(apiUrl: string) {
       clearCache: async () => {},
     },
     recognizeText: async () => DASHBOARD_TEXT,
-    readFont: async () => "",
     printToPdf: async (html) => temporaryFile(`%PDF-1.4\n${html}\n%%EOF`),
     sharePdf: jest.fn(async (_path: string) => {}),
     shareText: jest.fn(async (_message: string) => {}),
