@@ -2,7 +2,7 @@ import type { SkImage } from "@shopify/react-native-skia";
 import { inWholePixels } from "../pictureSize";
 import type { Bytes, Crop } from "../types";
 import { scale } from "./scale";
-import { opaquePaint, render, sizeOf, toJpeg, type Tools } from "./skia";
+import { copyOf, opaquePaint, snapshot, toJpeg, type Tools } from "./skia";
 
 const ONE_LESS_BRIGHTNESS = [-0.299, -0.587, -0.114, 0, 1];
 const SAME_ALPHA = [0, 0, 0, 1, 0];
@@ -16,11 +16,10 @@ const INVERTED_GRAY = [
 export function cut(tools: Tools, photo: SkImage, crop: Crop): Bytes {
   const { Skia, TileMode, own } = tools;
   const { region, size, quality, invert, blur } = crop;
-  const scaled = scale(tools, photo, inWholePixels(size), region);
+  const scaled = snapshot(tools, scale(tools, photo, inWholePixels(size), region));
 
   const paint = opaquePaint(tools);
   if (invert) paint.setColorFilter(own(Skia.ColorFilter.MakeMatrix(INVERTED_GRAY)));
   if (blur) paint.setImageFilter(own(Skia.ImageFilter.MakeBlur(blur, blur, TileMode.Clamp)));
-  const filtered = render(tools, sizeOf(scaled), (canvas) => canvas.drawImage(scaled, 0, 0, paint));
-  return toJpeg(tools, filtered, quality);
+  return toJpeg(tools, copyOf(tools, scaled, paint), quality);
 }

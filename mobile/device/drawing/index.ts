@@ -2,9 +2,19 @@ import type { Pixels } from "@onceover/core";
 import type { SkImage, SkTypeface } from "@shopify/react-native-skia";
 import type { Bytes, Drawing } from "../types";
 import { cut } from "./crop";
-import { withLabel } from "./label";
+import { drawLabel } from "./label";
 import { shrink } from "./scale";
-import { decode, required, sizeOf, toJpeg, withTools, type SkiaModule, type Tools } from "./skia";
+import {
+  copyOf,
+  decode,
+  required,
+  sizeOf,
+  snapshot,
+  toJpeg,
+  withTools,
+  type SkiaModule,
+  type Tools,
+} from "./skia";
 
 export type { SkiaModule };
 
@@ -43,11 +53,13 @@ export function createDrawing(
     async stamp(picture, text, { quality, small, sampleLongSide }) {
       const face = await loadTypeface();
       return withDecoded(picture, (tools, photo) => {
-        const smallPhoto = shrink(tools, photo, small.longSide);
+        const [fullCopy, smallCopy] = [copyOf(tools, photo), shrink(tools, photo, small.longSide)];
+        const sample = shrink(tools, snapshot(tools, smallCopy), sampleLongSide);
+        for (const copy of [fullCopy, smallCopy]) drawLabel(tools, copy, text, face);
         return {
-          full: toJpeg(tools, withLabel(tools, photo, text, face), quality),
-          small: toJpeg(tools, withLabel(tools, smallPhoto, text, face), small.quality),
-          sample: pixelsOf(tools, shrink(tools, smallPhoto, sampleLongSide)),
+          full: toJpeg(tools, fullCopy, quality),
+          small: toJpeg(tools, smallCopy, small.quality),
+          sample: pixelsOf(tools, snapshot(tools, sample)),
         };
       });
     },

@@ -1,13 +1,18 @@
 import type { Frame } from "@onceover/core";
-import type { SkImage } from "@shopify/react-native-skia";
+import type { SkImage, SkSurface } from "@shopify/react-native-skia";
 import { atMost } from "../pictureSize";
 import type { Size } from "../types";
-import { opaquePaint, render, sizeOf, type Tools } from "./skia";
+import { opaquePaint, render, sizeOf, snapshot, type Tools } from "./skia";
 
 const wholeOf = (image: SkImage): Frame => ({ left: 0, top: 0, ...sizeOf(image) });
 
 /** Shrinks by at most half at a time, since a larger step skips pixels and makes false edges. */
-export function scale(tools: Tools, image: SkImage, size: Size, region = wholeOf(image)): SkImage {
+export function scale(
+  tools: Tools,
+  image: SkImage,
+  size: Size,
+  region = wholeOf(image),
+): SkSurface {
   const { Skia, FilterMode, MipmapMode } = tools;
   const width = Math.ceil(Math.max(size.width, region.width / 2));
   const height = Math.ceil(Math.max(size.height, region.height / 2));
@@ -22,7 +27,7 @@ export function scale(tools: Tools, image: SkImage, size: Size, region = wholeOf
     ),
   );
   const isLastStep = region.width <= 2 * size.width && region.height <= 2 * size.height;
-  return isLastStep ? scaled : scale(tools, scaled, size);
+  return isLastStep ? scaled : scale(tools, snapshot(tools, scaled), size);
 }
 
 export const shrink = (tools: Tools, image: SkImage, longSide: number) =>

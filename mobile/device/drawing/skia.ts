@@ -8,6 +8,7 @@ import type {
   SkCanvas,
   Skia,
   SkImage,
+  SkSurface,
   TileMode,
 } from "@shopify/react-native-skia";
 import type { Bytes, Size } from "../types";
@@ -48,22 +49,29 @@ export function withTools<Result>(skia: SkiaModule, job: (tools: Tools) => Resul
   }
 }
 
-export const sizeOf = (image: SkImage): Size => ({ width: image.width(), height: image.height() });
+export const sizeOf = (image: SkImage | SkSurface): Size => ({
+  width: image.width(),
+  height: image.height(),
+});
 
 export const decode = ({ Skia, own }: Tools, picture: Bytes): SkImage =>
   own(Skia.Image.MakeImageFromEncoded(own(Skia.Data.fromBytes(picture))));
-
-export const toJpeg = ({ ImageFormat }: Tools, image: SkImage, quality: number) =>
-  required(image.encodeToBytes(ImageFormat.JPEG, Math.round(quality * 100))) as Bytes;
 
 export function render(
   { Skia, own }: Tools,
   size: Size,
   draw: (canvas: SkCanvas) => void,
-): SkImage {
+): SkSurface {
   const surface = own(Skia.Surface.Make(Math.ceil(size.width), Math.ceil(size.height)));
   draw(surface.getCanvas());
-  return own(surface.makeImageSnapshot());
+  return surface;
+}
+
+export const snapshot = ({ own }: Tools, surface: SkSurface) => own(surface.makeImageSnapshot());
+
+export function toJpeg(tools: Tools, surface: SkSurface, quality: number) {
+  const image = snapshot(tools, surface);
+  return required(image.encodeToBytes(tools.ImageFormat.JPEG, Math.round(quality * 100))) as Bytes;
 }
 
 /** It replaces pixels, which is quicker than blending them. */
@@ -72,3 +80,6 @@ export function opaquePaint({ Skia, BlendMode, own }: Tools) {
   paint.setBlendMode(BlendMode.Src);
   return paint;
 }
+
+export const copyOf = (tools: Tools, image: SkImage, paint = opaquePaint(tools)) =>
+  render(tools, sizeOf(image), (canvas) => canvas.drawImage(image, 0, 0, paint));
