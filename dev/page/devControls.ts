@@ -39,7 +39,9 @@ function createDevControls(): StoreApi<DevControls> {
     document.cookie = `${AIRPLANE_COOKIE}; path=/; samesite=strict${isAirplaneMode ? "" : "; max-age=0"}`;
   };
   setCookie(store.getState());
-  store.subscribe(setCookie);
+  store.subscribe((now, before) => {
+    if (now.isAirplaneMode !== before.isAirplaneMode) setCookie(now);
+  });
   return store;
 }
 

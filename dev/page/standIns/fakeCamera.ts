@@ -7,12 +7,14 @@ import { temporaryUri } from "./temporaryFiles";
 const PREVIEW = { width: 900, height: 1200 };
 // The sample car is photographed with the phone held sideways.
 const STILL = { width: 1600, height: 1200 };
-const FRAME_EVERY_MS = 200;
+// A repaint holds the page for a frame, which a real viewfinder does not do at the shutter.
+const TURN_TO_NEXT_VIEW_MS = 100;
 
 const canvas = Object.assign(document.createElement("canvas"), PREVIEW);
 const context = canvas.getContext("2d", { alpha: false });
 let subject: Subject = "barcode";
 let paints = 0;
+let turning: ReturnType<typeof setTimeout> | undefined;
 const previews = new WeakMap<File, Promise<ImageBitmap | null>>();
 const serially = pLimit(1);
 
@@ -52,9 +54,14 @@ async function paintPreview() {
   );
 }
 
+function turnToNextView() {
+  clearTimeout(turning);
+  turning = setTimeout(() => void paintPreview(), TURN_TO_NEXT_VIEW_MS);
+}
+
 devControls.subscribe(({ files }) => {
-  void paintPreview();
-  // Decoded ahead, since a real viewfinder does no work at the shutter.
+  turnToNextView();
+  // Decoded ahead, so that no preview competes with the app's own work on a photo.
   for (const file of files) void previewOf(file);
 });
 
@@ -62,7 +69,7 @@ devControls.subscribe(({ files }) => {
 export const fakeCamera = {
   aimAt(next: Subject) {
     subject = next;
-    void paintPreview();
+    turnToNextView();
   },
 
   nextFile: () =>
@@ -77,10 +84,7 @@ export const fakeCamera = {
       track.getSettings = () => ({ ...PREVIEW, facingMode: "environment" });
     }
     // A canvas sends a frame only when it is drawn on.
-    const timer = setInterval(
-      () => (stream.active ? context?.fillRect(0, 0, 1, 1) : clearInterval(timer)),
-      FRAME_EVERY_MS,
-    );
+    void paintPreview();
     return stream;
   },
 

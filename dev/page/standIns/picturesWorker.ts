@@ -22,7 +22,8 @@ async function resize(uri: string, { longSide, format, quality }: ResizeOptions)
   const { width, height } = atMost(longSide, upright);
   const context = new OffscreenCanvas(width, height).getContext("2d", { willReadFrequently: true });
   if (!context) throw new Error("No canvas to draw on");
-  context.imageSmoothingQuality = "medium";
+  // The quick default skips pixels only when it shrinks by well over half.
+  if (width < 0.45 * upright.width) context.imageSmoothingQuality = "medium";
   context.drawImage(upright, 0, 0, width, height);
   upright.close();
   const blob = await context.canvas.convertToBlob({ type: `image/${format}`, quality });
