@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { startTransition, useRef, useState } from "react";
 
 /** Ignores further presses while the first one's work goes on. */
 export function useSinglePress(work: () => unknown) {
@@ -11,7 +11,8 @@ export function useSinglePress(work: () => unknown) {
     const result = work();
     if (!(result instanceof Promise)) return;
     isLocked.current = true;
-    setIsRunning(true);
+    // The work gets under way first, and the button is drawn while it waits.
+    startTransition(() => setIsRunning(true));
     await result.finally(() => {
       isLocked.current = false;
       setIsRunning(false);
