@@ -10,6 +10,11 @@ export interface Pixels {
   rgba: Uint8Array;
 }
 
+export interface PhotoQuality {
+  litShare: number;
+  sharpness: number;
+}
+
 /** The limits below hold for a photo shrunk to this long side. */
 export const QUALITY_SAMPLE_PX = 256;
 
@@ -19,16 +24,20 @@ const MIN_LIT_SHARE = 0.025;
 const MIN_LIT_SHARE_OF_DASHBOARD = 0.001;
 const MIN_SHARPNESS = 0.3;
 
-/** Why a photo may be worth retaking, or null if nothing seems wrong with it. */
-export function photoProblem(sample: Pixels, step: PhotoStep): PhotoProblem | null {
+export function measureQuality(sample: Pixels): PhotoQuality {
   const gray = brightnessOf(sample);
-  const minLitShare = step === ODOMETER_STEP ? MIN_LIT_SHARE_OF_DASHBOARD : MIN_LIT_SHARE;
-  if (litShare(gray) < minLitShare) return "dark";
-  // Smooth paint has no edges to judge by.
-  if (step === "close_up") return null;
   // A shaken photo stays sharp across the shake, so the worse direction counts.
   const [across, down] = [sharpness(gray, sample, 1), sharpness(gray, sample, sample.width)];
-  return Math.min(across, down) < MIN_SHARPNESS ? "blurred" : null;
+  return { litShare: litShare(gray), sharpness: Math.min(across, down) };
+}
+
+/** Why a photo may be worth retaking, or null if nothing seems wrong with it. */
+export function photoProblem(quality: PhotoQuality, step: PhotoStep): PhotoProblem | null {
+  const minLitShare = step === ODOMETER_STEP ? MIN_LIT_SHARE_OF_DASHBOARD : MIN_LIT_SHARE;
+  if (quality.litShare < minLitShare) return "dark";
+  // Smooth paint has no edges to judge by.
+  if (step === "close_up") return null;
+  return quality.sharpness < MIN_SHARPNESS ? "blurred" : null;
 }
 
 const at = (values: Uint8Array, index: number) => values[index] ?? 0;

@@ -1,18 +1,19 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { photoProblem } from "../src";
+import { measureQuality, photoProblem } from "../src";
 
 const [WIDTH, HEIGHT] = [128, 96];
 
-/** A gray picture, from each pixel's brightness between 0 and 1. */
-const picture = (brightnessAt) => ({
-  width: WIDTH,
-  height: HEIGHT,
-  rgba: new Uint8Array(4 * WIDTH * HEIGHT).map((_, byte) => {
-    const pixel = Math.floor(byte / 4);
-    return 255 * brightnessAt(pixel % WIDTH, Math.floor(pixel / WIDTH));
-  }),
-});
+/** The quality of a gray picture, from each pixel's brightness between 0 and 1. */
+const picture = (brightnessAt) =>
+  measureQuality({
+    width: WIDTH,
+    height: HEIGHT,
+    rgba: new Uint8Array(4 * WIDTH * HEIGHT).map((_, byte) => {
+      const pixel = Math.floor(byte / 4);
+      return 255 * brightnessAt(pixel % WIDTH, Math.floor(pixel / WIDTH));
+    }),
+  });
 
 const stripes = (at) => Math.floor(at / 16) % 2;
 const waves = (at) => (1 + Math.sin(at / 5)) / 2;

@@ -1,4 +1,4 @@
-import type { Frame, Pixels, RecognizedText, Size } from "@onceover/core";
+import type { Frame, PhotoQuality, RecognizedText, Size } from "@onceover/core";
 import type { CameraPictureOptions, CameraViewProps } from "expo-camera";
 import type { ComponentType, ReactNode, Ref } from "react";
 
@@ -105,14 +105,13 @@ export interface Crop extends Pick<CopyOptions, "quality"> {
 
 export interface StampOptions extends Pick<CopyOptions, "quality"> {
   small: CopyOptions;
-  sampleLongSide: number;
 }
 
 export interface Stamped {
   full: Bytes;
   small: Bytes;
-  /** Without the stamp, for judging the photo's quality. */
-  sample: Pixels;
+  /** Of the photo without its stamp. */
+  measured: PhotoQuality;
 }
 
 /** Each call decodes its picture once, and whatever it encodes is a JPEG. */

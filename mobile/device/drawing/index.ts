@@ -1,4 +1,4 @@
-import type { Pixels } from "@onceover/core";
+import { measureQuality, QUALITY_SAMPLE_PX, type Pixels } from "@onceover/core";
 import type { SkImage, SkTypeface } from "@shopify/react-native-skia";
 import type { Bytes, Drawing } from "../types";
 import { cut } from "./crop";
@@ -50,16 +50,16 @@ export function createDrawing(
         crops.map((crop) => withTools(skia, (tools) => cut(tools, photo, crop))),
       ),
 
-    async stamp(picture, text, { quality, small, sampleLongSide }) {
+    async stamp(picture, text, { quality, small }) {
       const face = await loadTypeface();
       return withDecoded(picture, (tools, photo) => {
         const [fullCopy, smallCopy] = [copyOf(tools, photo), shrink(tools, photo, small.longSide)];
-        const sample = shrink(tools, snapshot(tools, smallCopy), sampleLongSide);
+        const sample = shrink(tools, snapshot(tools, smallCopy), QUALITY_SAMPLE_PX);
         for (const copy of [fullCopy, smallCopy]) drawLabel(tools, copy, text, face);
         return {
           full: toJpeg(tools, fullCopy, quality),
           small: toJpeg(tools, smallCopy, small.quality),
-          sample: pixelsOf(tools, snapshot(tools, sample)),
+          measured: measureQuality(pixelsOf(tools, snapshot(tools, sample))),
         };
       });
     },

@@ -1,4 +1,3 @@
-import { QUALITY_SAMPLE_PX } from "@onceover/core";
 import type { ResizeOptions, Size, StampOptions } from "@/device/types";
 
 /** Full quality, because the stamp compresses it afterwards. */
@@ -7,11 +6,7 @@ export const UPRIGHT: ResizeOptions = { longSide: 2000, format: "jpeg", quality:
 /** For thumbnails and the report, where it prints at about 270 dots an inch. */
 export const SMALL: ResizeOptions = { longSide: 1000, format: "jpeg", quality: 0.7 };
 
-export const STAMPED: StampOptions = {
-  quality: 0.8,
-  small: SMALL,
-  sampleLongSide: QUALITY_SAMPLE_PX,
-};
+export const STAMPED: StampOptions = { quality: 0.8, small: SMALL };
 
 export const LOGO: ResizeOptions = { longSide: 800, format: "png", quality: 1 };
 

@@ -19,10 +19,10 @@ export async function stampPhoto(
 
   const text = stampText(draft.mva, takenAt);
   const upright = await files.read(paths.upright);
-  const { full, small, sample } = await images.stamp(upright, text, STAMPED);
+  const { full, small, measured } = await images.stamp(upright, text, STAMPED);
   await files.write(paths.stamped, full);
   await files.write(paths.small, small);
 
-  const [sha256, problem] = [await crypto.sha256(full), photoProblem(sample, step)];
+  const [sha256, problem] = [await crypto.sha256(full), photoProblem(measured, step)];
   return { id, step, takenAt, stampText: text, width, height, sha256, problem };
 }

@@ -36,12 +36,21 @@ test("each crop shows its region at its own size, plain, inverted or blurred", a
   expect((await colorAt(blurred, 44, 50))[1]).toBeLessThan(220);
 });
 
-test("the stamp is on the photo and on its small copy, and not on the sample", async () => {
-  const { full, small, sample } = await drawing.stamp(photo, "A12345", STAMPED);
+test("the stamp is on the photo and on its small copy", async () => {
+  const { full, small } = await drawing.stamp(photo, "A12345", STAMPED);
 
   expect(await drawing.measure(small)).toEqual({ width: 1000, height: 750 });
   expect(Math.max(...(await colorAt(full, 1172, 852)))).toBeLessThan(80);
   expect(Math.max(...(await colorAt(small, 977, 710)))).toBeLessThan(80);
-  expect(sample).toMatchObject({ width: 256, height: 192 });
-  expect(sample.rgba.filter((red, at) => at % 4 === 0 && red < 200)).toHaveLength(0);
+});
+
+test("the stamp's white letters lend a black photo neither light nor edges", async () => {
+  const black = await sharp(photo).linear(0).toBuffer();
+
+  const [ofWhite, ofBlack] = await Promise.all(
+    [photo, black].map((each) => drawing.stamp(each, "A12345", STAMPED)),
+  );
+
+  expect(ofWhite.measured.litShare).toBe(1);
+  expect(ofBlack.measured).toEqual({ litShare: 0, sharpness: 0 });
 });

@@ -31,9 +31,9 @@ export const createImages = (disk: Disk): Images => ({
     (await drawing.crop(source, crops)).map((crop) => showing(crop, wordsOn(source))),
 
   async stamp(source, text, options) {
-    const { full, small, sample } = await drawing.stamp(source, text, options);
+    const { full, small, measured } = await drawing.stamp(source, text, options);
     const words = [...wordsOn(source), text];
-    return { full: showing(full, words), small: showing(small, words), sample };
+    return { full: showing(full, words), small: showing(small, words), measured };
   },
 
   clearCache: async () => {},

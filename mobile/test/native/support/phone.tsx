@@ -1,6 +1,6 @@
 import { jest } from "@jest/globals";
 import { File, Paths } from "expo-file-system";
-import { createHash, randomBytes, randomUUID } from "node:crypto";
+import { createHash, randomUUID } from "node:crypto";
 import { useEffect, useEffectEvent, useImperativeHandle } from "react";
 import { View } from "react-native";
 import sharp from "sharp";
@@ -8,7 +8,7 @@ import { files } from "@/device/files";
 import type { Device } from "@/device/types";
 
 const PICTURE = { width: 300, height: 400 };
-const SHARP_SAMPLE = { width: 16, height: 16, rgba: randomBytes(16 * 16 * 4) };
+const LIT_AND_SHARP = { litShare: 1, sharpness: 1 };
 const DASHBOARD_TEXT = { blocks: [{ lines: [{ text: "48213", elements: [{ text: "48213" }] }] }] };
 
 export function temporaryFile(content: string | Uint8Array) {
@@ -74,7 +74,7 @@ export function createPhone(apiUrl: string) {
       resize: async (uri) => ({ ...PICTURE, uri: temporaryFile(await new File(uri).bytes()) }),
       measure: async () => PICTURE,
       crop: async (jpeg, crops) => crops.map(() => jpeg),
-      stamp: async (jpeg) => ({ full: jpeg, small: jpeg, sample: SHARP_SAMPLE }),
+      stamp: async (jpeg) => ({ full: jpeg, small: jpeg, measured: LIT_AND_SHARP }),
       clearCache: async () => {},
     },
     recognizeText: async () => DASHBOARD_TEXT,
