@@ -70,7 +70,8 @@ test("at the limits, with photos as detailed as gravel, the HTML is under 14 MB 
     marks: marks.map((mark) => ({ ...mark, closeUp: gravel })),
   });
 
-  expect(Buffer.byteLength(html)).toBeLessThan(14_000_000);
+  expect(html.length).toBeLessThan(14_000_000);
+  expect(Buffer.byteLength(html)).toBe(html.length);
   const beforeAndAfter = 2 * STEP_IDS.length;
   expect(html.match(/<img /g)).toHaveLength(
     MAX_PHOTOS + 2 * LIMITS.pins + beforeAndAfter + LIMITS.existingDamage,

@@ -2,7 +2,7 @@ import type { ReportFacts } from "./content";
 import { reportDocument } from "./document";
 import { gatherPictures, type PictureTools } from "./pictures";
 
-/** Android may print nothing for HTML over 14 MB. The rest is for letters of several bytes. */
+/** Android may print nothing for HTML over 14 MB. */
 const MAX_CHARACTERS = 13_500_000;
 // A JPEG's bytes fall a little more slowly than its area.
 const UNDERSHOOT = 0.9;

@@ -1,10 +1,5 @@
-const ESCAPES: Record<string, string> = {
-  "&": "&amp;",
-  "<": "&lt;",
-  ">": "&gt;",
-  '"': "&quot;",
-  "'": "&#39;",
-};
+// One letter beyond ASCII would double the memory of the whole page, photos and all.
+const TO_ESCAPE = /[&<>"']|[^ -~]/gu;
 
 /** Markup that is safe to place in a page. It stays in parts, so that no photo is copied twice. */
 export class Html {
@@ -25,7 +20,7 @@ function render(content: Content): string[] {
   if (content instanceof Html) return content.parts;
   if (Array.isArray(content)) return content.flatMap(render);
   if (content === false) return [];
-  return [String(content ?? "").replace(/[&<>"']/g, (char) => ESCAPES[char] ?? char)];
+  return [String(content ?? "").replace(TO_ESCAPE, (char) => `&#${char.codePointAt(0)};`)];
 }
 
 /** A template in which every value is text, unless it is `Html` already. */
