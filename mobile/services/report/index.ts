@@ -14,6 +14,7 @@ import { frozenLogo } from "./frozenLetterhead";
 import { photoOpener } from "./photoFiles";
 
 export const PRINT_TIMEOUT_MS = 45_000;
+const USUAL_PRINT_MS = 2000;
 
 export type Reports = ReturnType<typeof createReports>;
 
@@ -70,6 +71,14 @@ export function createReports(context: Context) {
 
   return {
     make,
+
+    /** For work that nobody waits for. A print that hangs holds it up only for a moment. */
+    letPrintEnd: () =>
+      pTimeout(
+        serially(() => {}),
+        { milliseconds: USUAL_PRINT_MS, message: false },
+      ),
+
     async share(record: InspectionRecord) {
       await make(record.id);
       if (!(await hasReport(record))) await download(record);

@@ -44,7 +44,7 @@ export function createSender(
 
   async function sendFile(attempt: Attempt, { path, type, ...upload }: Part): Promise<Outcome> {
     const { id } = attempt.record;
-    if (upload.step === "report") await reports.make(id);
+    await (upload.step === "report" ? reports.make(id) : reports.letPrintEnd());
     // Checked here, a damaged photo costs no data.
     const bytes = await device.files.read(path).catch((cause: unknown) => {
       throw new UnusableFile(t("failure.fileMissing"), { cause });

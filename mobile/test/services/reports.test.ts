@@ -1,3 +1,4 @@
+import { setTimeout } from "node:timers/promises";
 import { isWholePdf } from "@onceover/core";
 import sharp from "sharp";
 import { expect, test } from "vitest";
@@ -46,6 +47,27 @@ test("a failed print leaves the inspection completed, and the queue prints again
   mend();
   await phone.app.uploads.flush();
   expect(await sharedReport(teammate, record)).toContain("A12345");
+});
+
+test("photos give way to a report that is being printed, but not to one that hangs", async () => {
+  const { store, phone } = await newStore();
+  const { printToPdf } = phone.hardware;
+  let endPrint;
+  phone.hardware.printToPdf = (html) =>
+    new Promise((resolve) => (endPrint = () => resolve(printToPdf(html))));
+  const record = await inspect(phone);
+  const firstPhotoOnServer = async () => (await onServer(store, record)).photos[0].remotePath;
+
+  const sent = Promise.all([phone.app.reports.make(record.id), phone.app.uploads.flush()]);
+  await new Promise((recordArrived) => phone.app.stores.cached.subscribe(recordArrived));
+  const callsSoFar = phone.calls.length;
+  await setTimeout(300);
+  expect(phone.calls).toHaveLength(callsSoFar);
+
+  await expect.poll(firstPhotoOnServer, { timeout: 30_000 }).toEqual(expect.any(String));
+  endPrint();
+  await sent;
+  expect(unsentIds(phone)).toEqual([]);
 });
 
 test("a report printed late shows the company, logo and inspector as at Finish", async () => {
