@@ -47,6 +47,11 @@ test("an extra that is retaken and marked at once is waited for", async ({ phone
   await phone.tap("Take photo");
   await expect(phone.text("Getting the photo ready…")).toBeVisible();
   await expect(phone.heading("Extra photo 1")).toBeVisible();
+  await phone.tap("Close");
+  const tile = phone.button("Mark damage: Extra photo 1");
+  await expect(tile.getByRole("progressbar")).toBeVisible();
+  await expect(tile.locator("img")).toHaveCount(0);
+  await tile.click();
 
   await slowStamp.evaluate((pause) => pause.resolve(null));
   await phone.dropPin("Extra photo 1", 0.5, 0.5, "Chip");

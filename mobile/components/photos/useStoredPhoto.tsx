@@ -11,7 +11,7 @@ import { StoredImage, type StoredImageProps } from "./StoredImage";
 
 export interface StoredPhoto {
   inspection: InspectionRef;
-  /** Without a size, as for known damage or a shot not stamped yet, the loaded file tells it. */
+  /** Without a size, as for known damage, the loaded file tells it. */
   photo: { id: string } & Partial<Size>;
 }
 

@@ -21,12 +21,11 @@ export function createImageSources({ device: { files, apiUrl }, stores }: Contex
 
   return {
     photo(inspection: InspectionRef, photoId: string, size: "thumb" | "full"): ImageAddress {
-      const { raw, stamped, small } = photoPaths(inspection, photoId);
+      const { stamped, small } = photoPaths(inspection, photoId);
       const apiPath = fileUrl(inspection.id, photoId);
       const reference = referencePaths(inspection.id).photo(photoId);
-      if (size === "thumb")
-        return firstOf([small, stamped, raw, reference], `${apiPath}?size=thumb`);
-      const full = firstOf([stamped, raw], apiPath);
+      if (size === "thumb") return firstOf([small, stamped, reference], `${apiPath}?size=thumb`);
+      const full = firstOf([stamped], apiPath);
       return full.isRemote && files.exists(reference)
         ? { uri: files.uri(reference), isRemote: false, sharperUri: full.uri }
         : full;
