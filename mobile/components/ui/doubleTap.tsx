@@ -1,29 +1,25 @@
 import { StyleSheet, type GestureResponderEvent } from "react-native";
-import Animated, {
-  makeMutable,
-  ReduceMotion,
-  useAnimatedStyle,
-  withDelay,
-  withTiming,
-} from "react-native-reanimated";
+import Animated, { makeMutable, useAnimatedStyle } from "react-native-reanimated";
+import { scheduleOnUI } from "react-native-worklets";
 
 /** A slow double tap is 0.4 s apart, and hurried deliberate taps are 0.7 s apart. */
-const DOUBLE_TAP_MS = 550;
+const DOUBLE_TAP_MS = 500;
 /** How far from its first tap a thumb's second one lands. */
 const REACH = 32;
 
-const OFF_SCREEN = { x: -2 * REACH, y: -2 * REACH };
+const OFF_SCREEN = { x: -2 * REACH, y: -2 * REACH, until: 0 };
 
-const shieldPlace = makeMutable(OFF_SCREEN);
-const isShieldUp = makeMutable(0);
+const shield = makeMutable(OFF_SCREEN);
 let lastTap = { x: 0, y: 0, time: -Infinity };
 
 /** Keeps a second tap at this place in the window from whatever the first one puts there. */
 export function shieldFromSecondTap(place: { x: number; y: number }, msSinceTap = 0) {
-  const lowered = withTiming(0, { duration: 0 });
-  shieldPlace.set(place);
-  isShieldUp.set(1);
-  isShieldUp.set(withDelay(DOUBLE_TAP_MS - msSinceTap, lowered, ReduceMotion.Never));
+  const until = Date.now() + DOUBLE_TAP_MS - msSinceTap;
+  shield.set({ ...place, until });
+  // A timer on the JavaScript thread would run late while a photo is being stamped.
+  scheduleOnUI(() => {
+    setTimeout(() => shield.get().until === until && shield.set(OFF_SCREEN), until - Date.now());
+  });
 }
 
 /**
@@ -43,7 +39,7 @@ export function acceptTap({ nativeEvent, timeStamp }: GestureResponderEvent): bo
 /** Goes last in each window: after the screens, and in every sheet. */
 export function DoubleTapShield() {
   const placed = useAnimatedStyle(() => {
-    const { x, y } = isShieldUp.get() ? shieldPlace.get() : OFF_SCREEN;
+    const { x, y } = shield.get();
     return { transform: [{ translateX: x }, { translateY: y }] };
   });
   return <Animated.View testID="double-tap-shield" style={[styles.shield, placed]} />;
