@@ -2,6 +2,7 @@ import { hire, ok, openStore } from "../backend/test/support";
 import { expect, test } from "./support/fixtures";
 import { inspectionsOnServer } from "./support/history";
 import type { Phone } from "./support/phone";
+import { filesOn } from "./support/pictures";
 
 async function inspectOffline(phone: Phone) {
   await phone.button("Scan MVA").waitFor();
@@ -49,11 +50,11 @@ test("a phone with damaged storage can leave out a lost photo, and clear Home's 
   store,
 }) => {
   await inspectOffline(phone);
-  await phone.page.evaluate(async () => {
+  const photos = (await filesOn(phone)).filter((path) => path.endsWith(".jpg"));
+  await phone.page.evaluate(async (lost) => {
     localStorage.setItem(`draft:${crypto.randomUUID()}`, "{");
-    const files = await caches.open("files");
-    for (const key of await files.keys()) if (key.url.endsWith(".jpg")) await files.delete(key);
-  });
+    await Promise.all(lost.map(window.onceover.services.device.files.remove));
+  }, photos);
   await phone.page.reload();
   await phone.tap(/^1 saved item could not be opened/);
   await phone.tap("Clear this notice");

@@ -1,4 +1,5 @@
 import { expect, test } from "../support/fixtures";
+import { plainJpeg } from "../support/pictures";
 import type { Phone } from "../support/phone";
 
 /** Makes the next call of one of the phone's abilities fail or never end. */
@@ -72,11 +73,15 @@ test("an empty file is refused at the shutter, and an unreadable retake can be s
 });
 
 test("a full disk says so, and the walk goes on once there is room", async ({ phone, site }) => {
+  const quotaSize = 1_000_000;
+  const browser = await phone.page.context().newCDPSession(phone.page);
+  await browser.send("Storage.overrideQuotaForOrigin", { origin: site.origin, quotaSize });
   await phone.start();
+  const small = await plainJpeg(400, 300, "silver");
+  const tooLarge = Buffer.concat([small, Buffer.alloc(quotaSize)]);
+  await phone.aimAt(small, tooLarge, tooLarge);
   await phone.tap("Take photo");
   await phone.heading("2/8 Front").waitFor();
-  const browser = await phone.page.context().newCDPSession(phone.page);
-  await browser.send("Storage.overrideQuotaForOrigin", { origin: site.origin, quotaSize: 1 });
   await phone.tap("Take photo");
   await expect(phone.text("This phone's storage is full")).toBeVisible();
   await expect(phone.button("Take photo")).toBeEnabled();

@@ -105,13 +105,14 @@ test("photos are JPEG 80 within 2000 px, never enlarged, with a stamp that reads
   }
 });
 
-test("files that release 1.0.0's page stored are still there, also after a reload", async ({
+test("files that an earlier release's page stored are still there, also after a reload", async ({
   phone,
 }) => {
   const names = ["a.jpg", "b.jpg", "c.pdf"];
-  await phone.page.evaluate(async (each) => {
+  await phone.page.evaluate(async ([cached, ...others]) => {
+    await (await caches.open("files")).put(`/kept%2F${cached}`, new Response(cached));
     const root = await navigator.storage.getDirectory();
-    for (const name of each) {
+    for (const name of others) {
       const file = await root.getFileHandle(`kept%2F${name}`, { create: true });
       await new Blob([name]).stream().pipeTo(await file.createWritable());
     }

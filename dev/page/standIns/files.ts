@@ -1,5 +1,6 @@
+import { createStore, delMany, entries, set } from "idb-keyval";
 import type { Files, FolderEntry } from "@/device/types";
-import { addressOf, keyOf } from "./storage";
+import { moveOlderFiles } from "./olderFiles";
 import { takeTemporary } from "./temporaryFiles";
 
 export const base64Of = (blob: Blob) =>
@@ -10,12 +11,19 @@ export const base64Of = (blob: Blob) =>
     reader.readAsDataURL(blob);
   });
 
-/** Files in the browser's cache storage, which outlive a reload. Each is named by its whole path. */
+interface StoredFile {
+  file: Blob;
+  modifiedAt: number;
+}
+
+/** Files in the browser's IndexedDB, which outlive a reload. Each is named by its whole path. */
 export async function openBrowserFiles(): Promise<Files> {
-  const cache = await caches.open("files");
+  const store = createStore("files", "files");
   const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
   // A phone answers `exists` and `uri` at once, so this keeps an index.
-  const index = new Map<string, { file: Blob; modifiedAt: number; uri?: string }>();
+  const index = new Map<string, StoredFile & { uri?: string }>(
+    await entries<string, StoredFile>(store),
+  );
 
   function unlist(path: string) {
     const uri = index.get(path)?.uri;
@@ -30,10 +38,7 @@ export async function openBrowserFiles(): Promise<Files> {
   }
 
   async function write(path: string, file: Blob, modifiedAt = Date.now()) {
-    await cache.put(
-      addressOf(path),
-      new Response(file, { headers: { modified: String(modifiedAt) } }),
-    );
+    await set(path, { file, modifiedAt }, store);
     unlist(path);
     index.set(path, { file, modifiedAt });
   }
@@ -52,28 +57,7 @@ export async function openBrowserFiles(): Promise<Files> {
     }));
   }
 
-  for (const key of await cache.keys()) {
-    const path = keyOf(key);
-    const stored = await cache.match(key);
-    if (stored)
-      index.set(path, {
-        file: await stored.blob(),
-        modifiedAt: Number(stored.headers.get("modified")),
-      });
-  }
-
-  // Release 1.0.0 kept them in the private file system, whose writes take twice as long.
-  const root = await navigator.storage.getDirectory();
-  for await (const handle of root.values()) {
-    if (handle.kind !== "file") continue;
-    const file = await handle.getFile();
-    await write(
-      decodeURIComponent(file.name),
-      new Blob([await file.arrayBuffer()]),
-      file.lastModified,
-    );
-    await root.removeEntry(file.name);
-  }
+  await moveOlderFiles(write);
 
   return {
     uri: (path) => (entryAt(path).uri ??= URL.createObjectURL(entryAt(path).file)),
@@ -86,7 +70,7 @@ export async function openBrowserFiles(): Promise<Files> {
     async remove(folder) {
       const paths = pathsUnder(folder);
       paths.forEach(unlist);
-      await Promise.all(paths.map((path) => cache.delete(addressOf(path))));
+      await delMany(paths, store);
     },
     freeBytes: () => quota - usage,
     formPart: (path, type) => new Blob([entryAt(path).file], { type }),

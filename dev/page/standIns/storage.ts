@@ -3,7 +3,7 @@ import type { KeyValueStorage } from "@/device/types";
 
 const LARGE_FROM_LENGTH = 20_000;
 
-export const addressOf = (key: string) => `/${encodeURIComponent(key)}`;
+const addressOf = (key: string) => `/${encodeURIComponent(key)}`;
 export const keyOf = ({ url }: Request) => decodeURIComponent(new URL(url).pathname.slice(1));
 
 /** AsyncStorage holds 5 MB in a browser and 200 on a phone, so large values go to cache storage. */
