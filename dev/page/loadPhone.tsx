@@ -1,4 +1,3 @@
-import { prepareZXingModule } from "barcode-detector/ponyfill";
 import { App } from "@/App";
 import { servicesFor, type Services } from "@/services";
 import { devControls } from "./devControls";
@@ -18,8 +17,6 @@ declare global {
 
 /** The phone's own App, on a Device built from what a browser has. */
 export async function loadPhone() {
-  // The barcode reader would otherwise fetch its WebAssembly from a CDN.
-  prepareZXingModule({ overrides: { locateFile: (name: string) => `/dev/vendor/${name}` } });
   const device = await createBrowserDevice();
   window.onceover = { devControls, fakeCamera, services: servicesFor(device) };
   return function Phone() {

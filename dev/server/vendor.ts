@@ -17,7 +17,7 @@ export const VENDOR_FILES = {
   "dictionary.txt": ocrModel("ppocr_keys_v1.txt"),
 };
 
-const WORKERS = ["ocrWorker", "picturesWorker"];
+const WORKERS = ["cameraWorker", "ocrWorker", "picturesWorker"];
 
 /** The recognizer's runtime loads itself as an ES module, which Metro does not make. */
 async function bundleWorker(name: string) {

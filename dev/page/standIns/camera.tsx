@@ -1,12 +1,14 @@
 import { useEffect, useImperativeHandle, useRef } from "react";
 import { useStore } from "zustand";
 import { camera } from "@/device/camera";
-import type { Camera, CameraPreviewProps, Shutter } from "@/device/types";
+import type { Camera, CameraPreviewProps } from "@/device/types";
 import type { Subject } from "../../sample/scenes";
 import { devControls } from "../devControls";
+import { BarcodeDetector, takeWebcamStill } from "./cameraFrames";
 import { fakeCamera } from "./fakeCamera";
 
 // The real expo-camera runs here, and reads barcodes from the stream that the browser gives it.
+Object.assign(window, { BarcodeDetector });
 const openWebcam = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
 navigator.mediaDevices.getUserMedia = async (constraints) => {
   const { source, isCameraAllowed } = devControls.getState();
@@ -17,7 +19,6 @@ navigator.mediaDevices.getUserMedia = async (constraints) => {
 function Preview({ shutterRef, onBarcodeScanned, ...props }: CameraPreviewProps) {
   const source = useStore(devControls, (state) => state.source);
   const subject = props.testID as Subject;
-  const webcam = useRef<Shutter>(null);
   const hasReadBarcode = useRef(false);
 
   useEffect(() => fakeCamera.aimAt(subject), [subject]);
@@ -25,10 +26,9 @@ function Preview({ shutterRef, onBarcodeScanned, ...props }: CameraPreviewProps)
   useEffect(() => () => void (hasReadBarcode.current && fakeCamera.nextFile()), []);
 
   useImperativeHandle(shutterRef, () => ({
-    takePictureAsync: async (options) =>
-      source === "webcam" && webcam.current
-        ? webcam.current.takePictureAsync(options)
-        : { uri: await fakeCamera.takeStill(subject) },
+    takePictureAsync: async ({ quality }) => ({
+      uri: await (source === "webcam" ? takeWebcamStill(quality) : fakeCamera.takeStill(subject)),
+    }),
   }));
 
   const onRead: typeof onBarcodeScanned = (barcode) => {
@@ -39,7 +39,7 @@ function Preview({ shutterRef, onBarcodeScanned, ...props }: CameraPreviewProps)
     <camera.Preview
       key={source}
       {...props}
-      shutterRef={webcam}
+
       onBarcodeScanned={onBarcodeScanned && onRead}
     />
   );

@@ -12,7 +12,7 @@ export function temporaryUri(file: Blob): string {
 
 /** Gives the file at any address, which then stops working. */
 export async function takeTemporary(uri: string): Promise<Blob> {
-  // The webcam's kind of address, which takes ten times as long to fetch as to decode.
+  // The sample car's kind of address, which takes ten times as long to fetch as to decode.
   if (uri.startsWith("data:"))
     return new Blob([toByteArray(uri.slice(uri.indexOf(",") + 1)) as Bytes]);
   const file = temporaryFiles.get(uri) ?? (await (await fetch(uri)).blob());
