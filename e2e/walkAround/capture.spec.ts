@@ -95,3 +95,13 @@ test("a shot that cannot be read is named, and can be skipped from the marker", 
   await phone.tap("All steps");
   await expect(phone.button(/^1\/8 Front driver corner · (Skipped|Not taken yet)/)).toBeVisible();
 });
+
+test("the shutter keeps the keyboard's focus from one shot to the next", async ({ phone }) => {
+  await phone.start();
+  await phone.tap("Take photo");
+  await phone.heading("2/8 Front").waitFor();
+  await phone.settle();
+
+  await phone.page.keyboard.press("Enter");
+  await expect(phone.heading("3/8 Passenger side")).toBeVisible();
+});

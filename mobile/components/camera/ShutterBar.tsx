@@ -24,14 +24,17 @@ export function ShutterBar({ camera, onShot, left, right }: ShutterBarProps) {
     paddingHorizontal: isNarrow ? 2 : 10,
   };
   const { press, isRunning } = useSinglePress(() => camera.takePicture().then(onShot));
-  const isLocked = isRunning || camera.state !== "ready";
+  const isReady = camera.state === "ready";
+  const isLocked = isRunning || !isReady;
 
   return (
     <View style={[layout.row, styles.bar, padding, isRunning && layout.untouchable]}>
       <View style={[layout.row, layout.fill]}>{left}</View>
       <Touchable
         label={t("camera.shutter")}
-        disabled={isLocked}
+        // Disabled, it would lose the keyboard's focus at every shot.
+        disabled={!isReady}
+        aria-busy={isRunning}
         onPress={press}
         style={styles.ring}
       >
