@@ -15,7 +15,9 @@ const camera = {
     new BarcodeDetector(options).detect(frame).finally(() => frame.close()),
 
   toJpeg(frame: VideoFrame, quality?: number): Promise<Blob> {
-    Object.assign(canvas, { width: frame.displayWidth, height: frame.displayHeight });
+    // Setting a size, even the same one, allocates the pixels anew.
+    if (canvas.width !== frame.displayWidth) canvas.width = frame.displayWidth;
+    if (canvas.height !== frame.displayHeight) canvas.height = frame.displayHeight;
     canvas.getContext("2d", { alpha: false })?.drawImage(frame, 0, 0);
     frame.close();
     return canvas.convertToBlob({ type: "image/jpeg", quality });
