@@ -7,6 +7,9 @@ import { atMost } from "@/device/pictureSize";
 import type { ResizeOptions } from "@/device/types";
 import { base64Of } from "./files";
 
+// At 1 Chromium keeps every pixel's color, which takes twice as long and which the stamp then drops.
+const MAX_QUALITY = 0.99;
+
 const locateFile = (name: string) => `/dev/vendor/${name}`;
 
 const skia = loadCanvasKit({ locateFile }).then(
@@ -26,7 +29,10 @@ async function resize(uri: string, { longSide, format, quality }: ResizeOptions)
   if (width < 0.45 * upright.width) context.imageSmoothingQuality = "medium";
   context.drawImage(upright, 0, 0, width, height);
   upright.close();
-  const blob = await context.canvas.convertToBlob({ type: `image/${format}`, quality });
+  const blob = await context.canvas.convertToBlob({
+    type: `image/${format}`,
+    quality: Math.min(quality, MAX_QUALITY),
+  });
   return { blob, width, height };
 }
 
