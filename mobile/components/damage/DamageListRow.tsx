@@ -29,7 +29,7 @@ export function DamageListRow({ mark, locationId, isFresh, badge, onPress }: Dam
       }
       title={damageTitle(mark)}
       detail={isFresh ? undefined : sinceText(mark)}
-      trailing={badge}
+      badge={badge}
       onPress={onPress}
     >
       {mark.note ? (

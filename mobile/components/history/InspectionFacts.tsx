@@ -26,7 +26,7 @@ export function InspectionFacts({ inspection, mayVoid }: InspectionFactsProps) {
           icon="person-outline"
           title={inspectorName}
           detail={t(startedByName ? "detail.finishedIt" : "detail.inspector")}
-          trailing={<RowStatus row={inspection} />}
+          badge={<RowStatus row={inspection} />}
         />
       ) : null}
       {correctedCompletedAt && (

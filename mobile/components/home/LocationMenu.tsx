@@ -42,7 +42,7 @@ export function LocationMenu({ onClose }: { onClose: () => void }) {
             tone="quiet"
             title={request.name}
             detail={request.address}
-            trailing={<RequestBadge status={request.status} />}
+            badge={<RequestBadge status={request.status} />}
           />
           <Rejection
             request={request}

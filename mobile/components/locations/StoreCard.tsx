@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { StoredImage } from "@/components/photos";
-import { Card, Fact, Inline, Row } from "@/components/ui";
+import { Card, Fact, Row } from "@/components/ui";
 import { RADIUS, SIZE } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
-import { useIsNarrow } from "@/hooks/useIsNarrow";
 
 interface StoreCardProps {
   store: {
@@ -20,7 +19,6 @@ interface StoreCardProps {
 
 export function StoreCard({ store, badge, children }: StoreCardProps) {
   const { imageSources } = useServices();
-  const isNarrow = useIsNarrow();
   return (
     <Card role="group" aria-label={store.name}>
       <Row
@@ -33,9 +31,8 @@ export function StoreCard({ store, badge, children }: StoreCardProps) {
         }
         title={store.name}
         detail={store.companyName}
-        trailing={!isNarrow && badge}
+        badge={badge}
       />
-      {isNarrow && badge && <Inline>{badge}</Inline>}
       <Fact icon="location-outline" text={store.address} />
       <Fact icon="call-outline" text={store.phone} />
       {children}

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SIZE, type Tone } from "@/constants/theme";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { joined } from "@/locales/wording";
 import { Icon, IconTile, type IconName } from "./Icon";
 import { Inline, layout } from "./layout";
@@ -16,12 +17,17 @@ interface RowProps {
   leading?: ReactNode;
   /** In place of the chevron. */
   trailing?: ReactNode;
+  /** In place of the chevron too, or under the text where it would crowd that. */
+  badge?: ReactNode;
   onPress?: () => unknown;
   children?: ReactNode;
 }
 
 /** An icon tile, a title and a detail: the line that cards and menus are made of. */
-export function Row({ title, detail, icon, tone, leading, trailing, onPress, children }: RowProps) {
+export function Row(props: RowProps) {
+  const { title, detail, icon, tone, leading, badge, onPress, children } = props;
+  const isNarrow = useIsNarrow();
+  const trailing = props.trailing ?? (isNarrow ? undefined : badge);
   const row = (
     <Inline gap={12} style={styles.row}>
       {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
@@ -35,6 +41,7 @@ export function Row({ title, detail, icon, tone, leading, trailing, onPress, chi
           </Text>
         ) : null}
         {children}
+        {isNarrow && badge && <Inline style={styles.badge}>{badge}</Inline>}
       </View>
       {trailing ?? (onPress && <Icon name="chevron-forward" color="quiet" />)}
     </Inline>
@@ -73,5 +80,6 @@ export function SectionTitle({ title, children }: { title: string; children?: Re
 
 const styles = StyleSheet.create({
   row: { minHeight: SIZE.target },
+  badge: { marginTop: 4 },
   section: { rowGap: 0 },
 });
