@@ -54,7 +54,7 @@ export const walkAround = {
   review: {
     title: "Review",
     more: "More",
-    edit: "Edit",
+    edit: "Edit readings",
     photos: "Photos",
     tapToMark: "Tap one to mark damage",
     stepSkipped: "{{step}} skipped",
