@@ -9,6 +9,7 @@ import {
   Header,
   IconButton,
   Inline,
+  layout,
   Notice,
   PagedList,
   Screen,
@@ -58,7 +59,7 @@ export function OperatorReviewScreen({ navigation }: ScreenProps<"OperatorReview
         paging={request}
         top={
           <>
-            <Inline role="radiogroup" aria-label={t("operator.title")}>
+            <Inline role="radiogroup" aria-label={t("operator.title")} style={layout.wrap}>
               {LISTS.map((list) => (
                 <Chip
                   key={list}
