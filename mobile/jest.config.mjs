@@ -1,7 +1,7 @@
 import expoPreset from "jest-expo/jest-preset.js";
 
 // Packages that ship only as ES modules join the ones that Expo's preset compiles.
-const ES_MODULES = "p-limit|p-timeout|yocto-queue";
+const ES_MODULES = "image-dimensions|p-limit|p-timeout|yocto-queue";
 
 const phone = (platform) => ({
   preset: `jest-expo/${platform}`,

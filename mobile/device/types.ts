@@ -116,7 +116,6 @@ export interface Stamped {
 
 /** Each call decodes its picture once, and whatever it encodes is a JPEG. */
 export interface Drawing {
-  measure: (picture: Bytes) => Promise<Size>;
   crop: (picture: Bytes, crops: Crop[]) => Promise<Bytes[]>;
   stamp: (picture: Bytes, text: string, options: StampOptions) => Promise<Stamped>;
 }

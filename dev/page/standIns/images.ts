@@ -10,7 +10,6 @@ export function createBrowserImages(): Images {
     new Worker("/dev/vendor/picturesWorker.js", { type: "module" }),
   );
   return {
-    measure: (picture) => worker.measure(picture),
     crop: (picture, crops) => worker.crop(picture, crops),
     stamp: (picture, text, options) => worker.stamp(picture, text, options),
     async resize(uri, options) {

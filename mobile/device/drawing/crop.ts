@@ -16,10 +16,11 @@ const INVERTED_GRAY = [
 export function cut(tools: Tools, photo: SkImage, crop: Crop): Bytes {
   const { Skia, TileMode, own } = tools;
   const { region, size, quality, invert, blur } = crop;
-  const scaled = snapshot(tools, scale(tools, photo, inWholePixels(size), region));
+  const scaled = scale(tools, photo, inWholePixels(size), region);
+  if (!invert && !blur) return toJpeg(tools, scaled, quality);
 
   const paint = opaquePaint(tools);
   if (invert) paint.setColorFilter(own(Skia.ColorFilter.MakeMatrix(INVERTED_GRAY)));
   if (blur) paint.setImageFilter(own(Skia.ImageFilter.MakeBlur(blur, blur, TileMode.Clamp)));
-  return toJpeg(tools, copyOf(tools, scaled, paint), quality);
+  return toJpeg(tools, copyOf(tools, snapshot(tools, scaled), paint), quality);
 }

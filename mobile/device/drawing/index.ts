@@ -43,8 +43,6 @@ export function createDrawing(
   ) => withTools(await loadedSkia, (tools) => job(tools, decode(tools, picture)));
 
   return {
-    measure: (picture) => withDecoded(picture, (_tools, photo) => sizeOf(photo)),
-
     crop: (picture, crops) =>
       withDecoded(picture, (skia, photo) =>
         crops.map((crop) => withTools(skia, (tools) => cut(tools, photo, crop))),

@@ -1,7 +1,8 @@
 import { takenPhotos } from "@onceover/core";
 import { fromByteArray } from "base64-js";
+import { imageDimensionsFromData } from "image-dimensions";
 import { atMost } from "@/device/pictureSize";
-import type { Bytes, Drawing } from "@/device/types";
+import type { Bytes, Drawing, Size } from "@/device/types";
 import { SMALL } from "../photos/sizes";
 import { comparisonsOf, type ReportFacts, type ReportPictures } from "./content";
 import { placeCrop, wantedCrops, type PhotoCopy, type WantedCrop } from "./crops";
@@ -18,6 +19,12 @@ export interface PictureTools {
 }
 
 const jpegUri = (base64: string) => dataUri("image/jpeg", base64);
+
+function sizeOf(picture: Bytes): Size {
+  const header = imageDimensionsFromData(picture);
+  if (!header) throw new Error("The picture's header is damaged");
+  return { width: header.width, height: header.height };
+}
 
 function wantedPhotos(facts: ReportFacts): PhotoCopy[] {
   const { id, photos, previousInspectionId } = facts.record;
@@ -39,7 +46,7 @@ export async function gatherPictures(
   const crops = wantedCrops(facts);
 
   async function shrink(bytes: Bytes) {
-    const whole = await drawing.measure(bytes);
+    const whole = sizeOf(bytes);
     const size = atMost(scale * SMALL.longSide, whole);
     const region = { left: 0, top: 0, ...whole };
     const [smaller = bytes] = await drawing.crop(bytes, [{ ...SMALL, region, size }]);
@@ -57,7 +64,7 @@ export async function gatherPictures(
   async function addCrops(copy: PhotoCopy) {
     const file = await open(copy);
     if (!file) return;
-    const whole = await drawing.measure(file.bytes);
+    const whole = sizeOf(file.bytes);
     const place = (crop: WantedCrop) => {
       const { region, subject } = placeCrop(crop, whole);
       return { ...CROP, id: crop.id, region, subject, size: atMost(scale * CROP.longSide, region) };

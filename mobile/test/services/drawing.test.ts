@@ -28,7 +28,7 @@ test("each crop shows its region at its own size, plain, inverted or blurred", a
     { region: edge, size, quality: 1, blur: 8 },
   ]);
 
-  expect(await drawing.measure(squeezed)).toEqual({ width: 30, height: 60 });
+  expect(await sharp(squeezed).metadata()).toMatchObject({ width: 30, height: 60 });
   expect(await colorAt(squeezed, 15, 30)).toEqual(about(255, 0, 0));
   expect(await colorAt(inverted, 25, 50)).toEqual(about(0, 0, 0));
   expect(await colorAt(inverted, 75, 50)).toEqual(about(179, 179, 179));
@@ -39,7 +39,7 @@ test("each crop shows its region at its own size, plain, inverted or blurred", a
 test("the stamp is on the photo and on its small copy", async () => {
   const { full, small } = await drawing.stamp(photo, "A12345", STAMPED);
 
-  expect(await drawing.measure(small)).toEqual({ width: 1000, height: 750 });
+  expect(await sharp(small).metadata()).toMatchObject({ width: 1000, height: 750 });
   expect(Math.max(...(await colorAt(full, 1172, 852)))).toBeLessThan(80);
   expect(Math.max(...(await colorAt(small, 977, 710)))).toBeLessThan(80);
 });

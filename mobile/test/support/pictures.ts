@@ -25,8 +25,6 @@ export const createImages = (disk: Disk): Images => ({
     return { ...size, uri: disk.temporary(showing(bytes, wordsOn(source))) };
   },
 
-  measure: drawing.measure,
-
   crop: async (source, crops) =>
     (await drawing.crop(source, crops)).map((crop) => showing(crop, wordsOn(source))),
 

@@ -72,7 +72,6 @@ export function createPhone(apiUrl: string) {
     picker: { chooseImage: photograph },
     images: {
       resize: async (uri) => ({ ...PICTURE, uri: temporaryFile(await new File(uri).bytes()) }),
-      measure: async () => PICTURE,
       crop: async (jpeg, crops) => crops.map(() => jpeg),
       stamp: async (jpeg) => ({ full: jpeg, small: jpeg, measured: LIT_AND_SHARP }),
       clearCache: async () => {},
