@@ -1,3 +1,5 @@
+import { temporaryUri } from "./temporaryFiles";
+
 /** Has the dev server's Chromium print the page, as the phone's web view would. */
 export async function printToPdf(html: string): Promise<string> {
   const response = await fetch("/dev/print", {
@@ -5,7 +7,7 @@ export async function printToPdf(html: string): Promise<string> {
     body: new Blob([html], { type: "text/html" }),
   });
   if (!response.ok) throw new Error(await response.text());
-  return URL.createObjectURL(await response.blob());
+  return temporaryUri(await response.blob());
 }
 
 export function download(href: string, name: string) {
