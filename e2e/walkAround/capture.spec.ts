@@ -1,3 +1,4 @@
+import { STEP_IDS } from "@onceover/core";
 import { countTaps } from "../support/fingers";
 import { expect, test } from "../support/fixtures";
 import { plainJpeg } from "../support/pictures";
@@ -104,4 +105,20 @@ test("the shutter keeps the keyboard's focus from one shot to the next", async (
 
   await phone.page.keyboard.press("Enter");
   await expect(phone.heading("3/8 Passenger side")).toBeVisible();
+});
+
+test("a shutter that is pressed without pause shoots each step once", async ({ phone }) => {
+  await phone.start();
+  const shots = await phone.button("Take photo").evaluate(async (shutter: HTMLElement) => {
+    const { drafts } = window.onceover.services.stores;
+    const steps = new Map();
+    drafts.subscribe(() => drafts.all()[0].shots.forEach(({ id, step }) => steps.set(id, step)));
+    while (shutter.checkVisibility()) {
+      // As a screen reader presses: at no place, so that no press counts as a double tap.
+      shutter.click();
+      await new Promise((resolve) => setTimeout(resolve));
+    }
+    return [...steps.values()];
+  });
+  expect(shots).toEqual(STEP_IDS);
 });

@@ -3,13 +3,19 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { ShutterBar, SideAction } from "@/components/camera";
 import { Thumbnail } from "@/components/photos";
-import { showWarning } from "@/components/ui";
+import { NextFrame, nextFrame, showWarning } from "@/components/ui";
 import { CAMERA_COLORS, SIZE } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
 import type { CameraControl } from "@/hooks/useCamera";
 import { useStack } from "@/hooks/useStack";
 import { stepName } from "@/locales/wording";
-import { isStamped, pictureOf, withSkipped, type Picture } from "@/services/walkAround";
+import {
+  isStamped,
+  pictureOf,
+  withSkipped,
+  type CameraCapture,
+  type Picture,
+} from "@/services/walkAround";
 import type { Draft } from "@/stores/draft";
 import { AllSteps } from "./AllSteps";
 
@@ -40,21 +46,28 @@ export function CaptureControls({
   const { walkAround } = useServices();
   const { draft } = lastPhoto;
   const skip = () => walkAround.edit(draft.id, withSkipped(step)).then(onAdvance);
+  // The bar takes no touches until its sides are drawn for the next step.
+  const save = (capture: CameraCapture) =>
+    walkAround.saveCapture(draft, { step }, capture).then(onAdvance).then(nextFrame);
 
   return (
     <ShutterBar
       camera={camera}
-      onShot={(capture) => walkAround.saveCapture(draft, { step }, capture).then(onAdvance)}
-      left={<LastPhotoActions {...lastPhoto} />}
+      onShot={save}
+      left={
+        <NextFrame>
+          <LastPhotoActions {...lastPhoto} />
+        </NextFrame>
+      }
       right={
-        <>
+        <NextFrame>
           {pictureOf(draft, step) ? (
             <SideAction icon="checkmark" label={t("capture.keep")} onPress={onAdvance} />
           ) : (
             <SideAction icon="play-skip-forward" label={t("capture.skip")} onPress={skip} />
           )}
           <AllSteps draft={draft} current={step} onJump={onJump} />
-        </>
+        </NextFrame>
       }
     />
   );

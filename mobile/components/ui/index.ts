@@ -15,6 +15,7 @@ export * from "./Icon";
 export * from "./IconButton";
 export * from "./layout";
 export * from "./Logo";
+export * from "./NextFrame";
 export * from "./Notice";
 export * from "./PagedList";
 export * from "./Progress";

@@ -12,7 +12,7 @@ import {
   useRetake,
   type StepPicture,
 } from "@/components/capture";
-import { CameraLayout } from "@/components/ui";
+import { CameraLayout, NextFrame } from "@/components/ui";
 import type { ScreenProps } from "@/constants/routes";
 import { useServices } from "@/contexts/ServicesContext";
 import { useCamera } from "@/hooks/useCamera";
@@ -30,6 +30,7 @@ const inOrderTaken = (draft: Draft): StepPicture[] =>
     return picture ? { ...picture, step } : [];
   }).sort((a, b) => Date.parse(a.takenAt) - Date.parse(b.takenAt));
 
+/** After a shot the title, prompt and outline come first: they tell the inspector where to go. */
 export function CaptureScreen({ navigation, route: { params } }: ScreenProps<"Capture">) {
   const { drafts } = useServices().stores;
   const draft = useDraft(params.draftId);
@@ -62,16 +63,20 @@ export function CaptureScreen({ navigation, route: { params } }: ScreenProps<"Ca
       onClose={() => navigation.pop()}
       action={<FlashlightButton camera={camera} />}
     >
-      <StepStrip draft={draft} current={step} />
+      <NextFrame>
+        <StepStrip draft={draft} current={step} />
+      </NextFrame>
       <Viewfinder camera={camera} step={step}>
-        <View style={styles.corners}>
-          <PositionMap draft={draft} step={step} />
-          <LastTimeButton draft={draft} step={step} />
-        </View>
-        <QualityHint
-          shots={shots.slice(-HINTED_SHOTS).filter((shot) => shot.step !== step)}
-          onRetake={retakeShot}
-        />
+        <NextFrame>
+          <View style={styles.corners}>
+            <PositionMap draft={draft} step={step} />
+            <LastTimeButton draft={draft} step={step} />
+          </View>
+          <QualityHint
+            shots={shots.slice(-HINTED_SHOTS).filter((shot) => shot.step !== step)}
+            onRetake={retakeShot}
+          />
+        </NextFrame>
       </Viewfinder>
       <CaptureControls
         draft={draft}

@@ -1,0 +1,12 @@
+import { useEffect, useState, type ReactNode } from "react";
+
+export const nextFrame = () =>
+  new Promise<void>((resolve) => requestAnimationFrame(() => resolve()));
+
+/** Its changes are drawn a frame after the rest of the screen's, which need not wait for them. */
+export function NextFrame({ children }: { children: ReactNode }) {
+  // A deferred value would do its render before the frame, and so hold that up just the same.
+  const [shown, setShown] = useState(children);
+  useEffect(() => void nextFrame().then(() => setShown(children)), [children]);
+  return shown;
+}
