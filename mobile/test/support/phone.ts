@@ -7,6 +7,12 @@ import { createDisk, type Disk } from "./disk";
 import type { Call, Outcome, Link, Network } from "./network";
 import { createImages, wordsOn } from "./pictures";
 
+/** Without its fonts, and with the characters beyond ASCII as they read. */
+const readable = (html: string) =>
+  html
+    .replace(/<style>.*?<\/style>/s, "")
+    .replace(/&#(\d{3,});/g, (_, code) => String.fromCodePoint(Number(code)));
+
 function createHardware(disk: Disk, shared: { path: string; bytes: Buffer }[]) {
   let token: string | null = null;
   return {
@@ -22,7 +28,8 @@ function createHardware(disk: Disk, shared: { path: string; bytes: Buffer }[]) {
     picker: { chooseImage: async () => null },
     recognizeText: async (uri: string) => recognized(wordsOn(disk.bytesAt(uri))),
     // No two prints give the same bytes, as on a phone. The browser tests make real PDFs.
-    printToPdf: async (html: string) => disk.temporary(Buffer.from(`${newPdf()}${html}\n%%EOF\n`)),
+    printToPdf: async (html: string) =>
+      disk.temporary(Buffer.from(`${newPdf()}${readable(html)}\n%%EOF\n`)),
     sharePdf: async (path: string) =>
       void shared.push({ path, bytes: await disk.files.read(path) }),
   };
