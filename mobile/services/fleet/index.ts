@@ -4,6 +4,7 @@ import {
   toInstant,
   unseenVehicle,
   withRecords,
+  type Inspection,
   type InspectionRecord,
   type KnownHistory,
   type Vehicle,
@@ -122,8 +123,14 @@ export function createFleet({ stores, api }: Context) {
     },
 
     /** Counts a record that the server just took, in case the signal goes before a refresh. */
-    applyInspection: (record: InspectionRecord) =>
-      serially(() => saved.save([counting(saved.find(record), [record])])),
+    applyInspection: (inspection: Inspection) =>
+      serially(async () => {
+        const copy = saved.find(inspection);
+        const counted = counting(copy, [inspection]);
+        // A copy names only its last inspection, so it may hold an earlier one already.
+        const isLast = inspection.orderedAt >= (copy.lastInspection?.orderedAt ?? "");
+        await saved.save([isLast ? counted : await api.vehicle(inspection).catch(() => counted)]);
+      }),
 
     refresh: singleFlight(async (locationId: string) => {
       const syncedAt = toInstant(new Date());

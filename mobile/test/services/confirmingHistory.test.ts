@@ -162,6 +162,19 @@ test("a draft left at 1,000 says what came since, and leaves the car checked in 
   });
 });
 
+test("a record that a refresh brings before its own reply does is counted once", async () => {
+  const { store, phone } = await newStore();
+  await inspect(phone, { mileage: 1000 });
+  phone.outcomeOf = () => "lostReply";
+  await phone.app.uploads.flush();
+  phone.goOnline();
+  await inspectAndUpload(await teammatePhone(store), { mileage: 1500, kind: "checkin" });
+  await phone.app.refresh();
+
+  await phone.app.uploads.flush();
+  expect(getCached(phone).vehicle).toMatchObject({ lastMileage: 1500, inspectionCount: 2 });
+});
+
 test("scanning and starting a new car takes two requests", async () => {
   const { store, phone } = await newStore();
   phone.calls.length = 0;
