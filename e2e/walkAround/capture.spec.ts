@@ -122,3 +122,14 @@ test("a shutter that is pressed without pause shoots each step once", async ({ p
   });
   expect(shots).toEqual(STEP_IDS);
 });
+
+test("Skip acts on the step in the title from the moment that it shows", async ({ phone }) => {
+  await phone.start();
+  const skip = await phone.button("Skip").elementHandle();
+  await phone.heading("1/8 Front driver corner").evaluate((title, skip: HTMLElement) => {
+    const watch = new MutationObserver(() => (watch.disconnect(), skip.click()));
+    watch.observe(title, { subtree: true, characterData: true, childList: true });
+  }, skip);
+  await phone.tap("Skip");
+  await expect(phone.heading("3/8 Passenger side")).toBeVisible();
+});

@@ -60,14 +60,16 @@ export function CaptureControls({
         </NextFrame>
       }
       right={
-        <NextFrame>
+        <>
           {pictureOf(draft, step) ? (
             <SideAction icon="checkmark" label={t("capture.keep")} onPress={onAdvance} />
           ) : (
             <SideAction icon="play-skip-forward" label={t("capture.skip")} onPress={skip} />
           )}
-          <AllSteps draft={draft} current={step} onJump={onJump} />
-        </NextFrame>
+          <NextFrame>
+            <AllSteps draft={draft} current={step} onJump={onJump} />
+          </NextFrame>
+        </>
       }
     />
   );
