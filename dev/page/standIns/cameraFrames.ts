@@ -16,7 +16,7 @@ export async function takeWebcamStill(quality?: number): Promise<string> {
   const preview = document.querySelector("video");
   if (!preview) throw new Error("The camera is closed");
   // It calls itself ready before its first frame has come.
-  if (preview.readyState < preview.HAVE_CURRENT_DATA) await preview.play();
+  await preview.play();
   const frame = new VideoFrame(preview);
   return temporaryUri(await worker.toJpeg(transfer(frame, [frame]), quality));
 }
