@@ -22,8 +22,16 @@ export function createPhotoProcessor(context: Context, edit: EditDraft) {
   const serially = pLimit(1);
   const readDashboard = createDashboardReader(context, edit);
   const report = (error: unknown) => stores.runtime.setState({ backgroundFailure: { error } });
+  const unneededFiles: string[] = [];
+
+  /** Deleting megabytes holds up a save, so it is done just after a shot and not just before one. */
+  function removeUnneededFiles() {
+    for (const path of unneededFiles.splice(0))
+      device.files.remove(path).catch(log.failed("Removing a photo"));
+  }
 
   async function processShot(draft: Draft, shot: PendingPhoto) {
+    removeUnneededFiles();
     const photo = await stampPhoto(device, draft, shot).catch(async (cause: unknown) => {
       if (isDiskFull(cause)) throw cause;
       // Low memory looks just like a broken file, so the only copy is kept for another try.
@@ -36,10 +44,10 @@ export function createPhotoProcessor(context: Context, edit: EditDraft) {
     await edit(draft.id, withPhoto(photo));
 
     const { raw, upright } = photoPaths(draft, shot.id);
-    await device.files.remove(raw);
+    unneededFiles.push(raw);
     // The odometer is read from the copy with no stamp, whose digits could pass for a mileage.
     if (shot.step === ODOMETER_STEP) readDashboard(draft.id).catch(report);
-    else await device.files.remove(upright);
+    else unneededFiles.push(upright);
   }
 
   /** Tries each shot that is due once, and then fails if any did. */
@@ -60,7 +68,7 @@ export function createPhotoProcessor(context: Context, edit: EditDraft) {
   return {
     /** Does all that Finish waits for. A typed mileage need not wait for the odometer's reading. */
     async processPending(draftId: string) {
-      await processShots(draftId, () => true);
+      await processShots(draftId, () => true).finally(removeUnneededFiles);
       const reading = readDashboard(draftId);
       if (stores.drafts.get(draftId)?.mileageSource === null) await reading;
       else reading.catch(report);

@@ -47,6 +47,19 @@ test("killed after shot 5, the app reopens at 6/8 and stamps each shutter's time
   );
 });
 
+test("the camera's file is deleted just after the next shot, whose save it would hold up", async () => {
+  const { phone, draft } = await started();
+  const unstampedFiles = () =>
+    filesOf(phone, draft).filter((path) => !photoFilesOf(latest(phone, draft)).includes(path));
+
+  for (const step of STEP_IDS.slice(0, 3)) {
+    await pressShutter(phone, draft, step);
+    await eventually(() => expect(latest(phone, draft).shots).toEqual([]));
+    const { raw, upright } = photoPaths(draft, latest(phone, draft).photos.at(-1).id);
+    expect(unstampedFiles()).toEqual([raw, upright]);
+  }
+});
+
 test("a photo is at most 2000 px, is never enlarged, and is recorded with its hash", async () => {
   const { phone, draft } = await started();
   const bytes = await photograph({ width: 2250, height: 3000 });
