@@ -1,4 +1,4 @@
-import { createStore, delMany, entries, set } from "idb-keyval";
+import { createStore, delMany, entries, promisifyRequest } from "idb-keyval";
 import type { Files, FolderEntry } from "@/device/types";
 import { moveOlderFiles } from "./olderFiles";
 import { takeTemporary } from "./temporaryFiles";
@@ -38,7 +38,12 @@ export async function openBrowserFiles(): Promise<Files> {
   }
 
   async function write(path: string, file: Blob, modifiedAt = Date.now()) {
-    await set(path, { file, modifiedAt }, store);
+    await store("readwrite", (files) => {
+      files.put({ file, modifiedAt }, path);
+      // Left to itself, it would commit only once the page has finished drawing.
+      files.transaction.commit();
+      return promisifyRequest(files.transaction);
+    });
     unlist(path);
     index.set(path, { file, modifiedAt });
   }
