@@ -123,13 +123,26 @@ test("a shutter that is pressed without pause shoots each step once", async ({ p
   expect(shots).toEqual(STEP_IDS);
 });
 
-test("Skip acts on the step in the title from the moment that it shows", async ({ phone }) => {
-  await phone.start();
-  const skip = await phone.button("Skip").elementHandle();
-  await phone.heading("1/8 Front driver corner").evaluate((title, skip: HTMLElement) => {
-    const watch = new MutationObserver(() => (watch.disconnect(), skip.click()));
-    watch.observe(title, { subtree: true, characterData: true, childList: true });
-  }, skip);
-  await phone.tap("Skip");
-  await expect(phone.heading("3/8 Passenger side")).toBeVisible();
-});
+for (const { first, second, title } of [
+  { first: "Skip", second: "Skip", title: "3/8 Passenger side" },
+  { first: "Take photo", second: "Retake", title: "1/8 Front driver corner" },
+  { first: "Take photo", second: "Damage", title: "Front driver corner" },
+]) {
+  test(`${second} is in step with the title that ${first} has just brought`, async ({ phone }) => {
+    await phone.start();
+    const button = await phone.button(second).elementHandle();
+    const heading = phone.heading("1/8 Front driver corner");
+    const press = await heading.evaluateHandle((shown, button: HTMLElement) => {
+      const changed = new Promise((resolve) =>
+        new MutationObserver(resolve).observe(shown, { subtree: true, characterData: true }),
+      );
+      const asSoonAsAKeyCould = { priority: "user-blocking" };
+      return {
+        done: changed.then(() => scheduler.postTask(() => button.click(), asSoonAsAKeyCould)),
+      };
+    }, button);
+    await phone.tap(first);
+    await press.evaluate(({ done }) => done);
+    await expect(phone.heading(title)).toBeVisible();
+  });
+}

@@ -46,7 +46,7 @@ export function CaptureControls({
   const { walkAround } = useServices();
   const { draft } = lastPhoto;
   const skip = () => walkAround.edit(draft.id, withSkipped(step)).then(onAdvance);
-  // The bar takes no touches until its sides are drawn for the next step.
+  // The shutter stays locked until it is drawn for the next step.
   const save = (capture: CameraCapture) =>
     walkAround.saveCapture(draft, { step }, capture).then(onAdvance).then(nextFrame);
 
@@ -54,11 +54,7 @@ export function CaptureControls({
     <ShutterBar
       camera={camera}
       onShot={save}
-      left={
-        <NextFrame>
-          <LastPhotoActions {...lastPhoto} />
-        </NextFrame>
-      }
+      left={<LastPhotoActions {...lastPhoto} />}
       right={
         <>
           {pictureOf(draft, step) ? (
