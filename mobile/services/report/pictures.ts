@@ -20,7 +20,7 @@ export interface PictureTools {
 
 const jpegUri = (base64: string) => dataUri("image/jpeg", base64);
 
-function sizeOf(picture: Bytes): Size {
+function sizeFromHeader(picture: Bytes): Size {
   const header = imageDimensionsFromData(picture);
   if (!header) throw new Error("The picture's header is damaged");
   return { width: header.width, height: header.height };
@@ -46,7 +46,7 @@ export async function gatherPictures(
   const crops = wantedCrops(facts);
 
   async function shrink(bytes: Bytes) {
-    const whole = sizeOf(bytes);
+    const whole = sizeFromHeader(bytes);
     const size = atMost(scale * SMALL.longSide, whole);
     const region = { left: 0, top: 0, ...whole };
     const [smaller = bytes] = await drawing.crop(bytes, [{ ...SMALL, region, size }]);
@@ -64,7 +64,7 @@ export async function gatherPictures(
   async function addCrops(copy: PhotoCopy) {
     const file = await open(copy);
     if (!file) return;
-    const whole = sizeOf(file.bytes);
+    const whole = sizeFromHeader(file.bytes);
     const place = (crop: WantedCrop) => {
       const { region, subject } = placeCrop(crop, whole);
       return { ...CROP, id: crop.id, region, subject, size: atMost(scale * CROP.longSide, region) };
