@@ -96,3 +96,36 @@ test("the privacy and terms pages open from sign-in", async ({ openPhone }) => {
     await expect(page.getByRole("heading", { level: 1 })).toContainText(name);
   }
 });
+
+test("what is typed stays while a slow phone ends one session and saves the next", async ({
+  phone,
+  store,
+}) => {
+  const holdUp = (call) =>
+    phone.page.evaluateHandle((call) => {
+      const { keychain } = window.onceover.services.device;
+      const [work, begun, pause] = [
+        keychain[call],
+        Promise.withResolvers(),
+        Promise.withResolvers(),
+      ];
+      keychain[call] = (token) => (begun.resolve(null), pause.promise.then(() => work(token)));
+      return { begun, pause };
+    }, call);
+  await phone.button("Scan MVA").waitFor();
+  const [signingOut, signingIn] = [await holdUp("deleteToken"), await holdUp("saveToken")];
+
+  await phone.signOut();
+  await phone.field("Work e-mail").fill(store.manager.email);
+  await signingOut.evaluate(({ pause }) => pause.resolve(null));
+  await phone.page.waitForFunction(() => !window.onceover.services.stores.session.getState().user);
+  await phone.settle();
+  await expect(phone.field("Work e-mail")).toHaveValue(store.manager.email);
+
+  await phone.field("Six-digit code").fill(await phone.askForCode(store.manager.email));
+  await signingIn.evaluate(({ begun }) => begun.promise);
+  await phone.settle();
+  await expect(phone.field("Six-digit code")).toBeVisible();
+  await signingIn.evaluate(({ pause }) => pause.resolve(null));
+  await expect(phone.button("Scan MVA")).toBeVisible();
+});

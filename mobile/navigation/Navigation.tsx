@@ -35,7 +35,8 @@ function openDraftIn(state: NavigationState | undefined): string | null {
 export function Navigation({ token }: { token: string | null }) {
   const { session } = useServices().stores;
   const accessState = useStore(session, (state) => accessStateOf(state, token));
-  const locationId = useStore(session, (state) => currentLocation(state)?.id);
+  // The saved locations come and go while the sign-in screens show, which must keep their text.
+  const locationId = useStore(session, (state) => token && currentLocation(state)?.id);
   useSync();
   // No screen that was opened for one location stays open at another.
   return <Screens key={locationId} accessState={accessState} />;
