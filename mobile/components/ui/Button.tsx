@@ -63,13 +63,15 @@ interface TextLinkProps extends TouchableProps {
   small?: boolean;
   /** Keeps a full-size target without making its line of text any taller. */
   isInline?: boolean;
+  /** Shown in place of the label, where what is beside it says the rest. */
+  caption?: string;
 }
 
-export function TextLink({ small, isInline, ...props }: TextLinkProps) {
+export function TextLink({ small, isInline, caption, ...props }: TextLinkProps) {
   return (
     <Touchable {...props} style={[layout.centered, styles.link, isInline && styles.inline]}>
       <Text variant={small ? "label" : "strong"} color="primary">
-        {props.label}
+        {caption ?? props.label}
       </Text>
     </Touchable>
   );

@@ -8,6 +8,7 @@ export const common = {
     delete: "Delete",
     dismiss: "Dismiss",
     done: "Done",
+    edit: "Edit",
     save: "Save",
     sharePdf: "Share PDF",
     tryAgain: "Try again",

@@ -89,8 +89,14 @@ export function ReviewScreen({ navigation, route: { params } }: ScreenProps<"Rev
           <RentalNotes inspection={{ ...draft, agreement: agreementOf(draft) }} />
           <ReadingBadges readings={draft}>
             <Agreement draft={draft} />
+            <TextLink
+              small
+              isInline
+              label={t("review.edit")}
+              caption={t("action.edit")}
+              onPress={() => navigation.goBack()}
+            />
           </ReadingBadges>
-          <TextLink small isInline label={t("review.edit")} onPress={() => navigation.goBack()} />
         </Card>
         <DamageList
           inspection={draft}
