@@ -19,7 +19,8 @@ export interface PhotoQuality {
 export const QUALITY_SAMPLE_PX = 256;
 
 const MIN_LIT_BRIGHTNESS = 60;
-const MIN_LIT_SHARE = 0.025;
+// More than headlights or a few street lamps usually fill.
+const MIN_LIT_SHARE = 0.04;
 // A readable dashboard is a few lit digits in a dark cabin.
 const MIN_LIT_SHARE_OF_DASHBOARD = 0.001;
 const MIN_SHARPNESS = 0.3;

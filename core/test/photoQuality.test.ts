@@ -42,6 +42,13 @@ test("a few lit digits are enough for a dashboard, and for nothing else", () => 
   expect(photoProblem(unlit, "dashboard")).toBe("dark");
 });
 
+test("a pair of headlights does not light a photo, but a lit car on a dark lot does", () => {
+  const headlights = picture((x, y) => (Math.hypot(Math.abs(x - 64) - 30, y - 50) < 8 ? 1 : 0.05));
+  const car = picture((x, y) => (Math.abs(x - 64) < 30 && Math.abs(y - 50) < 10 ? 0.5 : 0.05));
+  expect(photoProblem(headlights, "front")).toBe("dark");
+  expect(photoProblem(car, "front")).toBeNull();
+});
+
 test("a close-up of smooth paint is not blurred, but can be too dark", () => {
   const [lit, unlit] = [0.6, 0.1].map((brightness) => picture(() => brightness));
   expect(photoProblem(lit, "close_up")).toBeNull();
