@@ -9,10 +9,11 @@ import { send } from "./http";
 const BOUNDARY = "onceover-test-boundary";
 
 export const signal = { isOn: true };
-const inFlight = new Set<number>();
+let inFlight: Set<number> | undefined;
 
-/** An answer that came after its test would wake the app while Jest takes it apart. */
-export const abandonRequests = () => inFlight.clear();
+export const answerRequests = () => (inFlight = new Set());
+/** Later ones too: an answer after its test would wake the app while Jest takes it apart. */
+export const abandonRequests = () => (inFlight = undefined);
 
 async function encodePart({ headers, string, uri }) {
   const named = Array.isArray(headers) ? Object.fromEntries(headers) : headers;
@@ -34,8 +35,8 @@ async function encode(headers, { formData, string }) {
 
 async function perform(id: number, { method, url, headers, data, responseType }) {
   const emit = (event: string, ...details) =>
-    inFlight.has(id) && DeviceEventEmitter.emit(event, [id, ...details]);
-  inFlight.add(id);
+    inFlight?.has(id) && DeviceEventEmitter.emit(event, [id, ...details]);
+  inFlight?.add(id);
   try {
     const request = await encode(headers, data);
     if (!signal.isOn) throw new Error("The Internet connection appears to be offline.");

@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, expect, jest } from "@jest/globals";
 import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
-import { abandonRequests, installNetworking, signal } from "./networking";
+import { abandonRequests, answerRequests, installNetworking, signal } from "./networking";
 
 jest.mock(
   "react-native-safe-area-context",
@@ -25,6 +25,7 @@ configure({ asyncUtilTimeout: 60_000 });
 const errors = [jest.spyOn(console, "error"), jest.spyOn(console, "warn")];
 
 beforeEach(() => {
+  answerRequests();
   signal.isOn = true;
   for (const spy of errors) spy.mockClear();
   // A real server answers in its own time, outside any act().
