@@ -81,14 +81,14 @@ test("on a small phone a portrait photo stays large, with the dent showing in it
     phone.field("Note").evaluate((note) => note.scrollHeight - note.clientHeight);
   await expect.poll(hiddenHeight).toBe(0);
 
-  const files = await filesOn(phone);
+  const stampedFiles = (await filesOn(phone)).filter((path) => !/\.(raw|upright)\./.test(path));
   await phone.takeCloseUp();
   await phone.tap("View close-up");
   await expect(phone.role("img", "Close-up")).toBeVisible();
   await phone.tap("Remove");
   await phone.tap("Remove close-up");
   await expect(phone.button("Close-up")).toBeVisible();
-  await expect.poll(() => filesOn(phone)).toEqual(files);
+  await expect.poll(() => filesOn(phone)).toEqual(stampedFiles);
 
   await phone.savePin();
   await phone.tap("Hide pins");
