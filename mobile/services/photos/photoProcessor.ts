@@ -10,6 +10,7 @@ import type { EditDraft } from "../walkAround/editDraft";
 import { withPhoto, withUnreadable } from "../walkAround/edits";
 import { pictures } from "../walkAround/progress";
 import { createDashboardReader } from "./dashboardReader";
+import { removePhotoFiles } from "./removePhotoFiles";
 import { stampPhoto } from "./stampPhoto";
 
 const NEXT_PROMPT_FIRST_MS = 40;
@@ -25,10 +26,7 @@ export function createPhotoProcessor(context: Context, edit: EditDraft) {
   const unneededFiles: string[] = [];
 
   /** Deleting megabytes holds up a save, so it is done just after a shot and not just before one. */
-  function removeUnneededFiles() {
-    for (const path of unneededFiles.splice(0))
-      device.files.remove(path).catch(log.failed("Removing a photo"));
-  }
+  const removeUnneededFiles = () => void removePhotoFiles(context, unneededFiles.splice(0));
 
   async function processShot(draft: Draft, shot: PendingPhoto) {
     removeUnneededFiles();
