@@ -33,7 +33,13 @@ export function MissingPhoto({ reason }: { reason: MissingReason | undefined }) 
         </View>
       )}
       {reason && !hasRoom && (
-        <Text variant="caption" color="quiet" centered maxFontSizeMultiplier={1}>
+        <Text
+          variant="caption"
+          color="quiet"
+          centered
+          maxFontSizeMultiplier={1}
+          style={styles.short}
+        >
           {t(`photos.missing.${reason}.short`)}
         </Text>
       )}
@@ -43,4 +49,5 @@ export function MissingPhoto({ reason }: { reason: MissingReason | undefined }) 
 
 const styles = StyleSheet.create({
   sentence: { alignItems: "center", gap: 6, paddingHorizontal: 28 },
+  short: { paddingHorizontal: 2 },
 });
