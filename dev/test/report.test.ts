@@ -132,6 +132,14 @@ test("in place of a missing Before, it says why", async () => {
   );
 });
 
+test("before and after come in the order of the damage table, once for each photo", async () => {
+  const marks = ["passenger_side", "front", "passenger_side"].map((step) => ({ ...DENT, step }));
+
+  const { pdf } = await checkIn(await checkOut(), { marks });
+
+  expect(pdf.text.match(/After · \w+/g)).toEqual(["After · Passenger", "After · Front"]);
+});
+
 test("it names both inspectors, the true time, another rental, and damage cleared or unlisted", async () => {
   const out = await checkOut();
   const { pdf } = await checkIn(out, {

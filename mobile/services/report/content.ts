@@ -1,5 +1,6 @@
 import {
   findStep,
+  groupDamage,
   takenPhotos,
   type Damage,
   type InspectionRecord,
@@ -44,9 +45,11 @@ export const shortId = (id: string) => id.slice(0, 8);
 export const photoAt = (record: InspectionRecord | undefined, step: PhotoStep) =>
   takenPhotos(record?.photos ?? []).find((photo) => photo.step === step);
 
-/** Each step's photo that has New damage, with the same step's from the inspection before. */
-export const comparisonsOf = ({ record, previousInspection }: ReportFacts) =>
-  takenPhotos(record.photos)
-    .filter(({ step }) => findStep(step))
-    .filter(({ id }) => record.damages.some(({ photoId, isNew }) => isNew && photoId === id))
+/** Each step's photo that has New damage, in the pins' order, with the one from the visit before. */
+export function comparisonsOf({ record, previousInspection }: ReportFacts) {
+  const stepPhotos = takenPhotos(record.photos).filter(({ step }) => findStep(step));
+  const damagedIds = new Set(groupDamage(record).newMarks.map(({ photoId }) => photoId));
+  return [...damagedIds]
+    .flatMap((photoId) => stepPhotos.find(({ id }) => id === photoId) ?? [])
     .map((after) => ({ before: photoAt(previousInspection, after.step), after }));
+}
