@@ -1,8 +1,8 @@
 import type { InspectionRecord } from "@onceover/core";
 import type { Bytes } from "@/device/types";
 import { composeReport } from "@/services/report/compose";
+import type { PhotoCopy } from "@/services/report/crops";
 import { dataUri } from "@/services/report/html";
-import type { PictureTools } from "@/services/report/pictures";
 import type { Letterhead } from "@/stores/letterhead";
 import { drawing } from "../server/pictures";
 
@@ -21,12 +21,9 @@ export async function sampleReport(
 ): Promise<string> {
   const cited = (id: string | null) => earlier.find((each) => each.record.id === id)?.record;
   const onPhone = [...photos, ...earlier.flatMap((each) => each.photos)];
-  const open: PictureTools["open"] = ({ photoId }) => {
-    const bytes = onPhone.find(({ id }) => id === photoId)?.bytes;
-    return Promise.resolve(
-      bytes ? { bytes, base64: () => Promise.resolve(base64Of(bytes)) } : null,
-    );
-  };
+  const read = ({ photoId }: PhotoCopy) =>
+    Promise.resolve(onPhone.find(({ id }) => id === photoId)?.bytes ?? null);
+  const readBase64 = (copy: PhotoCopy) => read(copy).then((bytes) => bytes && base64Of(bytes));
   const facts = {
     record,
     previousInspection: cited(record.previousInspectionId),
@@ -34,5 +31,5 @@ export async function sampleReport(
     letterhead,
     logo: logo && dataUri("image/png", base64Of(logo)),
   };
-  return composeReport(facts, { open, drawing, onFailure: console.error });
+  return composeReport(facts, { read, readBase64, drawing, onFailure: console.error });
 }

@@ -11,7 +11,7 @@ import { singleFlight } from "../singleFlight";
 import { composeReport } from "./compose";
 import type { ReportFacts } from "./content";
 import { frozenLogo } from "./frozenLetterhead";
-import { photoOpener } from "./photoFiles";
+import { photoReaders } from "./photoFiles";
 
 export const PRINT_TIMEOUT_MS = 45_000;
 const USUAL_PRINT_MS = 2000;
@@ -41,7 +41,7 @@ export function createReports(context: Context) {
   async function print(unsent: Unsent) {
     const { record } = unsent;
     const tools = {
-      open: photoOpener(context, record.locationId),
+      ...photoReaders(context, record.locationId),
       drawing: device.images,
       onFailure: log.failed("Adding a picture to a report"),
     };

@@ -1,42 +1,56 @@
-import type { Bytes } from "@/device/types";
+import { toByteArray } from "base64-js";
 import type { Context } from "../context";
 import { photoPaths, referencePaths } from "../paths";
 import { ensureSmallCopy } from "../photos/smallCopy";
-import type { PictureTools } from "./pictures";
+import type { PhotoCopy } from "./crops";
+import type { PhotoReaders } from "./pictures";
 
 // Some encoders add a few bytes after the end marker.
-const TAIL_BYTES = 1024;
+const TAIL_BYTES = 1200;
+const TAIL_CHARACTERS = (TAIL_BYTES / 3) * 4;
 
-const textOf = (bytes: Bytes) => String.fromCharCode(...bytes);
+const textOf = (bytes: Uint8Array) => String.fromCharCode(...bytes);
 
-const isWholeJpeg = (bytes: Bytes) =>
+const isWholeJpeg = (bytes: Uint8Array) =>
   textOf(bytes.subarray(0, 2)) === "\xff\xd8" &&
   textOf(bytes.subarray(-TAIL_BYTES)).includes("\xff\xd9");
 
-/** Opens the phone's own photos and those fetched ahead. Any whole copy stands in for another. */
-export function photoOpener({ device, log }: Context, locationId: string): PictureTools["open"] {
+const isWholeInBase64 = (jpeg: string) =>
+  isWholeJpeg(toByteArray(jpeg.slice(0, 4) + jpeg.slice(-TAIL_CHARACTERS)));
+
+/** Reads the phone's own photos and those fetched ahead. Any whole copy stands in for another. */
+export function photoReaders({ device, log }: Context, locationId: string): PhotoReaders {
   const { files } = device;
 
-  async function openWhole(path: string) {
-    const bytes = files.exists(path) && (await files.read(path));
-    return bytes && isWholeJpeg(bytes) ? { bytes, base64: () => files.readBase64(path) } : null;
-  }
-
-  return async ({ inspectionId, photoId, size }) => {
+  async function readAnyCopy<Content>(
+    { inspectionId, photoId, size }: PhotoCopy,
+    read: (path: string) => Promise<Content>,
+    isWhole: (content: Content) => boolean,
+  ) {
     const inspection = { id: inspectionId, locationId };
     const { stamped, small } = photoPaths(inspection, photoId);
 
+    async function readWhole(path: string) {
+      const content = files.exists(path) && (await read(path));
+      return content && isWhole(content) ? content : null;
+    }
+
     async function remakeSmall() {
-      if (!(await openWhole(stamped))) return null;
+      if (!(await readWhole(stamped))) return null;
       await files.remove(small);
       await ensureSmallCopy(device, inspection, photoId).catch(log.failed("Making a small copy"));
-      return (await openWhole(small)) ?? openWhole(stamped);
+      return (await readWhole(small)) ?? readWhole(stamped);
     }
 
     const own =
       size === "full"
-        ? ((await openWhole(stamped)) ?? (await openWhole(small)))
-        : ((await openWhole(small)) ?? (await remakeSmall()));
-    return own ?? openWhole(referencePaths(inspectionId).photo(photoId));
+        ? ((await readWhole(stamped)) ?? (await readWhole(small)))
+        : ((await readWhole(small)) ?? (await remakeSmall()));
+    return own ?? readWhole(referencePaths(inspectionId).photo(photoId));
+  }
+
+  return {
+    read: (copy) => readAnyCopy(copy, files.read, isWholeJpeg),
+    readBase64: (copy) => readAnyCopy(copy, files.readBase64, isWholeInBase64),
   };
 }

@@ -10,9 +10,13 @@ import { dataUri } from "./html";
 
 const CROP = { longSide: 400, quality: 0.85 };
 
-export interface PictureTools {
-  /** Gives null when there is no whole copy of the photo. */
-  open: (copy: PhotoCopy) => Promise<{ bytes: Bytes; base64: () => Promise<string> } | null>;
+/** Each gives null when there is no whole copy of the photo. */
+export interface PhotoReaders {
+  read: (copy: PhotoCopy) => Promise<Bytes | null>;
+  readBase64: (copy: PhotoCopy) => Promise<string | null>;
+}
+
+export interface PictureTools extends PhotoReaders {
   drawing: Drawing;
   /** Hears why a picture is left out. */
   onFailure: (error: unknown) => void;
@@ -39,13 +43,15 @@ function wantedPhotos(facts: ReportFacts): PhotoCopy[] {
 /** Embeds every picture that can be had, at `scale` times its usual resolution. */
 export async function gatherPictures(
   facts: ReportFacts,
-  { open, drawing, onFailure }: PictureTools,
+  { read, readBase64, drawing, onFailure }: PictureTools,
   scale: number,
 ): Promise<ReportPictures> {
   const pictures: ReportPictures = { photos: new Map(), crops: new Map() };
   const crops = wantedCrops(facts);
 
-  async function shrink(bytes: Bytes) {
+  async function readShrunk(copy: PhotoCopy) {
+    const bytes = await read(copy);
+    if (!bytes) return null;
     const whole = sizeFromHeader(bytes);
     const size = atMost(scale * SMALL.longSide, whole);
     const region = { left: 0, top: 0, ...whole };
@@ -54,23 +60,21 @@ export async function gatherPictures(
   }
 
   async function addPhoto(copy: PhotoCopy) {
-    const file = await open(copy);
-    if (!file) return;
-    const base64 = await (scale < 1 ? shrink(file.bytes) : file.base64());
-    pictures.photos.set(copy.photoId, jpegUri(base64));
+    const base64 = await (scale < 1 ? readShrunk(copy) : readBase64(copy));
+    if (base64) pictures.photos.set(copy.photoId, jpegUri(base64));
   }
 
   /** All of one photo's crops, so that it is decoded once. */
   async function addCrops(copy: PhotoCopy) {
-    const file = await open(copy);
-    if (!file) return;
-    const whole = sizeFromHeader(file.bytes);
+    const bytes = await read(copy);
+    if (!bytes) return;
+    const whole = sizeFromHeader(bytes);
     const place = (crop: WantedCrop) => {
       const { region, subject } = placeCrop(crop, whole);
       return { ...CROP, id: crop.id, region, subject, size: atMost(scale * CROP.longSide, region) };
     };
     const placed = crops.filter(({ from }) => from.photoId === copy.photoId).map(place);
-    const cut = await drawing.crop(file.bytes, placed);
+    const cut = await drawing.crop(bytes, placed);
     placed.forEach(({ id, subject }, index) => {
       const jpeg = cut[index];
       if (jpeg) pictures.crops.set(id, { source: jpegUri(fromByteArray(jpeg)), subject });
