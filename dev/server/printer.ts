@@ -8,8 +8,12 @@ async function openWebView(executablePath: string) {
     handleSIGTERM: false,
     handleSIGHUP: false,
   });
-  // As on Android no script runs, and a report needs nothing from outside itself.
-  const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
+  // As on Android no script runs and nothing is shown, and a report needs nothing from outside itself.
+  const page = await browser.newPage({
+    javaScriptEnabled: false,
+    viewport: { width: 1, height: 1 },
+    offline: true,
+  });
   const devTools = await page.context().newCDPSession(page);
   await devTools.send("Page.enable");
   const { frameTree } = await devTools.send("Page.getFrameTree");
