@@ -24,7 +24,27 @@ export const LONG_NAMES = {
 };
 export const LONG_PERSON = "Maximiliana Wolfeschlegelsteinhausen-Okafor";
 
-/** Checks the screen with axe and for text past its edges, and keeps its picture with the results. */
+/** Runs in the page. Controls may be laid over others, or scroll past them. */
+function overlappingControls() {
+  const layerOf = (element: Element) =>
+    element.ariaModal || getComputedStyle(element).overflowY === "auto" || !element.parentElement
+      ? element
+      : layerOf(element.parentElement);
+  const controls = [...document.querySelectorAll("[role=button], [role=radio], [role=switch]")]
+    .filter((control) => !control.closest("[aria-hidden=true]"))
+    .filter((control) => getComputedStyle(control).position !== "absolute")
+    .map((control) => ({ control, layer: layerOf(control), box: control.getBoundingClientRect() }));
+  const overlap = (a: DOMRect, b: DOMRect) =>
+    Math.min(a.right - b.left, b.right - a.left, a.bottom - b.top, b.bottom - a.top) > 1;
+  return controls.flatMap((one, index) =>
+    controls
+      .slice(index + 1)
+      .filter(({ layer, box }) => layer === one.layer && overlap(box, one.box))
+      .map(({ control }) => `${one.control.ariaLabel} and ${control.ariaLabel}`),
+  );
+}
+
+/** Checks the screen with axe and for its layout, and keeps its picture with the results. */
 export async function inspect(phone: Phone, name: string) {
   await phone.settle();
   const { page } = phone;
@@ -53,6 +73,7 @@ export async function inspect(phone: Phone, name: string) {
       .map((text) => text.textContent),
   );
   expect.soft(cutOff, name).toEqual([]);
+  expect.soft(await page.evaluate(overlappingControls), name).toEqual([]);
 }
 
 /** Taps a button and inspects what it opens. */

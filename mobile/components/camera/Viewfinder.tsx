@@ -29,7 +29,7 @@ export function Viewfinder({ camera, step, prompt, children }: ViewfinderProps) 
   const { box, onLayout } = useBoxSize();
   const fullHeight = (useWindowDimensions().width * SENSOR.height) / SENSOR.width;
   return (
-    <View onLayout={onLayout} style={[layout.centered, styles.room, { flexBasis: fullHeight }]}>
+    <View onLayout={onLayout} style={[layout.centered, layout.shrink, { flexBasis: fullHeight }]}>
       <View style={[layout.spread, styles.picture, box && fitInside(SENSOR, box)]}>
         <CameraFeed camera={camera} subject={step}>
           <Outline step={step} />
@@ -56,7 +56,6 @@ const Outline = memo(function Outline({ step }: { step: PhotoStep }) {
 });
 
 const styles = StyleSheet.create({
-  room: { flexShrink: 1 },
   picture: { position: "absolute", overflow: "hidden" },
   foot: { gap: 8, padding: 10 },
 });

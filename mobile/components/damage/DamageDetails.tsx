@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { PhotoViewer } from "@/components/photos";
-import { Chip, Inline, Text } from "@/components/ui";
+import { Chip, Inline, layout, Text } from "@/components/ui";
 import { RADIUS } from "@/constants/theme";
 import { dayText, stepName } from "@/locales/wording";
 
@@ -33,7 +33,7 @@ export function DamageDetails({ mark, locationId }: { mark: KnownDamage; locatio
               label={nameOf(id)}
               isOn={id === shownId}
               onPress={() => show(id)}
-              style={styles.choice}
+              style={layout.shrink}
             />
           ))}
         </Inline>
@@ -45,5 +45,4 @@ export function DamageDetails({ mark, locationId }: { mark: KnownDamage; locatio
 
 const styles = StyleSheet.create({
   photo: { aspectRatio: 4 / 3, borderRadius: RADIUS.control },
-  choice: { flexShrink: 1 },
 });

@@ -66,5 +66,5 @@ export function Agreement({ draft }: { draft: Draft }) {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: SIZE.target, maxWidth: "100%", marginVertical: -10 },
+  target: { minHeight: SIZE.target, flexShrink: 1, marginVertical: -10 },
 });

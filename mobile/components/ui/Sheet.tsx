@@ -83,7 +83,7 @@ export function Sheet({ title, hidesTitle, isBackdropClear, onClose, children }:
             style={[styles.outside, { minHeight }]}
             onPress={(event) => acceptTap(event) && onClose()}
           />
-          <Animated.View style={[styles.riser, { transform: [{ translateY }] }]}>
+          <Animated.View style={[layout.shrink, { transform: [{ translateY }] }]}>
             <Panel>
               {!hidesTitle && (
                 <Text role="heading" variant="title">
@@ -103,7 +103,6 @@ export function Sheet({ title, hidesTitle, isBackdropClear, onClose, children }:
 const styles = StyleSheet.create({
   shade: { backgroundColor: "rgba(15, 23, 42, 0.3)" },
   outside: { flex: 1, outlineWidth: 0, outlineStyle: "solid" },
-  riser: { flexShrink: 1 },
   panel: {
     flexShrink: 1,
     overflow: "hidden",

@@ -2,6 +2,7 @@ import { StyleSheet, View, type ViewProps } from "react-native";
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
   centered: { alignItems: "center", justifyContent: "center" },
   row: { flexDirection: "row", alignItems: "center" },
   wrap: { flexWrap: "wrap" },

@@ -68,6 +68,5 @@ export function ExtrasScreen({ navigation, route: { params } }: ScreenProps<"Ext
 }
 
 const styles = StyleSheet.create({
-  add: { height: 104 },
   delete: { position: "absolute", top: 4, right: 4, backgroundColor: CAMERA_COLORS.plate },
 });

@@ -14,6 +14,8 @@ import {
   Button,
   Card,
   Header,
+  Inline,
+  layout,
   Row,
   Screen,
   SectionTitle,
@@ -88,14 +90,17 @@ export function ReviewScreen({ navigation, route: { params } }: ScreenProps<"Rev
           <MileageConcern comparison={draftMileage(draft)} />
           <RentalNotes inspection={{ ...draft, agreement: agreementOf(draft) }} />
           <ReadingBadges readings={draft}>
-            <Agreement draft={draft} />
-            <TextLink
-              small
-              isInline
-              label={t("review.edit")}
-              caption={t("action.edit")}
-              onPress={() => navigation.goBack()}
-            />
+            {/* On two lines, their touch targets would overlap. */}
+            <Inline gap={6} style={layout.shrink}>
+              <Agreement draft={draft} />
+              <TextLink
+                small
+                isInline
+                label={t("review.edit")}
+                caption={t("action.edit")}
+                onPress={() => navigation.goBack()}
+              />
+            </Inline>
           </ReadingBadges>
         </Card>
         <DamageList
