@@ -1,5 +1,4 @@
-import { afterEach, beforeEach, expect, jest } from "@jest/globals";
-import { timeoutManager } from "@tanstack/react-query";
+import { afterAll, afterEach, beforeEach, expect, jest } from "@jest/globals";
 import { configure } from "@testing-library/react-native";
 import { abandonRequests, answerRequests, installNetworking, signal } from "./networking";
 
@@ -11,13 +10,15 @@ jest.mock(
 // Expo's own mock gives no id.
 jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
 
-// Cached queries are dropped after five minutes, which Jest must not wait for.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
-  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
-  clearTimeout,
-  clearInterval,
-});
+// Jest must not wait for cached queries to expire, nor for abandoned requests to time out.
+// Testing Library would take a spy on `setTimeout` for fake timers.
+const startTimer = setTimeout;
+const timers = [];
+globalThis.setTimeout = (...call) => {
+  timers.push(startTimer(...call));
+  return timers.at(-1);
+};
+afterAll(() => timers.forEach(clearTimeout));
 
 installNetworking();
 configure({ asyncUtilTimeout: 60_000 });
