@@ -33,7 +33,8 @@ export async function start(storage: Pick<DevServerOptions, "models" | "media">)
 
   console.log("Bundling the app. The first time takes a minute or two.");
   const [anyLocation] = await storage.models.locations.list({}, { limit: 1 });
-  await Promise.all([metro.bundled, anyLocation ?? seed(server)]);
+  // A blank page starts the printer, so that the first report need not wait for that.
+  await Promise.all([metro.bundled, server.print(""), anyLocation ?? seed(server)]);
   isReady = true;
   console.log(
     `\nOnceover is running at ${server.origin}\nSign in as ${LOGINS.manager}; the code appears here and on the page.`,
