@@ -42,6 +42,16 @@ test("a check-in that knew nothing of a teammate's check-out is revised on every
   await expect(phone.button(/^Check-in · 150,912 · \+980 from 149,932 · revised/)).toBeVisible();
 });
 
+test("a car that has not moved shows +0, which cannot pass for a digit of its mileage", async ({
+  openPhone,
+  store,
+}) => {
+  await uploadReadings(store, [48_500, 48_500]);
+  const phone = await openPhone(store.manager);
+
+  await expect(phone.rows().first()).toContainText("48,500+0from 48,500");
+});
+
 test("a manager voids a typo, undoes that and deletes it, and the next distance follows", async ({
   phone,
   store,

@@ -18,6 +18,8 @@ export function rowMileage(row: InspectionListItem) {
     reading: current ?? t("history.noMileage"),
     distance: comparison.difference && {
       ...difference,
+      // A bare 0 would read as one more digit of the mileage before it.
+      value: comparison.difference.value === 0 ? "+0" : difference.value,
       from: t("mileage.from", { previous: previous.value }),
     },
     mark: isVoid ? t("history.voided") : current && mark,
