@@ -1,9 +1,7 @@
 import { LIMITS } from "@onceover/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { Badge, Button, Field, layout, Sheet, showIfFails, Text, Touchable } from "@/components/ui";
-import { SIZE } from "@/constants/theme";
 import { useEditDraft } from "@/hooks/useDraft";
 import { agreementOf, checkOutAgreement } from "@/services/walkAround";
 import type { Draft } from "@/stores/draft";
@@ -27,7 +25,7 @@ export function Agreement({ draft }: { draft: Draft }) {
       <Touchable
         label={agreement ? t("agreement.change", { agreement }) : t("agreement.add")}
         onPress={() => setTyped(agreement ?? "")}
-        style={[layout.centered, styles.target]}
+        style={[layout.tallTarget, layout.shrink]}
       >
         <Badge
           tone="secondary"
@@ -64,7 +62,3 @@ export function Agreement({ draft }: { draft: Draft }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  target: { minHeight: SIZE.target, flexShrink: 1, marginVertical: -10 },
-});

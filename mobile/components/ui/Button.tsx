@@ -69,7 +69,7 @@ interface TextLinkProps extends TouchableProps {
 
 export function TextLink({ small, isInline, caption, ...props }: TextLinkProps) {
   return (
-    <Touchable {...props} style={[layout.centered, styles.link, isInline && styles.inline]}>
+    <Touchable {...props} style={[layout.centered, styles.link, isInline && layout.tallTarget]}>
       <Text variant={small ? "label" : "strong"} color="primary">
         {caption ?? props.label}
       </Text>
@@ -90,5 +90,4 @@ const styles = StyleSheet.create({
   plain: { minHeight: SIZE.target },
   large: { minHeight: SIZE.shutter, borderRadius: RADIUS.card },
   link: { minHeight: SIZE.target, minWidth: SIZE.target },
-  inline: { marginVertical: -10 },
 });

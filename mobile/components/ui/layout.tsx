@@ -7,6 +7,8 @@ export const layout = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
   wrap: { flexWrap: "wrap" },
   spread: { justifyContent: "space-between" },
+  /** A taller touch target that takes no more room in its line. */
+  tallTarget: { paddingVertical: 10, marginVertical: -10 },
   untouchable: { pointerEvents: "none" },
   overlay: { position: "absolute", inset: 0, pointerEvents: "none" },
 });
