@@ -6,8 +6,7 @@ import type { PhotoCopy } from "./crops";
 import type { PhotoReaders } from "./pictures";
 
 // Some encoders add a few bytes after the end marker.
-const TAIL_BYTES = 1200;
-const TAIL_CHARACTERS = (TAIL_BYTES / 3) * 4;
+const TAIL_BYTES = 1024;
 
 const textOf = (bytes: Uint8Array) => String.fromCharCode(...bytes);
 
@@ -15,8 +14,9 @@ const isWholeJpeg = (bytes: Uint8Array) =>
   textOf(bytes.subarray(0, 2)) === "\xff\xd8" &&
   textOf(bytes.subarray(-TAIL_BYTES)).includes("\xff\xd9");
 
+/** Decodes only the two ends, cut between base64's groups of four characters. */
 const isWholeInBase64 = (jpeg: string) =>
-  isWholeJpeg(toByteArray(jpeg.slice(0, 4) + jpeg.slice(-TAIL_CHARACTERS)));
+  isWholeJpeg(toByteArray(jpeg.slice(0, 4) + jpeg.slice(-4 * TAIL_BYTES)));
 
 /** Reads the phone's own photos and those fetched ahead. Any whole copy stands in for another. */
 export function photoReaders({ device, log }: Context, locationId: string): PhotoReaders {
