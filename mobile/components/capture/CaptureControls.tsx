@@ -103,5 +103,10 @@ function LastPhotoActions({ draft, last, onRetake }: LastPhotoProps) {
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { width: 52, height: SIZE.target, boxShadow: `0 0 0 1px ${CAMERA_COLORS.control}` },
+  thumbnail: {
+    width: 52,
+    maxWidth: "76%",
+    height: SIZE.target,
+    boxShadow: `0 0 0 1px ${CAMERA_COLORS.control}`,
+  },
 });

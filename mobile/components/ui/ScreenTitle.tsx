@@ -14,7 +14,7 @@ export function ScreenTitle({ title, subtitle }: { title: string; subtitle?: str
         {title}
       </Text>
       {subtitle !== undefined && (
-        <Text {...LINE} variant="caption" numberOfLines={1}>
+        <Text {...LINE} variant="caption" numberOfLines={2}>
           {subtitle}
         </Text>
       )}
